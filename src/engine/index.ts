@@ -11,3 +11,4 @@ export type {
   RiskState,
   Standing,
 } from './types';
+export { startingFloorOf } from './floor';
