@@ -1,0 +1,23 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { IncomingFile, OutgoingFile } from './backupFile';
+
+/** Resolves when the share sheet closes, whether or not the trader kept the file. */
+export async function shareFile({ name, bytes }: OutgoingFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, {
+    mimeType: 'application/zip',
+    UTI: 'public.zip-archive',
+    dialogTitle: 'Export backup',
+  });
+}
+
+/** Any type is offered, because Android greys out a zip whose provider gave it another MIME type. */
+export async function pickFile(): Promise<IncomingFile | null> {
+  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
+  return asset ? new File(asset.uri) : null;
+}

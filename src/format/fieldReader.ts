@@ -1,0 +1,48 @@
+import type * as z from 'zod';
+
+import { problemWith } from '@/domain/fields';
+
+import { parseAmount } from './amount';
+
+export type Problems<Name extends string> = Partial<Record<Name, string>>;
+
+/** Each method gives the field's value, or notes its problem and gives undefined. */
+export interface FieldReader<Name extends string> {
+  problems: Problems<Name>;
+  refuse(name: Name, message: string): undefined;
+  value<Value>(name: Name, field: z.ZodType<Value>, value: unknown): Value | undefined;
+  amount(name: Name, field: z.ZodType<string>, text: string): string | undefined;
+  /** Blank is null. */
+  optionalAmount(name: Name, field: z.ZodType<string>, text: string): string | null | undefined;
+  /** Blank is null, which the field may refuse. */
+  count<Value>(name: Name, field: z.ZodType<Value>, text: string): Value | undefined;
+}
+
+/** Reads a form's text with the same field rules that the store applies. */
+export function createFieldReader<Name extends string>(decimalSeparator: string): FieldReader<Name> {
+  const reader: FieldReader<Name> = {
+    problems: {},
+    refuse(name, message) {
+      reader.problems[name] ??= message;
+      return undefined;
+    },
+    value(name, field, value) {
+      const problem = problemWith(field, value);
+      return problem ? reader.refuse(name, problem) : field.parse(value);
+    },
+    amount(name, field, text) {
+      const parsed = parseAmount(text, decimalSeparator);
+      return parsed.ok ? reader.value(name, field, parsed.value) : reader.refuse(name, parsed.message);
+    },
+    optionalAmount: (name, field, text) => (text.trim() === '' ? null : reader.amount(name, field, text)),
+    count(name, field, text) {
+      const parsed = parseAmount(text, decimalSeparator);
+      return reader.value(name, field, parsed.ok ? Number(parsed.value) : text.trim() || null);
+    },
+  };
+  return reader;
+}
+
+export function withoutPercentSign(text: string): string {
+  return text.replace(/%\s*$/, '');
+}

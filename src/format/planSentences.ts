@@ -1,0 +1,64 @@
+import type { Plan } from '@/domain/plan';
+import { startingFloorOf } from '@/engine';
+
+import { zoneName } from './dates';
+import { percent, plainMoney } from './money';
+import { counted } from './words';
+
+function floorSentence(plan: Plan): string {
+  const gap = plainMoney(plan.maxDrawdown);
+  if (plan.drawdownType === 'static') {
+    return `Your floor is fixed at ${plainMoney(startingFloorOf(plan))}, ${gap} below the account size.`;
+  }
+  const high =
+    plan.drawdownType === 'intradayTrailing'
+      ? 'highest equity, open trades included'
+      : 'best closing balance';
+  const end = plan.lockLevel ? `stops at ${plainMoney(plan.lockLevel)}` : 'never stops rising with it';
+  return `Your floor follows your ${high}, ${gap} below it, and ${end}.`;
+}
+
+function dailySentence({ dailyLoss, dailyBasis, dailyAction }: Plan): string {
+  if (dailyLoss === null) return 'There is no daily loss limit.';
+  const limit =
+    dailyBasis === 'fixed' ? plainMoney(dailyLoss) : `${percent(dailyLoss)} of the day's opening balance`;
+  const result = dailyAction === 'pause' ? 'ends your day, not the account' : 'fails the account';
+  return `Your daily loss limit is ${limit}. Hitting it ${result}.`;
+}
+
+function targetSentence({ profitTarget, minDays, minDayProfit }: Plan): string {
+  const target = `To pass, make ${plainMoney(profitTarget)}`;
+  if (minDays === 0) return `${target}. There is no minimum number of days.`;
+  const days = `${target} and trade on at least ${counted(minDays, 'day')}.`;
+  return minDayProfit ? `${days} A day counts only if it makes ${plainMoney(minDayProfit)} or more.` : days;
+}
+
+function consistencySentence({ consistencyPct, consistencyBasis }: Plan): string {
+  if (consistencyPct === null) return 'There is no consistency rule.';
+  const share = percent(consistencyPct);
+  return {
+    netProfit: `Your best day may be at most ${share} of your net profit.`,
+    winningDays: `Your best day may be at most ${share} of your winning days' total.`,
+    targetCap: `One day's profit counts only up to ${share} of the target.`,
+  }[consistencyBasis];
+}
+
+/** Any plan in plain sentences. The directory, the form and the Gauge all use it, so words follow numbers. */
+export function describePlan(plan: Plan): string[] {
+  const { touchBreaches, timeLimitDays, inactivityDays, rollover } = plan;
+  return [
+    floorSentence(plan),
+    dailySentence(plan),
+    touchBreaches
+      ? 'Landing exactly on a limit counts as hitting it.'
+      : 'A limit is hit only when you go past it.',
+    targetSentence(plan),
+    consistencySentence(plan),
+    timeLimitDays && `You have ${counted(timeLimitDays, 'calendar day')}, and the start date is day 1.`,
+    inactivityDays &&
+      `The firm may close the account after ${counted(inactivityDays, 'day')} without a trade.`,
+    rollover
+      ? `The trading day resets at ${rollover.time} ${zoneName(rollover.zone)} time.`
+      : 'The trading day resets at midnight on your phone.',
+  ].filter((sentence) => typeof sentence === 'string');
+}

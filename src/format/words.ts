@@ -1,0 +1,71 @@
+import type { DrawdownType, Plan } from '@/domain/plan';
+import { type Challenge, type LedgerItem, outcomeOf } from '@/domain/records';
+import type { Blocker, Limit, Standing } from '@/engine';
+import { findPlan, type FirmPreset, hasPhases, type PresetPlan } from '@/presets';
+
+import { percent, sizeName } from './money';
+
+export const LIMIT_NAMES: Record<Limit, string> = { daily: 'daily loss limit', drawdown: 'drawdown floor' };
+
+export const DRAWDOWN_NAMES: Record<DrawdownType, string> = {
+  static: 'Static',
+  eodTrailing: 'End-of-day trailing',
+  intradayTrailing: 'Intraday trailing',
+  locking: 'Locking',
+};
+
+export const MARKET_NAMES: Record<FirmPreset['market'], string> = {
+  futures: 'Futures',
+  forex: 'Forex',
+  crypto: 'Crypto',
+};
+
+export const LEDGER_NAMES: Record<LedgerItem['type'], string> = {
+  fee: 'Fee',
+  reset: 'Reset',
+  payout: 'Payout',
+  refund: 'Refund',
+};
+
+const STATUS_NAMES: Record<Challenge['status'], string> = {
+  active: 'Active',
+  passed: 'Passed',
+  failed: 'Failed',
+  archived: 'Archived',
+};
+
+export const DISCLAIMER =
+  'This app is not affiliated with any prop firm and gives no financial advice. It is a record-keeping and ' +
+  'educational tool.\n\nEvery figure comes only from the end-of-day figures that you log. The app cannot see ' +
+  "your account or your open trades, and your firm's dashboard always has the last word.";
+
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "Active", "Passed", or "Passed · Archived". */
+export function statusName(challenge: Challenge): string {
+  const statuses = new Set([outcomeOf(challenge) ?? challenge.status, challenge.status]);
+  return [...statuses].map((status) => STATUS_NAMES[status]).join(' · ');
+}
+
+/** "100K · Phase 1 · 2-Step" */
+export function planName(accountSize: string, plan: PresetPlan | undefined): string {
+  const phase = plan && hasPhases(plan) && `Phase\u00a0${plan.phase}`;
+  return [sizeName(accountSize), phase, plan?.programme].filter(Boolean).join(' · ');
+}
+
+export function challengeSubtitle({ nickname, rules, planId }: Challenge): string {
+  return [nickname, planName(rules.accountSize, findPlan(planId))].filter(Boolean).join(' · ');
+}
+
+export function verdictOf({ blockers: [first] }: Standing, { consistencyPct }: Plan): string {
+  const reasons: Record<Blocker, string> = {
+    breach: 'a limit was breached',
+    expired: 'time limit has passed',
+    target: 'profit target not reached',
+    days: 'minimum trading days not met',
+    consistency: `best day exceeds ${consistencyPct && percent(consistencyPct)}`,
+  };
+  return first ? `Not safe: ${reasons[first]}` : 'Safe to request pass';
+}

@@ -1,0 +1,85 @@
+import { byDate } from '@/domain/dates';
+import type { Challenge, DayEntry, Records } from '@/domain/records';
+import { evaluateChallenge, type Standing, tradingDate } from '@/engine';
+
+/** A challenge with all that is derived from it. It stays the same object until one of its inputs changes. */
+export interface ChallengeView {
+  challenge: Challenge;
+  /** In date order, like `standing.days`. */
+  entries: DayEntry[];
+  standing: Standing;
+}
+
+interface Derived {
+  view: ChallengeView;
+  storedEntries: DayEntry[];
+  today: string;
+  warningPct: number;
+}
+
+const groupings = new WeakMap<DayEntry[], Map<string, DayEntry[]>>();
+const derivations = new WeakMap<Challenge, Derived>();
+
+function entriesOf(entries: DayEntry[], challengeId: string): DayEntry[] {
+  let groups = groupings.get(entries);
+  if (!groups) {
+    groups = new Map();
+    for (const entry of entries) {
+      const group = groups.get(entry.challengeId);
+      if (group) group.push(entry);
+      else groups.set(entry.challengeId, [entry]);
+    }
+    groupings.set(entries, groups);
+  }
+  return groups.get(challengeId) ?? [];
+}
+
+function sameItems(first: DayEntry[], second: DayEntry[]): boolean {
+  return (
+    first === second ||
+    (first.length === second.length && first.every((item, index) => item === second[index]))
+  );
+}
+
+/**
+ * The `today` to give the engine. A finished challenge stands as of its last entry: the engine
+ * takes the later of that and the date given.
+ */
+export function todayFor({ status, rules, startDate }: Challenge, now: Date): string {
+  return status === 'active' ? tradingDate(now, rules.rollover) : startDate;
+}
+
+export function viewOf(records: Records, challenge: Challenge, now: Date): ChallengeView {
+  const storedEntries = entriesOf(records.entries, challenge.id);
+  const today = todayFor(challenge, now);
+  const { warningPct } = records.settings;
+
+  const last = derivations.get(challenge);
+  if (
+    last?.today === today &&
+    last.warningPct === warningPct &&
+    sameItems(last.storedEntries, storedEntries)
+  ) {
+    return last.view;
+  }
+
+  const entries = [...storedEntries].sort(byDate);
+  const { rules, startDate } = challenge;
+  const view = {
+    challenge,
+    entries,
+    standing: evaluateChallenge({ rules, startDate, entries, today, warningPct }),
+  };
+  derivations.set(challenge, { view, storedEntries, today, warningPct });
+  return view;
+}
+
+/** The home list's groups, each with the newest first. */
+export function shelvesOf({ challenges }: Records): Record<'active' | 'finished' | 'archived', Challenge[]> {
+  const newestFirst = [...challenges].reverse();
+  return {
+    active: newestFirst.filter(({ status }) => status === 'active'),
+    finished: newestFirst.filter(({ status }) => status === 'passed' || status === 'failed'),
+    archived: newestFirst.filter(({ status }) => status === 'archived'),
+  };
+}

@@ -1,0 +1,109 @@
+import { NO_RECORDS } from '@/domain/records';
+import { documentText } from '@/storage/document';
+import { createDocumentStorage, DOCUMENT_KEY } from '@/storage/documentStorage';
+import { challenge, entries, entry, records } from '@tests/support/builders';
+
+import { changeSettings, putChallenge, putEntry, removeEntry, restoreFrom } from './changes';
+import { createStore } from './store';
+
+const ONE_CHALLENGE = documentText(records({ challenges: [challenge()] }));
+const addAnother = putChallenge(challenge({ id: 'b' }));
+const idsIn = ({ challenges }) => challenges.map(({ id }) => id);
+
+async function launch(text, { failFirstRead = false } = {}) {
+  const disk = new Map(text === undefined ? [] : [[DOCUMENT_KEY, text]]);
+  const device = {
+    getItem: jest.fn(async (key) => disk.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => {
+      await new Promise(setImmediate);
+      disk.set(key, value);
+    }),
+  };
+  if (failFirstRead) device.getItem.mockRejectedValueOnce(new Error('busy'));
+  const store = createStore(createDocumentStorage(device, () => new Date('2027-01-06T12:00:00Z')));
+  await store.load();
+  return { store, device, disk, stored: () => JSON.parse(disk.get(DOCUMENT_KEY)) };
+}
+
+test('a fresh install is empty and writes nothing', async () => {
+  const { store, disk } = await launch();
+  expect(store.snapshot()).toEqual({ records: NO_RECORDS, readProblem: null });
+  expect(disk.size).toBe(0);
+});
+
+test('two quick changes both survive, from one read', async () => {
+  const { store, stored, device } = await launch(ONE_CHALLENGE);
+  const days = entries(['500', '-500']);
+  expect(await Promise.all(days.map((day) => store.save(putEntry(day))))).toEqual(['saved', 'saved']);
+  expect(stored().entries).toEqual(days);
+  expect(device.getItem).toHaveBeenCalledTimes(1);
+});
+
+test('a failed write shows no change, and can be retried', async () => {
+  const { store, device, stored } = await launch(ONE_CHALLENGE);
+  device.setItem.mockRejectedValueOnce(new Error('disk full'));
+  expect(await store.save(addAnother)).toBe('writeFailed');
+  expect(idsIn(store.snapshot().records)).toEqual(['a']);
+  expect(await store.save(addAnother)).toBe('saved');
+  expect(idsIn(stored())).toEqual(['a', 'b']);
+});
+
+describe.each([
+  ['malformed', '{"schemaVersion":1,"chall', /not valid JSON/],
+  ['newer', '{"schemaVersion":2}', /newer version/],
+  ['invalid', ONE_CHALLENGE.replace('"50000"', '"NaN"'), /accountSize/],
+])('a %s document', (_, text, cause) => {
+  test('opens empty with its cause, and is not overwritten unasked', async () => {
+    const { store, device } = await launch(text);
+    expect(store.snapshot()).toEqual({ records: NO_RECORDS, readProblem: expect.stringMatching(cause) });
+    await store.remember(changeSettings({ disclaimerAcceptedAt: '2027-01-06T12:00:00Z' }));
+    expect(await store.save(addAnother)).toBe('unreadable');
+    expect(device.setItem).not.toHaveBeenCalled();
+    expect(store.snapshot().records.settings.disclaimerAcceptedAt).not.toBeNull();
+  });
+
+  test('is kept aside before it is overwritten', async () => {
+    const { store, disk, device, stored } = await launch(text);
+    device.setItem.mockRejectedValueOnce(new Error('disk full'));
+    expect(await store.save(addAnother, { overwriteUnreadable: true })).toBe('writeFailed');
+    expect([...disk.values()]).toEqual([text]);
+
+    expect(await store.save(addAnother, { overwriteUnreadable: true })).toBe('saved');
+    expect(disk.get(`${DOCUMENT_KEY}:unreadable:2027-01-06T12:00:00.000Z`)).toBe(text);
+    expect(idsIn(stored())).toEqual(['b']);
+    expect(store.snapshot().readProblem).toBeNull();
+  });
+});
+
+describe('after a read that fails once', () => {
+  test('the first save keeps both the stored data and the change', async () => {
+    const { store, stored } = await launch(ONE_CHALLENGE, { failFirstRead: true });
+    expect(await store.save(addAnother)).toBe('saved');
+    expect(idsIn(stored())).toEqual(['a', 'b']);
+  });
+
+  test('a restore shows the stored data and replaces none of it', async () => {
+    const { store, device } = await launch(ONE_CHALLENGE, { failFirstRead: true });
+    expect(await store.save(restoreFrom(records()), { replacesAll: true })).toBe('recovered');
+    expect(idsIn(store.snapshot().records)).toEqual(['a']);
+    expect(device.setItem).not.toHaveBeenCalled();
+  });
+});
+
+describe("the store's limit", () => {
+  const withDays = (count) =>
+    records({ challenges: [challenge()], entries: entries(Array(count).fill({ note: '€'.repeat(200) })) });
+
+  test('counts bytes, not characters', async () => {
+    const { store } = await launch(ONE_CHALLENGE);
+    expect(await store.save(() => withDays(2300))).toBe('saved');
+    expect(await store.save(() => withDays(2500))).toBe('full');
+    expect(store.snapshot().records.entries).toHaveLength(2300);
+  });
+
+  test('never stops a delete', async () => {
+    const { store } = await launch(documentText(withDays(2500)));
+    expect(await store.save(putEntry(entry({ date: '2026-01-01' })))).toBe('full');
+    expect(await store.save(removeEntry('a-2027-01-04'))).toBe('saved');
+  });
+});
