@@ -2,7 +2,7 @@ import { evaluateChallenge } from '@/engine';
 import { UnreadableError } from '@/storage/document';
 import { anyEntries, anyPlan, dollars, SEEDED } from '@tests/support/arbitraries';
 import { challenge, entries, entry, ledgerItem, plan, records, START } from '@tests/support/builders';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { packBackup, unpackBackup } from './backupFile';

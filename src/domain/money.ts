@@ -2,6 +2,7 @@ import { Decimal as BaseDecimal } from 'decimal.js';
 
 /** decimal.js keeps 20 digits by default; 40 keep every sum and product of stored amounts exact. */
 export const Decimal = BaseDecimal.clone({ precision: 40 });
+// eslint-disable-next-line @typescript-eslint/no-redeclare -- one name for the class and its instances
 export type Decimal = BaseDecimal;
 
 export const ZERO = new Decimal(0);

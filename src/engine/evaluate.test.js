@@ -4,7 +4,7 @@ import cases from '@tests/fixtures/engine.json';
 import { anyEntries, anyPlan, SEEDED } from '@tests/support/arbitraries';
 import { entries, entry, plan, START } from '@tests/support/builders';
 import { literalStanding } from '@tests/support/literalRules';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { evaluateChallenge } from '.';
 

@@ -1,5 +1,6 @@
 import { laterOf } from '@/domain/dates';
 import { ZERO } from '@/domain/money';
+import type { Plan } from '@/domain/plan';
 
 import { blockersOf } from './blockers';
 import { assessProfit } from './consistency';
@@ -29,11 +30,12 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
   const paused = history.lastPausedOn === today;
 
   const deadlines = deadlinesOf(facts.rules, facts.startDate, history.lastTradedOn, today);
+  const mayTrade = breach === null && !paused && !deadlines.timeIsUp;
   const room = roomToday(rules, {
     balance,
     floor: trail.floor,
     closedPnl: lastLogged === today ? history.lastPnl : ZERO,
-    mayTrade: breach === null && !paused && !deadlines.timeIsUp,
+    mayTrade,
     warningPct: facts.warningPct,
   });
 
@@ -53,12 +55,14 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     today,
     state: stateOf(blockers, paused, room.warnedBy),
     balance,
+    net,
     highWater: trail.highWater,
     startingFloor: startingTrail(rules).floor,
     floor: trail.floor,
     floorLocked: trail.locked,
     lockedOn: history.lockedOn,
     floorIsBestCase: !trail.locked && doubts.some(({ reason }) => reason === 'noPeak'),
+    mayTrade,
     ...room,
     breach,
     targetBalance: rules.accountSize.plus(rules.profitTarget),
@@ -70,4 +74,10 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     doubts,
     days,
   };
+}
+
+/** How a plan stands before any trade. Its figures do not depend on the date. */
+export function firstDayOf(rules: Plan): Standing {
+  const anyDate = '2000-01-01';
+  return evaluateChallenge({ rules, startDate: anyDate, entries: [], today: anyDate, warningPct: 0 });
 }

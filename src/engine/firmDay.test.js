@@ -1,6 +1,6 @@
 import cases from '@tests/fixtures/trading-day.json';
 import { SEEDED } from '@tests/support/arbitraries';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { nextRollover, tradingDate } from '.';
 

@@ -1,7 +1,6 @@
 import type { Decimal } from '@/domain/money';
-import type { Plan } from '@/domain/plan';
 
-import { parseRules, type Rules } from './rules';
+import type { Rules } from './rules';
 
 /** The high-water mark and the floor that hangs from it. */
 export interface Trail {
@@ -13,10 +12,6 @@ export interface Trail {
 /** The mark starts at the account size, so a losing first day cannot sink the floor. */
 export function startingTrail({ accountSize, maxDrawdown }: Rules): Trail {
   return { highWater: accountSize, floor: accountSize.minus(maxDrawdown), locked: false };
-}
-
-export function startingFloorOf(plan: Plan): Decimal {
-  return startingTrail(parseRules(plan)).floor;
 }
 
 /** The trail once the account has reached `high`. It is the same object when that is no new high. */

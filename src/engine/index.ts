@@ -1,5 +1,5 @@
 export { lastDayOf } from './deadlines';
-export { evaluateChallenge } from './evaluate';
+export { evaluateChallenge, firstDayOf } from './evaluate';
 export { dayOpensAt, nextRollover, tradingDate } from './firmDay';
 export type {
   Blocker,
@@ -7,8 +7,8 @@ export type {
   ChallengeFacts,
   DayClose,
   DayFigures,
+  Doubt,
   Limit,
   RiskState,
   Standing,
 } from './types';
-export { startingFloorOf } from './floor';

@@ -21,7 +21,6 @@ interface Today {
   balance: Decimal;
   floor: Decimal;
   closedPnl: Decimal;
-  /** False after a breach, on a paused day and past the last day. */
   mayTrade: boolean;
   warningPct: number;
 }

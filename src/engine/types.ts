@@ -44,6 +44,7 @@ export interface Standing {
   state: RiskState;
 
   balance: Decimal;
+  net: Decimal;
   highWater: Decimal;
   startingFloor: Decimal;
   floor: Decimal;
@@ -59,6 +60,8 @@ export interface Standing {
   dailyLimit: Decimal | null;
   buffer: Decimal | null;
 
+  /** False after a breach, on a paused day and past the last day. */
+  mayTrade: boolean;
   room: Decimal;
   /** Room as a fraction, 0 to 1, of the limit that sets it. */
   roomShare: Decimal;

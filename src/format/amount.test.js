@@ -1,6 +1,6 @@
 import cases from '@tests/fixtures/amounts.json';
 import { dollars, SEEDED } from '@tests/support/arbitraries';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { amountText, parseAmount, statedSign } from './amount';
 import { money } from './money';

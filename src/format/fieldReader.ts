@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import { problemWith } from '@/domain/fields';
+import { dateField, problemWith } from '@/domain/fields';
 
 import { parseAmount } from './amount';
 
@@ -14,6 +14,7 @@ export interface FieldReader<Name extends string> {
   amount(name: Name, field: z.ZodType<string>, text: string): string | undefined;
   /** Blank is null. */
   optionalAmount(name: Name, field: z.ZodType<string>, text: string): string | null | undefined;
+  date(name: Name, text: string, latest: string): string | undefined;
   /** Blank is null, which the field may refuse. */
   count<Value>(name: Name, field: z.ZodType<Value>, text: string): Value | undefined;
 }
@@ -35,6 +36,10 @@ export function createFieldReader<Name extends string>(decimalSeparator: string)
       return parsed.ok ? reader.value(name, field, parsed.value) : reader.refuse(name, parsed.message);
     },
     optionalAmount: (name, field, text) => (text.trim() === '' ? null : reader.amount(name, field, text)),
+    date(name, text, latest) {
+      const date = reader.value(name, dateField, text);
+      return date && date > latest ? reader.refuse(name, 'That date is in the future') : date;
+    },
     count(name, field, text) {
       const parsed = parseAmount(text, decimalSeparator);
       return reader.value(name, field, parsed.ok ? Number(parsed.value) : text.trim() || null);

@@ -1,5 +1,5 @@
 import type { Plan } from '@/domain/plan';
-import { startingFloorOf } from '@/engine';
+import { firstDayOf } from '@/engine';
 
 import { zoneName } from './dates';
 import { percent, plainMoney } from './money';
@@ -8,7 +8,7 @@ import { counted } from './words';
 function floorSentence(plan: Plan): string {
   const gap = plainMoney(plan.maxDrawdown);
   if (plan.drawdownType === 'static') {
-    return `Your floor is fixed at ${plainMoney(startingFloorOf(plan))}, ${gap} below the account size.`;
+    return `Your floor is fixed at ${plainMoney(firstDayOf(plan).floor)}, ${gap} below the account size.`;
   }
   const high =
     plan.drawdownType === 'intradayTrailing'

@@ -1,6 +1,7 @@
 import { byDate } from '@/domain/dates';
-import type { Challenge, DayEntry, Records } from '@/domain/records';
+import { type Challenge, type DayEntry, outcomeOf, type Records } from '@/domain/records';
 import { evaluateChallenge, type Standing, tradingDate } from '@/engine';
+import { findPlan, type PresetPlan } from '@/presets';
 
 /** A challenge with all that is derived from it. It stays the same object until one of its inputs changes. */
 export interface ChallengeView {
@@ -82,4 +83,9 @@ export function shelvesOf({ challenges }: Records): Record<'active' | 'finished'
     finished: newestFirst.filter(({ status }) => status === 'passed' || status === 'failed'),
     archived: newestFirst.filter(({ status }) => status === 'archived'),
   };
+}
+
+/** The phase that follows a passed one. */
+export function nextPlanOf(challenge: Challenge): PresetPlan | undefined {
+  return outcomeOf(challenge) === 'passed' ? findPlan(findPlan(challenge.planId)?.nextPlanId) : undefined;
 }

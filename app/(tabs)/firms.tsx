@@ -1,0 +1,1 @@
+export { FirmsScreen as default } from '@/screens/firms/FirmsScreen';

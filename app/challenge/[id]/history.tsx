@@ -1,0 +1,4 @@
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { forChallenge } from '@/screens/shared/forChallenge';
+
+export default forChallenge(HistoryScreen);

@@ -1,0 +1,1 @@
+export { FirmScreen as default } from '@/screens/firms/FirmScreen';

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fonts, tones } from '@/theme';
+
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+export function Bullets({ lines }: { lines: string[] }): ReactNode {
+  return (
+    <Column gap="sm">
+      {lines.map((line) => (
+        <Row key={line} style={styles.line}>
+          <View style={styles.dot} />
+          <Text variant="label" style={styles.text}>
+            {line}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  dot: { width: 5, height: 5, borderRadius: 3, marginTop: 8, backgroundColor: tones.accent.fill },
+  text: { fontFamily: fonts.regular },
+});

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Text, type TextProps } from './Text';
+
+/** Text that stays on one line and shrinks to fit the width that it is given. */
+export function Figure(props: TextProps & { children: string }): ReactNode {
+  return <Text numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.6} {...props} />;
+}

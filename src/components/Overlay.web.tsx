@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import type { OverlayProps } from './Overlay';
+
+/** In a browser, Modal traps the focus and closes on Escape. */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,123 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colours, space } from '@/theme';
+
+import { IconButton } from './Button';
+import { Figure } from './Figure';
+import { Column, Row } from './layout';
+import { TAB_BAR_CLEARANCE } from './FloatingTabs';
+import { Caption, Text } from './Text';
+
+/** A `tab` has no way back; a `page` goes back; a `sheet` closes. */
+type Kind = 'tab' | 'page' | 'sheet';
+
+export interface ScreenProps {
+  kind?: Kind;
+  title: string;
+  subtitle?: string;
+  /** A button at the end of the header. */
+  action?: ReactNode;
+  /** Pinned to the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+function Header({ kind, title, subtitle, action }: Omit<ScreenProps, 'children'>): ReactNode {
+  return (
+    <Row gap="md" style={[styles.header, kind !== 'page' && styles.roomyHeader]}>
+      {kind === 'page' && <IconButton label="Back" icon="chevron-left" onPress={goBack} />}
+      <Column grow>
+        {kind === 'tab' ? (
+          <Figure variant="title" role="heading">
+            {title}
+          </Figure>
+        ) : (
+          <Text
+            variant={title.length > 18 ? 'section' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        )}
+        {subtitle ? (
+          <Caption numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Caption>
+        ) : null}
+      </Column>
+      {action}
+      {kind === 'sheet' && <IconButton label="Close" icon="x" onPress={goBack} />}
+    </Row>
+  );
+}
+
+/** The backdrop, the header and the pinned footer. Its child is whatever scrolls between them. */
+export function Screen({ kind = 'page', footer, children, ...header }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  // A sheet already starts below the status bar.
+  const paddingTop = kind === 'sheet' ? 0 : insets.top;
+  return (
+    <LinearGradient
+      colors={colours.backdrop}
+      locations={[0, 0.56, 1]}
+      start={{ x: 0.15, y: 0 }}
+      end={{ x: 0.85, y: 1 }}
+      style={styles.backdrop}
+    >
+      <View style={[styles.column, { paddingTop }]}>
+        <Header kind={kind} {...header} />
+        {children}
+        {footer ? (
+          <KeyboardStickyView offset={{ opened: insets.bottom }}>
+            <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </LinearGradient>
+  );
+}
+
+/** The gutters of scrolling content, with room at its end for the home bar and the tab bar. */
+export function useContentStyle(kind: Kind = 'page'): StyleProp<ViewStyle> {
+  const { bottom } = useSafeAreaInsets();
+  return [styles.content, { paddingBottom: bottom + (kind === 'tab' ? TAB_BAR_CLEARANCE : space.xl) }];
+}
+
+export function ScrollScreen({ children, ...screen }: ScreenProps): ReactNode {
+  const contentStyle = useContentStyle(screen.kind);
+  return (
+    <Screen {...screen}>
+      <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: 560 },
+  header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  roomyHeader: { paddingTop: space.lg },
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    gap: space.sm,
+    backgroundColor: colours.backdrop[2],
+    borderTopWidth: 1,
+    borderTopColor: colours.white,
+  },
+});

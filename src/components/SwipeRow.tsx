@@ -1,0 +1,71 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+  SwipeDirection,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { colours, radii, space, type Tone, tones } from '@/theme';
+
+import { Touch } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Caption } from './Text';
+
+function Underlay({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }): ReactNode {
+  return (
+    <View aria-hidden style={[styles.underlay, { backgroundColor: tones[tone].wash }]}>
+      <Icon name={icon} tone={tone} />
+      <Caption tone={tone}>{label}</Caption>
+    </View>
+  );
+}
+
+const editUnderlay = (): ReactNode => <Underlay label="Edit" icon="edit-2" tone="accent" />;
+const deleteUnderlay = (): ReactNode => <Underlay label="Delete" icon="trash-2" tone="loss" />;
+
+interface SwipeRowProps {
+  onEdit(): void;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+/** Swipe right to edit, left to delete. A tap opens the editor, which can also delete. */
+export function SwipeRow({ onEdit, onDelete, children }: SwipeRowProps): ReactNode {
+  const row = useRef<SwipeableMethods>(null);
+  // A browser ends a drag with a click, which is no tap.
+  const isSwiping = useRef(false);
+
+  return (
+    <Swipeable
+      ref={row}
+      containerStyle={styles.container}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={editUnderlay}
+      renderRightActions={deleteUnderlay}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableWillOpen={(direction) => {
+        row.current?.close();
+        (direction === SwipeDirection.RIGHT ? onEdit : onDelete)();
+      }}
+    >
+      <View style={styles.face}>
+        <Touch
+          accessibilityHint="Edit or delete"
+          onPress={() => isSwiping.current || onEdit()}
+          style={styles.content}
+        >
+          {children}
+        </Touch>
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderRadius: radii.tile },
+  face: { backgroundColor: colours.white },
+  content: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
+  underlay: { width: 88, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,84 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { colours, fonts, space, tones, typeScale } from '@/theme';
+
+import { Text } from '../Text';
+import { Field, type FieldProps } from './Field';
+import { focusedBox, inputBox, invalidBox } from './inputBox';
+
+interface TextFieldProps
+  extends FieldProps, Pick<TextInputProps, 'inputMode' | 'placeholder' | 'multiline' | 'onSubmitEditing'> {
+  value: string;
+  onChangeText(text: string): void;
+  unit?: string;
+  isLarge?: boolean;
+  /** Shows a problem as it is typed, not on leaving the field. */
+  isUrgent?: boolean;
+}
+
+export function TextField({
+  label,
+  hint,
+  problem,
+  unit,
+  isLarge,
+  isUrgent,
+  ...input
+}: TextFieldProps): ReactNode {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      problem={problem}
+      isSettled={isUrgent || (!isFocused && input.value !== '')}
+    >
+      {(isInvalid) => (
+        <View style={[inputBox, isFocused && focusedBox, isInvalid && invalidBox]}>
+          <TextInput
+            aria-label={label}
+            accessibilityHint={isInvalid ? problem : hint}
+            autoCorrect={input.multiline === true}
+            autoComplete="off"
+            placeholderTextColor={tones.quiet.text}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            {...input}
+            style={[styles.input, isLarge && styles.large]}
+          />
+          {unit ? (
+            <Text variant="strong" tone="accent" style={styles.unit}>
+              {unit}
+            </Text>
+          ) : null}
+        </View>
+      )}
+    </Field>
+  );
+}
+
+export function AmountField(props: TextFieldProps): ReactNode {
+  return <TextField inputMode="decimal" unit="$" {...props} />;
+}
+
+export function DaysField(props: TextFieldProps): ReactNode {
+  return <TextField inputMode="numeric" unit="days" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    fontFamily: fonts.regular,
+    fontSize: typeScale.body.fontSize,
+    color: colours.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  large: { fontFamily: fonts.semibold, fontSize: typeScale.heading.fontSize },
+  unit: { flexShrink: 0 },
+});

@@ -1,0 +1,121 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/Figure';
+import { Card, Column, Row, Section } from '@/components/layout';
+import { Caption } from '@/components/Text';
+import { Decimal } from '@/domain/money';
+import type { DayClose } from '@/engine';
+import { dayName } from '@/format/dates';
+import { money, plainMoney } from '@/format/money';
+import { counted } from '@/format/words';
+import { space } from '@/theme';
+
+import type { ChallengeProps } from '../shared/forChallenge';
+import { CurveDrawing, type CurveSymbol, Swatch } from './CurveDrawing';
+import { CHART_HEIGHT, layOutCurve } from './curveLayout';
+
+function Reading({
+  label,
+  value,
+  symbol,
+}: {
+  label: string;
+  value: string;
+  symbol?: CurveSymbol;
+}): ReactNode {
+  return (
+    <Column grow>
+      {symbol ? <Key symbol={symbol} text={label} /> : <Caption>{label}</Caption>}
+      <Figure variant="strong">{value}</Figure>
+    </Column>
+  );
+}
+
+function Key({ symbol, text }: { symbol: CurveSymbol; text: string }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Swatch symbol={symbol} />
+      <Caption>{text}</Caption>
+    </Row>
+  );
+}
+
+export function EquityCurve({ challenge: { rules, startDate }, standing, now }: ChallengeProps): ReactNode {
+  const { days, startingFloor, targetBalance, lockedOn, breach } = standing;
+  const [width, setWidth] = useState(0);
+  // Tied to the days that it was made on, so that a change brings the reading back to the latest day.
+  const [touch, setTouch] = useState<{ days: DayClose[]; index: number } | null>(null);
+
+  const chart = useMemo(() => {
+    const start = { date: startDate, balance: new Decimal(rules.accountSize), floor: startingFloor };
+    const indexOf = (date: string | null | undefined): number =>
+      date ? days.findIndex((day) => day.date === date) + 1 : -1;
+    return {
+      start,
+      points: [start, ...days],
+      target: targetBalance.toNumber(),
+      lockAt: indexOf(lockedOn),
+      breachAt: indexOf(breach?.date),
+    };
+  }, [days, startDate, rules.accountSize, startingFloor, targetBalance, lockedOn, breach]);
+
+  const curve = useMemo(() => {
+    const marked = [chart.lockAt, chart.breachAt].filter((index) => index >= 0);
+    return width > 0 ? layOutCurve(chart.points, chart.target, marked, width) : null;
+  }, [chart, width]);
+
+  const readAt = touch?.days === days ? touch.index : days.length;
+  const read = chart.points[readAt] ?? chart.start;
+  const follow = ({ nativeEvent }: GestureResponderEvent): void => {
+    if (curve) setTouch({ days, index: curve.indexAt(nativeEvent.locationX) });
+  };
+
+  const description =
+    `Equity curve over ${counted(days.length, 'logged day')}: the balance goes from ${money(chart.start.balance)} to ` +
+    `${money(standing.balance)} and the floor from ${money(startingFloor)} to ${money(standing.floor)}, with the target at ` +
+    `${money(targetBalance)}. Day history lists every day.`;
+
+  return (
+    <Section title="Equity curve">
+      <Card>
+        <Row accessible testID="curve-reading">
+          <Reading label="Day" value={readAt === 0 ? 'Start' : dayName(read.date, now)} />
+          <Reading symbol="balance" label="Balance" value={money(read.balance)} />
+          <Reading symbol="floor" label="Floor" value={money(read.floor)} />
+        </Row>
+        <View
+          accessible
+          role="img"
+          aria-label={description}
+          // A browser reports no width for a screen that is covered; the last width still holds.
+          onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={follow}
+          onResponderMove={follow}
+          style={styles.chart}
+        >
+          <View style={styles.untouchable}>
+            {curve && <CurveDrawing {...chart} curve={curve} width={width} readAt={readAt} />}
+          </View>
+        </View>
+        <Row wrap style={styles.legend}>
+          <Key symbol="target" text={`Target ${plainMoney(targetBalance)}`} />
+          {lockedOn !== null && <Key symbol="lock" text={`Floor locked ${dayName(lockedOn, now)}`} />}
+          {breach && <Key symbol="breach" text={`Breach ${dayName(breach.date, now)}`} />}
+        </Row>
+        <Caption>
+          {days[0]
+            ? `${counted(days.length, 'day')} from ${dayName(days[0].date, now)}. Touch a day to read it.`
+            : 'Log your first day to start the curve.'}
+        </Caption>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  untouchable: { pointerEvents: 'none' },
+  legend: { columnGap: space.lg, rowGap: space.xs },
+});

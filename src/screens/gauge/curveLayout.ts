@@ -1,0 +1,82 @@
+// Chart coordinates: the one place where money becomes floating point.
+import type { DayClose } from '@/engine';
+import { plainMoney } from '@/format/money';
+
+export const CHART_HEIGHT = 190;
+const MARGIN = 10;
+const MOST_GRID_STEPS = 5;
+const LABEL_GLYPH_WIDTH = 6.6;
+const PIXELS_PER_BUCKET = 3;
+
+export interface Curve {
+  left: number;
+  right: number;
+  x(index: number): number;
+  y(amount: number): number;
+  indexAt(x: number): number;
+  grid: { y: number; label: string }[];
+  balancePath: string;
+  fillPath: string;
+  floorPath: string;
+}
+
+/** The indices to draw: the ends, the marked ones, and each bucket's lowest and highest. */
+export function thin(values: number[], buckets: number, marked: number[]): number[] {
+  const kept = new Set([0, values.length - 1, ...marked]);
+  const size = Math.ceil(values.length / buckets);
+  for (let start = 0; start < values.length; start += size) {
+    const bucket = values.slice(start, start + size);
+    kept.add(start + bucket.indexOf(Math.min(...bucket)));
+    kept.add(start + bucket.indexOf(Math.max(...bucket)));
+  }
+  return [...kept].sort((first, second) => first - second);
+}
+
+/** Whole-dollar levels, a round step apart. */
+function gridLevels(low: number, high: number): number[] {
+  let step = 1;
+  for (let turn = 0; (high - low) / step > MOST_GRID_STEPS; turn += 1) step *= turn % 3 === 1 ? 2.5 : 2;
+  const first = Math.ceil(low / step);
+  return Array.from({ length: Math.floor(high / step) - first + 1 }, (_, index) => (first + index) * step);
+}
+
+/** The scale always spans the floor and the target, so that a quiet week looks quiet. */
+export function layOutCurve(points: DayClose[], target: number, marked: number[], width: number): Curve {
+  const balances = points.map(({ balance }) => balance.toNumber());
+  const drawn = thin(balances, Math.max(1, Math.floor(width / PIXELS_PER_BUCKET)), marked).map((index) => ({
+    index,
+    balance: balances[index] ?? 0,
+    floor: points[index]?.floor.toNumber() ?? 0,
+  }));
+
+  const levels = [target, ...drawn.flatMap(({ balance, floor }) => [balance, floor])];
+  const [low, high] = [Math.min(...levels), Math.max(...levels)];
+  const y = (amount: number): number =>
+    MARGIN + ((high - amount) / (high - low)) * (CHART_HEIGHT - 2 * MARGIN);
+  const grid = gridLevels(low, high).map((level) => ({ y: y(level), label: plainMoney(String(level)) }));
+
+  // Labels have a gutter of their own, so they cover nothing.
+  const left = MARGIN;
+  const right = width - MARGIN - LABEL_GLYPH_WIDTH * Math.max(0, ...grid.map(({ label }) => label.length));
+  const steps = Math.max(1, points.length - 1);
+  const x = (index: number): number => left + (index / steps) * (right - left);
+
+  const balanceLine = drawn
+    .map(({ index, balance }) => `${x(index).toFixed(1)},${y(balance).toFixed(1)}`)
+    .join('L');
+  const floorSteps = drawn
+    .map(({ index, floor }) => `H${x(index).toFixed(1)}V${y(floor).toFixed(1)}`)
+    .join('');
+  return {
+    left,
+    right,
+    x,
+    y,
+    indexAt: (at) =>
+      Math.min(points.length - 1, Math.max(0, Math.round(((at - left) / (right - left)) * steps))),
+    grid,
+    balancePath: `M${balanceLine}H${right}`,
+    fillPath: `M${balanceLine}H${right}V${CHART_HEIGHT}H${left}Z`,
+    floorPath: `M${left},${y(drawn[0]?.floor ?? low)}${floorSteps}H${right}`,
+  };
+}

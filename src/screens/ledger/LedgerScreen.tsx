@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/layout';
+import { Screen, useContentStyle } from '@/components/Screen';
+import { SwipeRow } from '@/components/SwipeRow';
+import { Caption, Text } from '@/components/Text';
+import { byDate } from '@/domain/dates';
+import { cashFlowOf } from '@/domain/ledger';
+import { dayName } from '@/format/dates';
+import { signedMoney } from '@/format/money';
+import { LEDGER_NAMES } from '@/format/words';
+import { useStore } from '@/state/StoreContext';
+import { space } from '@/theme';
+
+import type { ChallengeProps } from '../shared/forChallenge';
+import { openPage } from '../shared/navigation';
+import { NetRow } from '../shared/NetRow';
+import { amountTone } from '../shared/stateLook';
+import { useDeleteItem } from './useDeleteItem';
+
+export function LedgerScreen({ challenge, now }: ChallengeProps): ReactNode {
+  const { ledger } = useStore().records;
+  const contentStyle = useContentStyle();
+  const deleteItem = useDeleteItem();
+  const items = ledger
+    .filter(({ challengeId }) => challengeId === challenge.id)
+    .sort(byDate)
+    .reverse();
+  const add = (): void => openPage(challenge.id, 'ledger-item');
+
+  return (
+    <Screen
+      title="Payouts and costs"
+      subtitle={challenge.firmName}
+      footer={items.length > 0 && <Button icon="plus" label="Add item" onPress={add} />}
+    >
+      <FlatList
+        data={items}
+        renderItem={({ item }) => (
+          <SwipeRow
+            onEdit={() => openPage(challenge.id, 'ledger-item', { item: item.id })}
+            onDelete={() => deleteItem(item)}
+          >
+            <Row wrap spread>
+              <Text variant="strong">{LEDGER_NAMES[item.type]}</Text>
+              <Text variant="strong" tone={amountTone(cashFlowOf(item))}>
+                {signedMoney(cashFlowOf(item))}
+              </Text>
+            </Row>
+            <Caption>{[dayName(item.date, now), item.note].filter(Boolean).join(' · ')}</Caption>
+          </SwipeRow>
+        )}
+        ListHeaderComponent={<NetRow label="Net for this challenge" ledger={items} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="credit-card"
+            title="Nothing recorded"
+            hint="Add fees, resets, payouts and refunds to see your real net."
+            action="Add item"
+            onPress={add}
+          />
+        }
+        contentContainerStyle={[contentStyle, { gap: space.sm }]}
+      />
+    </Screen>
+  );
+}

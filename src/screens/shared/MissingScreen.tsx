@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollScreen } from '@/components/Screen';
+
+export function MissingScreen({ what = 'page' }: { what?: string }): ReactNode {
+  return (
+    <ScrollScreen title="Not found">
+      <EmptyState
+        icon="help-circle"
+        title={`This ${what} no longer exists`}
+        hint="It may have been deleted, or the link may be wrong."
+        action="Back to challenges"
+        onPress={() => router.dismissTo('/')}
+      />
+    </ScrollScreen>
+  );
+}
