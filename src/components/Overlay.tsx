@@ -10,7 +10,9 @@ export interface OverlayProps {
 
 /** Covers its parent. It is no native Modal, because iOS drops one that opens as a sheet or a picker closes. */
 export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   useEffect(() => {
     if (!onDismiss) return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {

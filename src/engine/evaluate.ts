@@ -41,13 +41,14 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
 
   const net = balance.minus(rules.accountSize);
   const profit = assessProfit(rules, net, history.winningDays);
+  const daysNeeded = Math.max(0, facts.rules.minDays - daysTraded);
   const blockers = blockersOf({
     breached: breach !== null,
     timeIsUp: deadlines.timeIsUp,
     loggedAfterLastDay:
       lastLogged !== undefined && deadlines.lastDay !== null && lastLogged > deadlines.lastDay,
     targetReached: net.gte(rules.profitTarget),
-    enoughDays: daysTraded >= facts.rules.minDays,
+    enoughDays: daysNeeded === 0,
     consistent: profit.consistencyOk !== false,
   });
 
@@ -68,6 +69,7 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     targetBalance: rules.accountSize.plus(rules.profitTarget),
     targetProgress: profit.countedProfit.div(rules.profitTarget).clamp(0, 1),
     daysTraded,
+    daysNeeded,
     ...profit,
     blockers,
     ...deadlines,

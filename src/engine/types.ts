@@ -73,6 +73,8 @@ export interface Standing {
   countedProfit: Decimal;
   targetProgress: Decimal;
   daysTraded: number;
+  /** Trading days still to go. */
+  daysNeeded: number;
   bestDay: Decimal;
   bestDayLimit: Decimal | null;
   consistencyOk: boolean | null;

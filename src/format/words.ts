@@ -49,10 +49,10 @@ export function statusName(challenge: Challenge): string {
   return [...statuses].map((status) => STATUS_NAMES[status]).join(' · ');
 }
 
-/** "100K · Phase 1 · 2-Step" */
+/** "100K · 2-Step · Phase 1" */
 export function planName(accountSize: string, plan: PresetPlan | undefined): string {
-  const phase = plan && hasPhases(plan) && `Phase\u00a0${plan.phase}`;
-  return [sizeName(accountSize), phase, plan?.programme].filter(Boolean).join(' · ');
+  const phase = plan && hasPhases(plan) && `Phase ${plan.phase}`;
+  return [sizeName(accountSize), plan?.programme, phase].filter(Boolean).join(' · ');
 }
 
 export function challengeSubtitle({ nickname, rules, planId }: Challenge): string {

@@ -58,7 +58,7 @@ export function ChoiceField<Value>({
                   { backgroundColor: tones[tone][isChosen ? 'text' : 'wash'] },
                 ]}
               >
-                {isChosen && <Icon name="check" tone="inverse" size={16} />}
+                {isChosen && fills && <Icon name="check" tone="inverse" size={16} />}
                 <Text variant="label" tone={isChosen ? 'inverse' : tone}>
                   {label}
                 </Text>

@@ -48,7 +48,9 @@ export function FormScreen({ refusals, page, children, ...screen }: FormScreenPr
   useEffect(() => {
     hasRevealed.current = false;
   }, [refusals]);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [page]);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [page]);
 
   return (
     <Screen {...screen}>

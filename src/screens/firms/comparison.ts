@@ -1,7 +1,14 @@
 import { Decimal, decimalOrNull } from '@/domain/money';
-import type { Plan } from '@/domain/plan';
-import { DRAWDOWN_NAMES } from '@/format/words';
+import type { DrawdownType, Plan } from '@/domain/plan';
+
 import type { FirmPreset } from '@/presets';
+
+const SHORT_NAMES: Record<DrawdownType, string> = {
+  static: 'Static',
+  eodTrailing: 'EOD trail',
+  intradayTrailing: 'Intraday',
+  locking: 'Locking',
+};
 
 function dailyPercent({ dailyLoss, dailyBasis, accountSize }: Plan): Decimal | null {
   const limit = decimalOrNull(dailyLoss);
@@ -25,7 +32,7 @@ export function comparisonOf({ plans }: FirmPreset): { label: string; value: str
   return [
     {
       label: 'Drawdown',
-      value: [...new Set(rules.map(({ drawdownType }) => DRAWDOWN_NAMES[drawdownType]))].join(', '),
+      value: [...new Set(rules.map(({ drawdownType }) => SHORT_NAMES[drawdownType]))].join(', '),
     },
     { label: 'Daily limit', value: spanOf(rules.map(dailyPercent)) },
     { label: 'Consistency', value: spanOf(rules.map(({ consistencyPct }) => decimalOrNull(consistencyPct))) },

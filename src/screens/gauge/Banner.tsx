@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
-import { Caption, Text } from '@/components/Text';
+import { Text } from '@/components/Text';
 import type { Standing } from '@/engine';
 import { dayName } from '@/format/dates';
 import { money } from '@/format/money';
@@ -19,55 +19,47 @@ interface Message {
   title: string;
   detail: string;
   colour: string;
+  isLight?: boolean;
+  /** The challenge cannot go on. */
   isFinal?: boolean;
 }
 
+function warningFor({ warnedBy, buffer, headroom }: Standing): Pick<Message, 'title' | 'detail'> {
+  const left = warnedBy.map((limit) =>
+    limit === 'daily' && buffer ? `${money(buffer)} of buffer` : `${money(headroom)} of headroom`,
+  );
+  const limits = warnedBy.map((limit) => `the ${LIMIT_NAMES[limit]}`);
+  return { title: `Close to ${limits.join(' and ')}`, detail: `Only ${left.join(' and ')} left.` };
+}
+
 function messageFor(standing: Standing, now: Date): Message | null {
-  const { state, breach, lastDay, warnedBy, buffer, headroom } = standing;
+  const { state, breach, lastDay } = standing;
   if (breach) {
-    const detail = `The ${LIMIT_NAMES[breach.rule]} was hit on ${dayName(breach.date, now)}.`;
-    return {
-      testID: 'breach-banner',
-      icon: 'x-octagon',
-      title: 'Breached',
-      detail,
-      colour: colours.breach,
-      isFinal: true,
+    const words = {
+      title: `Breached ${dayName(breach.date, now)}`,
+      detail: `You hit the ${LIMIT_NAMES[breach.rule]}.`,
     };
+    return { ...words, testID: 'breach-banner', icon: 'x-octagon', colour: colours.breach, isFinal: true };
   }
   if (state === 'expired' && lastDay) {
-    const detail = `The last day was ${dayName(lastDay, now)}.`;
-    return {
-      testID: 'expired-banner',
-      icon: 'clock',
-      title: 'Time has run out',
-      detail,
-      colour: colours.breach,
-      isFinal: true,
-    };
+    const words = { title: 'Time has run out', detail: `It ended ${dayName(lastDay, now)}.` };
+    return { ...words, testID: 'expired-banner', icon: 'clock', colour: colours.breach, isFinal: true };
   }
   if (state === 'paused') {
-    const detail = 'You hit the daily loss limit. The account is still open.';
+    const words = { title: 'Done for today', detail: 'You hit the daily loss limit.' };
     return {
+      ...words,
       testID: 'pause-banner',
       icon: 'pause-circle',
-      title: 'Done for today',
-      detail,
-      colour: tones.warning.text,
+      colour: tones.warning.fill,
+      isLight: true,
     };
   }
   if (state !== 'warning') return null;
-
-  const left = warnedBy.map(
-    (limit) => `${money((limit === 'daily' && buffer) || headroom)} to the ${LIMIT_NAMES[limit]}`,
-  );
-  const [onlyLimit] = warnedBy.length === 1 ? warnedBy : [];
-  const title = onlyLimit ? `Close to the ${LIMIT_NAMES[onlyLimit]}` : 'Close to both limits';
   return {
+    ...warningFor(standing),
     testID: 'warning-banner',
     icon: 'alert-triangle',
-    title,
-    detail: `${left.join(', ')}.`,
     colour: tones.loss.text,
   };
 }
@@ -82,6 +74,7 @@ export function Banner({
   const message = messageFor(standing, now);
   if (!message || !(isLive || message.isFinal)) return null;
 
+  const ink = message.isLight ? undefined : 'inverse';
   const offersFailing = isLive && message.isFinal;
   return (
     <Row
@@ -91,12 +84,14 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: message.colour }]}
     >
-      <Icon name={message.icon} tone="inverse" size={22} />
+      <Icon name={message.icon} tone={ink} size={22} />
       <Column grow>
-        <Text variant="strong" tone="inverse">
+        <Text variant="strong" tone={ink}>
           {message.title}
         </Text>
-        <Caption tone="inverse">{message.detail}</Caption>
+        <Text variant="caption" tone={ink}>
+          {message.detail}
+        </Text>
       </Column>
       {offersFailing && (
         <Button small kind="white" label="Mark failed" onPress={onMarkFailed} style={styles.button} />

@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
+import { ActionRow } from '@/components/ActionRow';
 import { Figure } from '@/components/Figure';
-import { Card, Column, Row, Section } from '@/components/layout';
-import { Caption } from '@/components/Text';
+import { Card, Column, Divider, Row, Section } from '@/components/layout';
+import { Caption, Text } from '@/components/Text';
 import { Decimal } from '@/domain/money';
 import type { DayClose } from '@/engine';
 import { dayName } from '@/format/dates';
@@ -12,21 +13,14 @@ import { counted } from '@/format/words';
 import { space } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
+import { openPage } from '../shared/navigation';
 import { CurveDrawing, type CurveSymbol, Swatch } from './CurveDrawing';
 import { CHART_HEIGHT, layOutCurve } from './curveLayout';
 
-function Reading({
-  label,
-  value,
-  symbol,
-}: {
-  label: string;
-  value: string;
-  symbol?: CurveSymbol;
-}): ReactNode {
+function Reading({ label, value, symbol }: { label: string; value: string; symbol: CurveSymbol }): ReactNode {
   return (
     <Column grow>
-      {symbol ? <Key symbol={symbol} text={label} /> : <Caption>{label}</Caption>}
+      <Key symbol={symbol} text={label} />
       <Figure variant="strong">{value}</Figure>
     </Column>
   );
@@ -41,7 +35,11 @@ function Key({ symbol, text }: { symbol: CurveSymbol; text: string }): ReactNode
   );
 }
 
-export function EquityCurve({ challenge: { rules, startDate }, standing, now }: ChallengeProps): ReactNode {
+export function EquityCurve({
+  challenge: { id, rules, startDate },
+  standing,
+  now,
+}: ChallengeProps): ReactNode {
   const { days, startingFloor, targetBalance, lockedOn, breach } = standing;
   const [width, setWidth] = useState(0);
   // Tied to the days that it was made on, so that a change brings the reading back to the latest day.
@@ -67,6 +65,8 @@ export function EquityCurve({ challenge: { rules, startDate }, standing, now }: 
 
   const readAt = touch?.days === days ? touch.index : days.length;
   const read = chart.points[readAt] ?? chart.start;
+  const nameOf = (index: number): string =>
+    index === 0 ? 'Start' : dayName(days[index - 1]?.date ?? startDate, now);
   const follow = ({ nativeEvent }: GestureResponderEvent): void => {
     if (curve) setTouch({ days, index: curve.indexAt(nativeEvent.locationX) });
   };
@@ -79,11 +79,16 @@ export function EquityCurve({ challenge: { rules, startDate }, standing, now }: 
   return (
     <Section title="Equity curve">
       <Card>
-        <Row accessible testID="curve-reading">
-          <Reading label="Day" value={readAt === 0 ? 'Start' : dayName(read.date, now)} />
-          <Reading symbol="balance" label="Balance" value={money(read.balance)} />
-          <Reading symbol="floor" label="Floor" value={money(read.floor)} />
-        </Row>
+        <Column accessible gap="xs" testID="curve-reading">
+          <Row wrap spread>
+            <Text variant="label">{nameOf(readAt)}</Text>
+            <Caption>{days.length > 0 ? 'Touch a day to read it' : 'Log a day to start the curve'}</Caption>
+          </Row>
+          <Row>
+            <Reading symbol="balance" label="Balance" value={money(read.balance)} />
+            <Reading symbol="floor" label="Floor" value={money(read.floor)} />
+          </Row>
+        </Column>
         <View
           accessible
           role="img"
@@ -99,16 +104,22 @@ export function EquityCurve({ challenge: { rules, startDate }, standing, now }: 
             {curve && <CurveDrawing {...chart} curve={curve} width={width} readAt={readAt} />}
           </View>
         </View>
+        <Row spread aria-hidden style={[styles.dates, { width: curve?.right }]}>
+          <Caption>{dayName(startDate, now)}</Caption>
+          {days.length > 0 && <Caption>{nameOf(days.length)}</Caption>}
+        </Row>
         <Row wrap style={styles.legend}>
           <Key symbol="target" text={`Target ${plainMoney(targetBalance)}`} />
           {lockedOn !== null && <Key symbol="lock" text={`Floor locked ${dayName(lockedOn, now)}`} />}
           {breach && <Key symbol="breach" text={`Breach ${dayName(breach.date, now)}`} />}
         </Row>
-        <Caption>
-          {days[0]
-            ? `${counted(days.length, 'day')} from ${dayName(days[0].date, now)}. Touch a day to read it.`
-            : 'Log your first day to start the curve.'}
-        </Caption>
+        <Divider />
+        <ActionRow
+          icon="list"
+          label="Day history"
+          detail={counted(days.length, 'logged day')}
+          onPress={() => openPage(id, 'history')}
+        />
       </Card>
     </Section>
   );
@@ -116,6 +127,7 @@ export function EquityCurve({ challenge: { rules, startDate }, standing, now }: 
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
+  dates: { marginTop: -space.sm },
   untouchable: { pointerEvents: 'none' },
   legend: { columnGap: space.lg, rowGap: space.xs },
 });

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { ScrollScreen } from '@/components/Screen';
 import { challengeSubtitle } from '@/format/words';
 
 import type { ChallengeProps } from '../shared/forChallenge';
-import { openPage } from '../shared/navigation';
+
 import { ActionList } from './ActionList';
 import { Banner } from './Banner';
-import { Deadlines } from './Deadlines';
+import { StatusLines } from './StatusLines';
 import { EquityCurve } from './EquityCurve';
 import { FinalHero, LiveHero } from './Hero';
 import { PassCard } from './PassCard';
@@ -22,16 +22,15 @@ export function GaugeScreen(props: ChallengeProps): ReactNode {
 
   return (
     <ScrollScreen
+      // A new status starts the screen from the top, where the outcome is.
+      key={challenge.status}
       title={challenge.firmName}
       subtitle={challengeSubtitle(challenge)}
-      action={
-        <IconButton label="Logged days" icon="list" onPress={() => openPage(challenge.id, 'history')} />
-      }
-      footer={<Button label={main.label} icon={main.icon} onPress={main.onPress} />}
+      footer={main && <Button label={main.label} icon={main.icon} onPress={main.onPress} />}
     >
       <Banner {...props} onMarkFailed={markFailed} />
       {isLive ? <LiveHero {...props} /> : <FinalHero {...props} />}
-      {isLive && <Deadlines {...props} />}
+      {isLive && <StatusLines {...props} />}
       <EquityCurve {...props} />
       <PassCard {...props} />
       <Workings {...props} />

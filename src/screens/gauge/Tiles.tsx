@@ -34,8 +34,8 @@ export function StatTile({ label, value, tone, testID, children }: StatTileProps
 
 /** Grey once trading has stopped, so that a leftover figure does not read as room. */
 function limitTone({ warnedBy, mayTrade }: Standing, limit: Limit): Tone | undefined {
-  if (warnedBy.includes(limit)) return 'loss';
-  return mayTrade ? undefined : 'quiet';
+  if (!mayTrade) return 'quiet';
+  return warnedBy.includes(limit) ? 'warning' : undefined;
 }
 
 export function BufferTile({ standing }: { standing: Standing }): ReactNode {
@@ -61,7 +61,6 @@ export function HeadroomTile({ standing }: { standing: Standing }): ReactNode {
       testID="headroom"
     >
       Floor <Caption testID="floor">{money(standing.floor)}</Caption>
-      {standing.floorLocked && ', locked'}
     </StatTile>
   );
 }
@@ -73,6 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.md - 2,
     borderRadius: radii.tile,
-    justifyContent: 'space-between',
   },
 });

@@ -20,7 +20,7 @@ export interface Action {
 
 interface Actions {
   /** The likeliest next step, which is pinned. */
-  main: Action;
+  main: Action | null;
   others: Action[];
   markFailed(): void;
 }
@@ -63,7 +63,7 @@ export function useActions(challenge: Challenge): Actions {
 
   const all: Action[] = [
     log,
-    { label: 'Day history', icon: 'list', onPress: () => openPage(id, 'history') },
+
     { label: 'Edit rules', icon: 'edit-2', onPress: () => openPage(id, 'edit') },
     {
       label: 'Record payout',
@@ -86,6 +86,6 @@ export function useActions(challenge: Challenge): Actions {
       ));
   const main = offersNextPhase
     ? startNextPhase
-    : { active: log, passed: archive, failed: archive, archived: reopen }[status];
+    : { active: log, passed: archive, failed: archive, archived: null }[status];
   return { main, others: all.filter((action) => action !== main), markFailed: become('failed') };
 }

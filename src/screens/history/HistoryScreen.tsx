@@ -40,7 +40,7 @@ export function HistoryScreen({ challenge, entries, standing, now }: ChallengePr
       />
     </Notice>
   ) : (
-    <Caption>Tap a day to edit or delete it, or swipe: right edits, left deletes.</Caption>
+    <Caption>Tap or swipe a day to edit or delete it.</Caption>
   );
 
   return (

@@ -19,7 +19,7 @@ function hoursOf(date: string, { rules }: Challenge, now: Date): string {
   const [opens, closes] = [date, addDays(date, 1)].map((day) =>
     weekdayAndTime(dayOpensAt(day, rules.rollover), phoneUses24Hours()),
   );
-  return `${dayName(date, now)} runs from ${opens} to ${closes}, your time.`;
+  return `${dayName(date, now)} is ${opens} to ${closes}, your time.`;
 }
 
 export function DateCard({

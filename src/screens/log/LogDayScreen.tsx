@@ -60,7 +60,7 @@ export function LogDayScreen(props: ChallengeProps): ReactNode {
       footer={
         <Row>
           {saveAndContinue && (
-            <Button kind="white" label="Save and add another" onPress={saveAndContinue} style={{ flex: 2 }} />
+            <Button kind="soft" label="Save and add another" onPress={saveAndContinue} style={{ flex: 2 }} />
           )}
           <Button label="Save" onPress={form.save} style={{ flex: 1 }} />
         </Row>

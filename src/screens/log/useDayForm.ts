@@ -39,12 +39,15 @@ export interface DayForm extends Pick<DayReading, 'outlook'> {
 
 /** `openedDate` names the entry that the form was opened on. Giving that entry a free date moves it. */
 export function useDayForm(
-  { challenge, entries, now }: ChallengeProps,
+  { challenge, entries: liveEntries, now }: ChallengeProps,
   openedDate: string | undefined,
 ): DayForm {
   const { records, store } = useStore();
   const deleteEntry = useDeleteEntry();
   const shortcuts = dayShortcuts(challenge, now);
+  // Held from Save on, so that a closing sheet does not turn into an edit of the day just saved.
+  const [heldEntries, holdEntries] = useState<DayEntry[] | null>(null);
+  const entries = heldEntries ?? liveEntries;
   const entryOn = (day: string | null | undefined): DayEntry | undefined =>
     entries.find((entry) => entry.date === day);
 
@@ -87,8 +90,9 @@ export function useDayForm(
   }
 
   async function save(): Promise<void> {
+    holdEntries(entries);
     const saved = await submit();
-    if (!saved) return;
+    if (!saved) return holdEntries(null);
     form.leave();
     if (!stored) offerReview(saved);
   }

@@ -35,7 +35,7 @@ export function Paywall({ onUnlocked }: { onUnlocked?(): void }): ReactNode {
           <Row>
             <Button
               small
-              kind="white"
+              kind="soft"
               label="Restore"
               busy={busy === 'restore'}
               onPress={restore}
@@ -43,7 +43,7 @@ export function Paywall({ onUnlocked }: { onUnlocked?(): void }): ReactNode {
             />
             <Button
               small
-              kind="white"
+              kind="soft"
               label="Cancel"
               onPress={() => router.dismissTo('/')}
               style={{ flex: 1 }}

@@ -35,7 +35,9 @@ const withDialogs = ({ children }: { children: ReactNode }): ReactElement => (
 
 function Navigator(): ReactNode {
   const { records, store } = useStore();
-  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
   return (
     <DialogFrame
       isRequired

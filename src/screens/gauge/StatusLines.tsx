@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { nextRollover } from '@/engine';
+import { nextRollover, type Standing } from '@/engine';
 import { dayName, upcomingTime } from '@/format/dates';
 import { phoneUses24Hours } from '@/format/device';
+import { money } from '@/format/money';
 import { counted } from '@/format/words';
 
 import type { ChallengeProps } from '../shared/forChallenge';
@@ -33,7 +34,17 @@ function Line({
   );
 }
 
-export function Deadlines({ challenge, standing, now }: ChallengeProps): ReactNode {
+function passSummary({ blockers, profitNeeded, daysNeeded }: Standing): string {
+  if (blockers.length === 0) return 'Your logged figures meet every condition for a pass.';
+  const left = [
+    profitNeeded.gt(0) && `${money(profitNeeded)} more profit`,
+    daysNeeded > 0 && counted(daysNeeded, 'more trading day'),
+  ];
+  return `To pass: ${left.filter(Boolean).join(' and ')}.`;
+}
+
+/** The quiet lines under the hero: the day's reset, the deadlines and the distance to a pass. */
+export function StatusLines({ challenge, standing, now }: ChallengeProps): ReactNode {
   const { lastDay, daysLeft, tradeBy, daysLeftToTrade, breach, timeIsUp } = standing;
   if (breach || timeIsUp) return null;
 
@@ -45,7 +56,7 @@ export function Deadlines({ challenge, standing, now }: ChallengeProps): ReactNo
         <Line
           icon="calendar"
           daysLeft={daysLeft}
-          text={`${counted(daysLeft, 'day')} left, with today. The last is ${dayName(lastDay, now)}.`}
+          text={`${counted(daysLeft, 'day')} left, today included. Ends ${dayName(lastDay, now)}.`}
         />
       )}
       {tradeBy !== null && daysLeftToTrade !== null && (
@@ -59,6 +70,7 @@ export function Deadlines({ challenge, standing, now }: ChallengeProps): ReactNo
           }
         />
       )}
+      <Line icon="flag" text={passSummary(standing)} />
     </Column>
   );
 }

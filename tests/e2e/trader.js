@@ -1,0 +1,163 @@
+// Drives the app as a trader does: by roles and visible words.
+import { test as base, expect } from '@playwright/test';
+
+import { documentText } from '@/storage/document';
+import { DOCUMENT_KEY } from '@/storage/documentStorage';
+
+import { NOW } from '../support/scenes';
+
+export { expect };
+
+class Trader {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** `stored` is records or raw text, put in storage once, before the first launch. */
+  async launch({ stored, path = '/', now = NOW } = {}) {
+    await this.page.clock.install({ time: new Date(now) });
+    if (stored) {
+      const text = typeof stored === 'string' ? stored : documentText(stored);
+      await this.page.goto('/metadata.json');
+      await this.page.evaluate(([key, value]) => localStorage.setItem(key, value), [DOCUMENT_KEY, text]);
+    }
+    await this.page.goto(path);
+    if (!stored?.settings) await this.tap('I understand');
+  }
+
+  /** As when the app comes back to the foreground at another time. */
+  async returnAt(time) {
+    await this.page.clock.setSystemTime(new Date(time));
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
+  storedText = () => this.page.evaluate((key) => localStorage.getItem(key), DOCUMENT_KEY);
+  stored = async () => JSON.parse(await this.storedText());
+
+  button = (name) => this.page.getByRole('button', { name, exact: true });
+  option = (name) => this.page.getByRole('radio', { name, exact: true });
+  field = (label) => this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  text = (words) => this.page.getByText(words).filter({ visible: true }).first();
+  figure = (testId) => this.page.getByTestId(testId).filter({ visible: true });
+
+  tap = (name) => this.button(name).click();
+  answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  openTab = (name) => this.page.getByRole('tab', { name }).click();
+  sees = (words) => expect(this.text(words)).toBeVisible();
+
+  async choose(...names) {
+    for (const name of names) await this.option(name).click();
+  }
+
+  async fill(fields) {
+    for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
+  }
+
+  async seesFigures(figures) {
+    for (const [testId, value] of Object.entries(figures))
+      await expect(this.figure(testId)).toHaveText(value);
+  }
+
+  async saveAndReturn() {
+    await this.tap('Save');
+    await expect(this.button('Save')).toBeHidden();
+  }
+
+  async createPreset(firm, choices, fields = {}) {
+    await this.tap('New challenge');
+    await this.tap(firm);
+    await this.choose(...choices);
+    await this.fill(fields);
+    await this.saveAndReturn();
+  }
+
+  async createCustom(drawdownType, fields) {
+    await this.tap('New challenge');
+    await this.tap('Custom');
+    await this.choose(drawdownType);
+    await this.fill({
+      'Firm name': 'Own rules',
+      'Account size': '50000',
+      'Max drawdown': '2000',
+      'Profit target': '3000',
+      ...fields,
+    });
+    await this.saveAndReturn();
+  }
+
+  async enter(amount, fields = {}) {
+    await this.fill(fields);
+    await this.choose(amount < 0 ? 'Loss' : 'Profit');
+    await this.fill({ [AMOUNT]: String(Math.abs(amount)) });
+  }
+
+  async log(amount, fields) {
+    await this.tap('Log day');
+    await this.enter(amount, fields);
+    await this.saveAndReturn();
+  }
+
+  /** Day after day from `from`, in one sheet. A day is an amount, or an amount and its other fields. */
+  async logDays(from, days) {
+    await this.tap('Log day');
+    await this.fill({ Date: from });
+    for (const [index, day] of days.entries()) {
+      if (index > 0) {
+        await this.tap('Save and add another');
+        await expect(this.field(AMOUNT)).toHaveValue('');
+      }
+      await this.enter(...[day].flat());
+    }
+    await this.saveAndReturn();
+  }
+
+  async exportBackup() {
+    const download = this.page.waitForEvent('download');
+    await this.tap('Export backup');
+    return (await download).path();
+  }
+
+  /** Takes a path or the file's bytes. */
+  async pickBackup(file) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('Restore backup');
+    await (
+      await chooser
+    ).setFiles(
+      typeof file === 'string'
+        ? file
+        : { name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from(file) },
+    );
+  }
+
+  async restore(file) {
+    await this.pickBackup(file);
+    await this.answer('Replace all data');
+    await this.answer('OK');
+  }
+}
+
+export const AMOUNT = "Whole day's total, after fees";
+
+/** Every test also fails on a console error, and on a request to any other host. */
+export const test = base.extend({
+  expectedErrors: [null, { option: true }],
+  trader: async ({ page, baseURL, expectedErrors }, run) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && faults.push(`${message.text()} ${message.location().url}`),
+    );
+    page.on(
+      'request',
+      (request) =>
+        request
+          .url()
+          .replace(/^blob:/, '')
+          .startsWith(baseURL) || faults.push(request.url()),
+    );
+    await run(new Trader(page));
+    expect(faults.filter((fault) => !expectedErrors?.test(fault))).toEqual([]);
+  },
+});

@@ -1,0 +1,168 @@
+// The real routes, under Jest's iOS and Android presets.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getDocumentAsync } from 'expo-document-picker';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { requestReview } from 'expo-store-review';
+import { Platform } from 'react-native';
+
+import { documentText } from '@/storage/document';
+import { DOCUMENT_KEY } from '@/storage/documentStorage';
+
+import { challenge, entries, records } from '../support/builders';
+import { sceneRecords } from '../support/scenes';
+
+// 22:00 on Tuesday 12 January on the phone, and the same date at every firm.
+const NOW = new Date('2027-01-12T14:00:00Z');
+const PATIENT = { timeout: 10_000 };
+
+async function launch(initialUrl, data) {
+  if (data) await AsyncStorage.setItem(DOCUMENT_KEY, documentText(data));
+  jest.useFakeTimers({ now: NOW });
+  renderRouter('./app', { initialUrl });
+  await act(async () => {});
+}
+
+const stored = async () => JSON.parse(await AsyncStorage.getItem(DOCUMENT_KEY));
+const find = (name, role = 'button') => screen.findByRole(role, { name }, PATIENT);
+const press = (element) => act(async () => void fireEvent.press(element));
+const tap = async (name, role) => press(await find(name, role));
+const seesFigure = (testId, text) =>
+  waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text), PATIENT);
+
+async function enter(sign, amount) {
+  await tap(sign, 'radio');
+  fireEvent.changeText(screen.getByLabelText("Whole day's total, after fees"), amount);
+}
+
+async function log(sign, amount) {
+  await tap('Log day');
+  await enter(sign, amount);
+  await tap('Save');
+}
+
+/** The props of the system's picker, once it is showing. */
+async function openDatePicker(label) {
+  if (Platform.OS === 'ios') return (await screen.findByLabelText(label)).props;
+  await tap(label);
+  return DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.clearAllMocks();
+});
+
+test('TopStep 50K, +500 then −500, also after a restart', async () => {
+  await launch('/');
+  await tap('I understand');
+  await tap('New challenge');
+  await tap('TopStep');
+  await tap('Trading Combine', 'radio');
+  await tap('50K', 'radio');
+  await tap('Save');
+  await tap('Log day');
+  await tap('Previous day');
+  await enter('Profit', '500');
+  await tap('Save and add another');
+  await enter('Loss', '500');
+  await tap('Save');
+  await seesFigure('room-today', '$1,500.00');
+
+  screen.unmount();
+  await launch('/');
+  await tap(/TopStep/);
+  await seesFigure('floor', '$48,500.00');
+  await seesFigure('room-today', '$1,500.00');
+  await tap('Day history');
+  expect(await screen.findByText('Balance $50,500.00')).toBeOnTheScreen();
+});
+
+test('a double tap on Save logs once and goes back once', async () => {
+  await launch('/challenge/a', records({ challenges: [challenge()] }));
+  await tap('Log day');
+  await enter('Loss', '300');
+  const save = await find('Save');
+  await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
+  await seesFigure('room-today', '$1,700.00');
+  expect(await stored()).toMatchObject({ entries: [{ closedPnl: '-300' }], settings: { loggedDayCount: 1 } });
+});
+
+test("the system's date picker offers no future day, and its answer is the date saved", async () => {
+  await launch('/challenge/a', records({ challenges: [challenge()] }));
+  await tap('Log day');
+  const picker = await openDatePicker('Date');
+  expect(picker).toMatchObject({
+    mode: 'date',
+    value: new Date(2027, 0, 12, 12),
+    maximumDate: new Date(2027, 0, 12, 12),
+  });
+  act(() => picker.onValueChange({ nativeEvent: {} }, new Date(2027, 0, 7, 0, 0)));
+  await enter('Profit', '120');
+  await tap('Save');
+  expect((await stored()).entries).toMatchObject([{ date: '2027-01-07', closedPnl: '120' }]);
+});
+
+test('a backup goes out through the share sheet and comes back through the file picker', async () => {
+  const data = sceneRecords(['ok', 'passed']);
+  await launch('/settings', data);
+  for (const times of [1, 2]) {
+    await tap('Export backup');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times));
+  }
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(uri).toBe('file:///cache/challenge-tracker-backup-2027-01-12.zip');
+  expect(options).toMatchObject({ mimeType: 'application/zip' });
+
+  screen.unmount();
+  await launch('/settings', records());
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await tap('Restore backup');
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
+  await tap('Restore backup');
+  await tap('Replace all data');
+  expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+  expect(await stored()).toEqual({ schemaVersion: 1, ...data });
+});
+
+test('a share sheet that fails is reported', async () => {
+  await launch('/settings', records());
+  shareAsync.mockRejectedValueOnce(new Error('Another share request is being processed'));
+  await tap('Export backup');
+  expect(await screen.findByText('Backup not exported')).toBeOnTheScreen();
+});
+
+describe('the review prompt', () => {
+  const fourDays = records({
+    challenges: [challenge()],
+    entries: entries(['1', '2', '3', '4']),
+    settings: { loggedDayCount: 4 },
+  });
+
+  test('follows the fifth day, and the attempt is recorded even when the system refuses', async () => {
+    requestReview.mockRejectedValueOnce(new Error('No window scene'));
+    await launch('/challenge/a', fourDays);
+    await log('Profit', '5');
+    await waitFor(() => expect(requestReview).toHaveBeenCalledTimes(1));
+    expect((await stored()).settings.lastReviewPromptAt).toMatch(/^2027-01-12/);
+  });
+
+  test('follows neither a breach nor an edit', async () => {
+    await launch('/challenge/a', fourDays);
+    await log('Loss', '2500');
+    await seesFigure('room-today', '$0.00');
+    await log('Loss', '250');
+    await seesFigure('room-today', '$1,760.00');
+    expect(requestReview).not.toHaveBeenCalled();
+  });
+});
+
+test('the firms directory opens a firm', async () => {
+  await launch('/', records());
+  await tap('Firms', 'tab');
+  await tap(/FTMO/);
+  expect(
+    await screen.findByText('Your floor is fixed at $9,000, $1,000 below the account size.'),
+  ).toBeOnTheScreen();
+});
