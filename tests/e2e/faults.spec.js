@@ -86,6 +86,7 @@ test.describe('an unexpected error', () => {
     await trader.sees('$764.50');
     await page.evaluate(() => {
       // Only the Gauge asks for the hour, to say when the day resets.
+      // eslint-disable-next-line no-extend-native -- the fault under test
       Date.prototype.getHours = () => {
         throw new Error('Provoked');
       };

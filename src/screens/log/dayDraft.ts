@@ -18,7 +18,7 @@ export interface DayDraft {
 
 export type DayProblems = Problems<keyof DayDraft | 'date'>;
 
-export function dayDraftOf(entry: DayEntry | undefined, decimalSign: string): DayDraft {
+function dayDraftOf(entry: DayEntry | undefined, decimalSign: string): DayDraft {
   const pnl = entry && new Decimal(entry.closedPnl);
   return {
     sign: !pnl || pnl.isZero() ? undefined : pnl.isPositive() ? 'profit' : 'loss',
@@ -30,10 +30,11 @@ export function dayDraftOf(entry: DayEntry | undefined, decimalSign: string): Da
   };
 }
 
-interface DayContext {
+export interface DayContext {
   challenge: Challenge;
-  /** The challenge's entries, less the one being replaced or moved. */
-  otherEntries: DayEntry[];
+  entries: DayEntry[];
+  /** The entry being replaced or moved. */
+  stored: DayEntry | undefined;
   date: string | undefined;
   today: string;
   warningPct: number;
@@ -41,6 +42,8 @@ interface DayContext {
 }
 
 export interface DayReading {
+  /** What was typed, over the stored entry. */
+  draft: DayDraft;
   problems: DayProblems;
   /** Null while there is any problem. */
   day: (DayFigures & { note: string }) | null;
@@ -48,20 +51,21 @@ export interface DayReading {
   outlook: { standing: Standing; close: Decimal } | null;
 }
 
-export function readDay(draft: DayDraft, context: DayContext): DayReading {
-  const { challenge, otherEntries, date, today, warningPct, decimalSign } = context;
+export function readDay(typed: Partial<DayDraft>, context: DayContext): DayReading {
+  const { challenge, entries, stored, date, today, warningPct, decimalSign } = context;
+  const draft = { ...dayDraftOf(stored, decimalSign), ...typed };
   const { rules } = challenge;
   const read = createFieldReader<keyof DayProblems>(decimalSign);
   const { problems } = read;
 
-  const typed = read.amount('amount', signedAmountField, draft.amount);
-  const size = typed === undefined ? undefined : new Decimal(typed).abs();
+  const amount = read.amount('amount', signedAmountField, draft.amount);
+  const size = amount === undefined ? undefined : new Decimal(amount).abs();
   if (!draft.sign && !size?.isZero()) read.refuse('sign', 'Choose Profit or Loss');
   const equityPeak = read.optionalAmount('peak', amountField, draft.peak);
   const equityLow = read.optionalAmount('low', amountField, draft.low);
   const note = read.value('note', noteField, draft.note.trim());
   if (!date || !size || problems.sign || equityPeak === undefined || equityLow === undefined) {
-    return { problems, day: null, outlook: null };
+    return { draft, problems, day: null, outlook: null };
   }
 
   const closedPnl = (draft.sign === 'loss' ? size.neg() : size).toFixed();
@@ -70,7 +74,7 @@ export function readDay(draft: DayDraft, context: DayContext): DayReading {
   const standing = evaluateChallenge({
     rules,
     startDate,
-    entries: [...otherEntries, figures],
+    entries: [...entries.filter((entry) => entry !== stored), figures],
     today,
     warningPct,
   });
@@ -85,6 +89,11 @@ export function readDay(draft: DayDraft, context: DayContext): DayReading {
   if (equityLow !== null && close.lt(equityLow)) {
     read.refuse('low', `The account's lowest value cannot be above the day's close of ${money(close)}`);
   }
-  if (problems.peak || problems.low) return { problems, day: null, outlook: null };
-  return { problems, day: note === undefined ? null : { ...figures, note }, outlook: { standing, close } };
+  if (problems.peak || problems.low) return { draft, problems, day: null, outlook: null };
+  return {
+    draft,
+    problems,
+    day: note === undefined ? null : { ...figures, note },
+    outlook: { standing, close },
+  };
 }

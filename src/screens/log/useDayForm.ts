@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { laterOf } from '@/domain/dates';
 import type { DayEntry } from '@/domain/records';
@@ -14,7 +14,7 @@ import { useStore } from '@/state/StoreContext';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { useDeleteEntry } from '../shared/useDeleteEntry';
 import { useForm } from '../shared/useForm';
-import { type DayDraft, dayDraftOf, type DayProblems, type DayReading, readDay } from './dayDraft';
+import { type DayContext, type DayDraft, type DayProblems, type DayReading, readDay } from './dayDraft';
 import { type DayShortcuts, dayShortcuts } from './dayShortcuts';
 
 export interface DayForm extends Pick<DayReading, 'outlook'> {
@@ -35,6 +35,15 @@ export interface DayForm extends Pick<DayReading, 'outlook'> {
   /** Null when there is no later day to move on to. */
   saveAndContinue: (() => Promise<void>) | null;
   remove(): Promise<void>;
+}
+
+/** Reading runs the engine over the whole history, so it waits for a change in the figures. */
+function useDayReading(typed: Partial<DayDraft>, context: DayContext): DayReading {
+  const { challenge, entries, stored, date, today, warningPct, decimalSign } = context;
+  return useMemo(
+    () => readDay(typed, { challenge, entries, stored, date, today, warningPct, decimalSign }),
+    [typed, challenge, entries, stored, date, today, warningPct, decimalSign],
+  );
 }
 
 /** `openedDate` names the entry that the form was opened on. Giving that entry a free date moves it. */
@@ -68,10 +77,10 @@ export function useDayForm(
       : dates.date('date', dateText, laterOf(shortcuts.latest, entryOn(dateText)?.date ?? ''));
 
   const stored = entryOn(date) ?? entries.find(({ id }) => id === openedId);
-  const draft = { ...dayDraftOf(stored, decimalSign), ...typed };
-  const { problems, day, outlook } = readDay(draft, {
+  const { draft, problems, day, outlook } = useDayReading(typed, {
     challenge,
-    otherEntries: entries.filter((entry) => entry !== stored),
+    entries,
+    stored,
     date,
     today: todayFor(challenge, now),
     warningPct: records.settings.warningPct,
