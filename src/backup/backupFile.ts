@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { phoneDateOf } from '@/domain/dates';
 import { instantField } from '@/domain/fields';
-import type { Records } from '@/domain/records';
+import { NO_RECORDS, type Records } from '@/domain/records';
 import {
   bytesOverLimit,
   checked,
@@ -75,6 +75,8 @@ export async function unpackBackup(file: IncomingFile): Promise<Backup> {
   const zip = await file.bytes();
   const json = parseJson(decodeText(extract(zip, contentEntry(listEntries(zip)))));
   const records = recordsFrom(json);
-  if (bytesOverLimit(documentText(records)) > 0) throw new UnreadableError(TOO_MUCH_DATA);
+  // Settings differ by a few bytes between phones, which must not shut out the backup of a full store.
+  if (bytesOverLimit(documentText({ ...records, settings: NO_RECORDS.settings })) > 0)
+    throw new UnreadableError(TOO_MUCH_DATA);
   return { ...checked(exportedAtSchema, json), records };
 }

@@ -16,6 +16,7 @@ export interface ZipEntry {
 
 const DIRECTORY_END = 0x06054b50;
 const DIRECTORY_ENTRY = 0x02014b50;
+const ZIP64_MARK = 0xffffffff;
 const END_LENGTH = 22;
 const ENTRY_LENGTH = 46;
 const HEADER_LENGTH = 30;
@@ -44,6 +45,8 @@ export function listEntries(zip: Uint8Array): ZipEntry[] {
   const view = viewOf(zip);
   const end = directoryEndOf(view);
   let at = view.getUint32(end + 16, true);
+  if (at === ZIP64_MARK)
+    throw new UnreadableError('The zip is in the ZIP64 format. Zip it again as a plain zip.');
   return Array.from({ length: view.getUint16(end + 10, true) }, () => {
     if (at + ENTRY_LENGTH > end || view.getUint32(at, true) !== DIRECTORY_ENTRY) {
       throw new UnreadableError('The zip is damaged: its list of files cannot be read.');

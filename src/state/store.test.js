@@ -1,7 +1,8 @@
+import { packBackup, unpackBackup } from '@/backup/backupFile';
 import { NO_RECORDS } from '@/domain/records';
 import { documentText } from '@/storage/document';
 import { createDocumentStorage, DOCUMENT_KEY } from '@/storage/documentStorage';
-import { challenge, entries, entry, records } from '@tests/support/builders';
+import { challenge, entries, entry, ledgerItem, records } from '@tests/support/builders';
 
 import { changeSettings, putChallenge, putEntry, removeEntry, restoreFrom } from './changes';
 import { createStore } from './store';
@@ -99,6 +100,21 @@ describe("the store's limit", () => {
     expect(await store.save(() => withDays(2300))).toBe('saved');
     expect(await store.save(() => withDays(2500))).toBe('full');
     expect(store.snapshot().records.entries).toHaveLength(2300);
+  });
+
+  test('never shuts out the backup of a store that is full to the byte', async () => {
+    const data = records({ ...withDays(2300), settings: { unlocked: true } });
+    const spare = 1_800_000 - Buffer.byteLength(documentText(data));
+    const filler = (note, index) => ledgerItem({ id: String(index).padStart(4, '0'), note });
+    const itemBytes = JSON.stringify(filler('', 0)).length + 1;
+    const notes = Array(Math.floor((spare + 1) / itemBytes)).fill('');
+    data.ledger = notes.fill('n'.repeat((spare + 1) % itemBytes), 0, 1).map(filler);
+    expect(Buffer.byteLength(documentText(data))).toBe(1_800_000);
+
+    const { bytes } = packBackup(data, new Date('2027-01-06'));
+    const backup = await unpackBackup({ size: bytes.length, bytes: async () => bytes });
+    const { store } = await launch(documentText(records()));
+    expect(await store.save(restoreFrom(backup.records), { replacesAll: true })).toBe('saved');
   });
 
   test('never stops a delete', async () => {

@@ -13,7 +13,7 @@ export interface Snapshot {
 export interface SaveOptions {
   /** The trader has agreed to write over a document that cannot be read. */
   overwriteUnreadable?: boolean;
-  /** The change discards what is stored, so it must not apply to data that the trader has not seen. */
+  /** A backup, whose size has been checked. It must not replace data that the trader has not seen. */
   replacesAll?: boolean;
 }
 
@@ -55,11 +55,19 @@ export function createStore(storage: DocumentStorage): Store {
     return result;
   }
 
-  async function write(records: Records, unreadableText: string | null = null): Promise<SaveResult> {
-    const text = documentText(records);
+  /** A change that does not grow the document always fits, so deleting always works. */
+  function fits(text: string): boolean {
     const excess = bytesOverLimit(text);
-    // A change that does not grow the document passes, so deleting always works.
-    if (excess > 0 && excess > bytesOverLimit(documentText(latest()))) return 'full';
+    return excess === 0 || excess <= bytesOverLimit(documentText(latest()));
+  }
+
+  async function write(
+    records: Records,
+    options: SaveOptions = {},
+    unreadableText: string | null = null,
+  ): Promise<SaveResult> {
+    const text = documentText(records);
+    if (!options.replacesAll && !fits(text)) return 'full';
     try {
       if (unreadableText !== null) await storage.setAside(unreadableText);
       await storage.write(text);
@@ -71,13 +79,13 @@ export function createStore(storage: DocumentStorage): Store {
   }
 
   async function save(change: Change, options: SaveOptions): Promise<SaveResult> {
-    if (current?.readProblem === null) return write(change(latest()));
-
-    const stored = await read();
-    if (!stored.ok) return options.overwriteUnreadable ? write(change(latest()), stored.text) : 'unreadable';
-    return options.replacesAll && stored.records.challenges.length > 0
-      ? 'recovered'
-      : write(change(latest()));
+    if (current?.readProblem !== null) {
+      const stored = await read();
+      if (!stored.ok)
+        return options.overwriteUnreadable ? write(change(latest()), options, stored.text) : 'unreadable';
+      if (options.replacesAll && stored.records.challenges.length > 0) return 'recovered';
+    }
+    return write(change(latest()), options);
   }
 
   async function remember(change: Change): Promise<void> {

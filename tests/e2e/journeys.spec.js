@@ -131,7 +131,7 @@ test.describe('a German phone in Tokyo', () => {
     await trader.createPreset('TopStep', ['Trading Combine with daily limit', '50K']);
     await trader.sees('The day resets today at 08:00');
     await trader.tap('Log day');
-    await trader.sees('Tue 12 Jan is Tue 08:00 to Wed 08:00');
+    await trader.sees('Tue 12 Jan runs Tue 08:00 to Wed 08:00');
     await trader.fill({ [AMOUNT]: '+1,250' });
     await trader.tap('Save');
     await trader.sees('at most 2 decimals');

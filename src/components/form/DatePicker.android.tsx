@@ -6,7 +6,7 @@ import { calendarDate } from '@/format/dates';
 import { Touch } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import type { DatePickerProps } from './DateField';
+import type { DatePickerProps } from './CalendarField';
 import { inputBox } from './inputBox';
 import { pickerOptions } from './pickerOptions';
 

@@ -2,7 +2,7 @@ import type { CSSProperties, ReactNode } from 'react';
 
 import { colours, fonts, space, typeScale } from '@/theme';
 
-import type { DatePickerProps } from './DateField';
+import type { DatePickerProps } from './CalendarField';
 import { inputBox } from './inputBox';
 
 const STYLE: CSSProperties = {

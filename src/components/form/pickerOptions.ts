@@ -2,7 +2,7 @@ import type { DateTimePickerChangeEvent } from '@react-native-community/datetime
 
 import { laterOf, phoneDateOf, phoneNoon } from '@/domain/dates';
 
-import type { DatePickerProps } from './DateField';
+import type { DatePickerProps } from './CalendarField';
 
 interface PickerOptions {
   mode: 'date';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DateField } from '@/components/form/DateField';
+import { CalendarField } from '@/components/form/CalendarField';
 import { AmountField, TextField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
 import { lastDayOf } from '@/engine';
@@ -24,7 +24,7 @@ export function DetailsCard({ draft, reading, now, onEdit }: DetailsCardProps): 
   const lastDay = timeLimitDays && !problems.startDate ? lastDayOf(start.text, timeLimitDays) : null;
   return (
     <Card gap="lg">
-      <DateField
+      <CalendarField
         label={timeLimitDays ? 'Purchase date' : 'Start date'}
         hint={lastDay ? `Last day: ${dayName(lastDay, now)}` : undefined}
         value={start.text}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touch } from '@/components/Button';
 import { Figure } from '@/components/Figure';
@@ -34,6 +34,8 @@ function liveFigures({ room, buffer, limitedBy, mayTrade }: Standing): {
 
 export const ChallengeCard = memo(function ChallengeCard({ view }: { view: ChallengeView }): ReactNode {
   const { challenge, standing } = view;
+  // With large text the figure no longer fits beside the names, and drops below them.
+  const { fontScale } = useWindowDimensions();
   const isLive = challenge.status === 'active';
   const { word, tone } = isLive
     ? STATE_LOOKS[standing.state]
@@ -46,13 +48,13 @@ export const ChallengeCard = memo(function ChallengeCard({ view }: { view: Chall
     <Touch onPress={() => router.navigate(gaugeHref(challenge.id))}>
       <Card>
         <View style={[styles.band, { backgroundColor: tones[tone].fill }]} />
-        <Row gap="md">
+        <Row wrap gap="md">
           <FirmTile name={challenge.firmName} />
-          <Column style={styles.names}>
+          <Column style={[styles.names, { flexBasis: 105 * fontScale }]}>
             <Text variant="strong">{challenge.firmName}</Text>
             <Caption>{challengeSubtitle(challenge)}</Caption>
           </Column>
-          <Column style={styles.figure}>
+          <Column style={[styles.figure, { flexBasis: 85 * fontScale }]}>
             <Figure
               variant="section"
               tone={isLive && tone !== 'gain' ? tone : undefined}
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 4,
     borderBottomRightRadius: 4,
   },
-  names: { flex: 4, minWidth: 0 },
-  figure: { flex: 3, minWidth: 0, marginLeft: -space.sm },
+  names: { flexGrow: 4, flexShrink: 1, minWidth: 0 },
+  figure: { flexGrow: 3, flexShrink: 1, minWidth: 0, marginLeft: -space.sm },
   right: { textAlign: 'right' },
 });

@@ -105,7 +105,7 @@ export function EquityCurve({
           </View>
         </View>
         <Row spread aria-hidden style={[styles.dates, { width: curve?.right }]}>
-          <Caption>{dayName(startDate, now)}</Caption>
+          <Caption>{days.length > 1 ? dayName(startDate, now) : 'Start'}</Caption>
           {days.length > 0 && <Caption>{nameOf(days.length)}</Caption>}
         </Row>
         <Row wrap style={styles.legend}>

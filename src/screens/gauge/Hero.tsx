@@ -24,7 +24,7 @@ function roomReason({ state, timeIsUp, limitedBy }: Standing, { touchBreaches }:
   if (state === 'breached') return 'A breach is permanent, so there is no room.';
   if (timeIsUp) return 'The time limit has ended, so there is no room.';
   if (state === 'paused') return 'Set by the daily loss limit, until the day resets.';
-  return `Set by the ${LIMIT_NAMES[limitedBy]}.${touchBreaches ? ' Touching it counts.' : ''}`;
+  return `Set by the ${LIMIT_NAMES[limitedBy]}.${touchBreaches ? ' Touching it counts as a hit.' : ''}`;
 }
 
 function loggedTo({ days }: Standing, now: Date): string {
@@ -62,11 +62,9 @@ export function LiveHero(props: ChallengeProps): ReactNode {
     <Column gap="sm">
       <Column>
         <Row wrap>
-          <Column grow>
-            <Text variant="label" tone="quiet">
-              Room left today
-            </Text>
-          </Column>
+          <Text variant="label" tone="quiet" style={styles.label}>
+            Room left today
+          </Text>
           {standing.floorIsBestCase && <Pill label="Best case" tone="warning" />}
           <Pill label={word} tone={tone} />
         </Row>
@@ -83,6 +81,7 @@ export function LiveHero(props: ChallengeProps): ReactNode {
       <Caption>
         Balance {money(standing.balance)}, {loggedTo(standing, now)}. Closed trades only: subtract any open
         loss.
+        {standing.floorLocked && ' The floor has locked.'}
         {followsPeak &&
           " The floor follows the day's highest equity, so open profit that you give back uses room too."}
       </Caption>
@@ -115,6 +114,7 @@ export function FinalHero({ challenge, standing, now }: ChallengeProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  label: { marginRight: 'auto' },
   bestCase: {
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

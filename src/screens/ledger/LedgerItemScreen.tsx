@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
 import { ChoiceField, optionsOf } from '@/components/form/ChoiceField';
-import { DateField } from '@/components/form/DateField';
+import { CalendarField } from '@/components/form/CalendarField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { AmountField, TextField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
@@ -93,7 +93,7 @@ export function LedgerItemScreen({ challenge, now }: ChallengeProps): ReactNode 
           onChangeText={(text) => edit({ amount: text })}
           problem={read.problems.amount}
         />
-        <DateField
+        <CalendarField
           label="Date"
           value={draft.date}
           latest={latest}

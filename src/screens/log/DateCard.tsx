@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/form/ChoiceField';
-import { DateField } from '@/components/form/DateField';
+import { CalendarField } from '@/components/form/CalendarField';
 import { Card, Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Caption } from '@/components/Text';
@@ -19,7 +19,7 @@ function hoursOf(date: string, { rules }: Challenge, now: Date): string {
   const [opens, closes] = [date, addDays(date, 1)].map((day) =>
     weekdayAndTime(dayOpensAt(day, rules.rollover), phoneUses24Hours()),
   );
-  return `${dayName(date, now)} is ${opens} to ${closes}, your time.`;
+  return `${dayName(date, now)} runs ${opens} to ${closes}, your time.`;
 }
 
 export function DateCard({
@@ -52,7 +52,7 @@ export function DateCard({
         <Column gap="sm">
           <Row wrap style={{ alignItems: 'flex-end' }}>
             <Column style={{ flexGrow: 1, flexBasis: 150 }}>
-              <DateField
+              <CalendarField
                 label="Date"
                 value={dateText}
                 latest={shortcuts.latest}

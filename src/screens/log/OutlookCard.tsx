@@ -18,7 +18,7 @@ export function OutlookCard({
     return (
       <LiveCard
         title="After saving"
-        waitingFor="Enter a result to see its effect. Nothing changes until you save."
+        waitingFor="Complete the day to see its effect. Nothing changes until you save."
       />
     );
 

@@ -23,11 +23,9 @@ export function LiveCard({ title, waitingFor, room, children }: LiveCardProps): 
   return (
     <Card gap="sm" testID="live-card">
       <Row wrap>
-        <Column grow>
-          <Text variant="strong" role="heading">
-            {title}
-          </Text>
-        </Column>
+        <Text variant="strong" role="heading" style={{ marginRight: 'auto' }}>
+          {title}
+        </Text>
         {room?.standing.floorIsBestCase && <Pill label="Best case" tone="warning" />}
         {look && look.tone !== 'gain' && <Pill label={look.word} tone={look.tone} />}
       </Row>

@@ -17,6 +17,9 @@ void SplashScreen.preventAutoHideAsync();
 
 const PAGE: NativeStackNavigationOptions = {
   headerShown: false,
+  // Only the edge swipes back, because a row's swipe to edit goes the same way.
+  fullScreenGestureEnabled: false,
+
   contentStyle: { backgroundColor: colours.backdrop[0] },
 };
 

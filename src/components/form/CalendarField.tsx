@@ -11,7 +11,7 @@ export interface DatePickerProps {
   onPick(date: string): void;
 }
 
-export function DateField({ hint, problem, ...picker }: FieldProps & DatePickerProps): ReactNode {
+export function CalendarField({ hint, problem, ...picker }: FieldProps & DatePickerProps): ReactNode {
   return (
     <Field label={picker.label} hint={hint} problem={problem} isSettled>
       {() => <DatePicker {...picker} />}
