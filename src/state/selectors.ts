@@ -14,6 +14,7 @@ export interface ChallengeView {
 interface Derived {
   view: ChallengeView;
   storedEntries: DayEntry[];
+  time: number;
   today: string;
   warningPct: number;
 }
@@ -50,28 +51,33 @@ export function todayFor({ status, rules, startDate }: Challenge, now: Date): st
   return status === 'active' ? tradingDate(now, rules.rollover) : startDate;
 }
 
-export function viewOf(records: Records, challenge: Challenge, now: Date): ChallengeView {
-  const storedEntries = entriesOf(records.entries, challenge.id);
-  const today = todayFor(challenge, now);
-  const { warningPct } = records.settings;
-
-  const last = derivations.get(challenge);
-  if (
-    last?.today === today &&
-    last.warningPct === warningPct &&
-    sameItems(last.storedEntries, storedEntries)
-  ) {
-    return last.view;
-  }
-
+function derive(
+  challenge: Challenge,
+  storedEntries: DayEntry[],
+  today: string,
+  warningPct: number,
+): ChallengeView {
   const entries = [...storedEntries].sort(byDate);
   const { rules, startDate } = challenge;
-  const view = {
+  return {
     challenge,
     entries,
     standing: evaluateChallenge({ rules, startDate, entries, today, warningPct }),
   };
-  derivations.set(challenge, { view, storedEntries, today, warningPct });
+}
+
+export function viewOf(records: Records, challenge: Challenge, now: Date): ChallengeView {
+  const last = derivations.get(challenge);
+  const storedEntries = entriesOf(records.entries, challenge.id);
+  const { warningPct } = records.settings;
+  // Asking for a firm's date goes through Intl, which is slow on Hermes.
+  const time = now.getTime();
+  const today = last?.time === time ? last.today : todayFor(challenge, now);
+
+  const isCurrent =
+    last?.today === today && last.warningPct === warningPct && sameItems(last.storedEntries, storedEntries);
+  const view = isCurrent ? last.view : derive(challenge, storedEntries, today, warningPct);
+  derivations.set(challenge, { view, storedEntries, time, today, warningPct });
   return view;
 }
 

@@ -77,7 +77,7 @@ export function ChallengesScreen(): ReactNode {
             <ChallengeCard view={viewOf(records, item, now)} />
           )
         }
-        initialNumToRender={5}
+        initialNumToRender={4}
         windowSize={5}
         ListHeaderComponent={header}
         ListFooterComponent={<AdBox slot={placeholderAds} />}
