@@ -98,7 +98,7 @@ test('10. Backup round-trip', async ({ trader, page }) => {
   const stored = sceneRecords(['ok', 'bestCase', 'archived']);
   const gaugeText = async () => {
     await page.goto('/challenge/bestCase');
-    await trader.sees('Room left today');
+    await expect(page.locator('svg text').first()).toBeVisible();
     return page.locator('body').innerText();
   };
   await trader.launch({ stored });

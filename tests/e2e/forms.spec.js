@@ -100,6 +100,14 @@ test.describe('Day history', () => {
     await trader.sees('Replaces +$400.00');
   });
 
+  test('a row still opens on a tap after a swipe that was cancelled', async ({ trader, page }) => {
+    await swipe(trader, 'Tue 12 Jan', -120);
+    await trader.answer('Cancel');
+    await page.clock.runFor(2000);
+    await trader.text('Tue 12 Jan').click();
+    await trader.sees('Replaces −$1,000.00');
+  });
+
   test('a tap can delete, or move a day to a free date', async ({ trader }) => {
     await trader.text('Mon 11 Jan').click();
     await trader.tap('Previous day');
@@ -170,6 +178,7 @@ test('the warning threshold moves the banner', async ({ trader }) => {
 
 test('touching the curve reads that day', async ({ trader, page }) => {
   await trader.launch({ stored: sceneRecords(['ok']), path: '/challenge/ok' });
+  await expect(page.locator('svg text').first()).toBeVisible();
   await page
     .getByRole('img', { name: /Equity curve over 9 logged days/ })
     .click({ position: { x: 42, y: 80 } });
