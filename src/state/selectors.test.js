@@ -2,7 +2,7 @@ import { challenge, entries, entry, plan, records } from '@tests/support/builder
 
 import { changeSettings, putEntry, setStatus } from './changes';
 import { isReviewDue } from './reviewPrompt';
-import { viewOf } from './selectors';
+import { awaitsNextPhase, viewOf } from './selectors';
 
 const NOW = new Date('2027-01-05T04:00:00Z');
 const TWO = records({
@@ -30,6 +30,14 @@ describe('a view', () => {
     const [view] = views(setStatus('a', 'failed')(TWO), new Date('2028-01-01'));
     expect(view.standing).toMatchObject({ today: '2027-01-05', timeIsUp: false });
   });
+});
+
+test('an archived pass leads on to the next phase until that is started', () => {
+  const first = challenge({ planId: 'ftmo-2-step-50000-1', status: 'archived', outcome: 'passed' });
+  const second = challenge({ id: 'b', planId: 'ftmo-2-step-50000-2', createdAt: NOW.toISOString() });
+  expect(awaitsNextPhase(records({ challenges: [first] }), first)).toBe(true);
+  expect(awaitsNextPhase(records({ challenges: [first, second] }), first)).toBe(false);
+  expect(awaitsNextPhase(records(), { ...first, outcome: 'failed' })).toBe(false);
 });
 
 describe('the review prompt', () => {

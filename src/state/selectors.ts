@@ -95,3 +95,13 @@ export function shelvesOf({ challenges }: Records): Record<'active' | 'finished'
 export function nextPlanOf(challenge: Challenge): PresetPlan | undefined {
   return outcomeOf(challenge) === 'passed' ? findPlan(findPlan(challenge.planId)?.nextPlanId) : undefined;
 }
+
+/** An archived phase leads on only until the next one has been started. */
+export function awaitsNextPhase({ challenges }: Records, challenge: Challenge): boolean {
+  const next = nextPlanOf(challenge);
+  if (!next) return false;
+  const isStarted = challenges.some(
+    ({ planId, createdAt }) => planId === next.id && createdAt >= challenge.createdAt,
+  );
+  return challenge.status === 'passed' || !isStarted;
+}

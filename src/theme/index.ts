@@ -4,7 +4,6 @@ export const colours = {
   ink: '#212121',
   white: '#FFFFFF',
   frosted: 'rgba(255,255,255,0.72)',
-  accentPressed: '#4F5C84',
   divider: '#EAF2F9',
   outline: '#8791A8',
   track: 'rgba(98,112,156,0.18)',

@@ -126,6 +126,22 @@ test('a backup goes out through the share sheet and comes back through the file 
   expect(await stored()).toEqual({ schemaVersion: 1, ...data });
 });
 
+test('export and restore show that they are busy, and never run together', async () => {
+  await launch('/settings', records());
+  getDocumentAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('Restore backup');
+  expect(await find('Restore backup')).toBeBusy();
+  await tap('Export backup');
+  expect(await find('Export backup')).not.toBeBusy();
+
+  screen.unmount();
+  await launch('/settings');
+  shareAsync.mockReturnValueOnce(new Promise(() => {}));
+  await tap('Export backup');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  expect(await find('Export backup')).toBeBusy();
+});
+
 test('a share sheet that fails is reported', async () => {
   await launch('/settings', records());
   shareAsync.mockRejectedValueOnce(new Error('Another share request is being processed'));

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { hasFreeSlot } from '@/domain/freeLimit';
 import type { Challenge } from '@/domain/records';
 import { removeChallenge, setStatus } from '@/state/changes';
-import { nextPlanOf } from '@/state/selectors';
+import { awaitsNextPhase } from '@/state/selectors';
 import { useStore } from '@/state/StoreContext';
 import type { Tone } from '@/theme';
 
@@ -63,7 +63,6 @@ export function useActions(challenge: Challenge): Actions {
 
   const all: Action[] = [
     log,
-
     { label: 'Edit rules', icon: 'edit-2', onPress: () => openPage(id, 'edit') },
     {
       label: 'Record payout',
@@ -76,16 +75,7 @@ export function useActions(challenge: Challenge): Actions {
     { label: 'Delete', icon: 'trash-2', tone: 'loss', onPress: remove },
   ];
 
-  // An archived phase offers the next one only until that has been started.
-  const nextPlanId = nextPlanOf(challenge)?.id;
-  const offersNextPhase =
-    nextPlanId &&
-    (status === 'passed' ||
-      !records.challenges.some(
-        ({ planId, createdAt }) => planId === nextPlanId && createdAt >= challenge.createdAt,
-      ));
-  const main = offersNextPhase
-    ? startNextPhase
-    : { active: log, passed: archive, failed: archive, archived: null }[status];
+  const usual = { active: log, passed: archive, failed: archive, archived: null }[status];
+  const main = awaitsNextPhase(records, challenge) ? startNextPhase : usual;
   return { main, others: all.filter((action) => action !== main), markFailed: become('failed') };
 }
