@@ -7,7 +7,6 @@ import { NO_RECORDS, type Records } from '@/domain/records';
 import {
   bytesOverLimit,
   checked,
-  DOCUMENT_VERSION,
   documentText,
   parseJson,
   recordsFrom,
@@ -39,7 +38,7 @@ export interface IncomingFile {
 const exportedAtSchema = z.object({ exportedAt: instantField });
 
 export function packBackup(records: Records, now: Date): OutgoingFile {
-  const text = JSON.stringify({ schemaVersion: DOCUMENT_VERSION, exportedAt: now.toISOString(), ...records });
+  const text = documentText(records, now.toISOString());
   return {
     name: `challenge-tracker-backup-${phoneDateOf(now)}.zip`,
     bytes: zipSync({ [CONTENT_NAME]: strToU8(text) }, { level: 1, mtime: now }) as Uint8Array<ArrayBuffer>,

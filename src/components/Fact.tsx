@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fonts, type Tone } from '@/theme';
+import { fonts } from '@/theme';
 
 import { Row } from './layout';
 import { Text } from './Text';
 
 /** A label with its value on the right. The value drops to a line of its own when both do not fit. */
-export function Fact({ label, value, tone }: { label: string; value: string; tone?: Tone }): ReactNode {
+export function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Row wrap accessible style={styles.fact}>
       <Text variant="label" tone="quiet">
         {label}
       </Text>
-      <Text variant="label" tone={tone} style={styles.value}>
+      <Text variant="label" style={styles.value}>
         {value}
       </Text>
     </Row>

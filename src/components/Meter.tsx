@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Decimal } from '@/domain/money';
-import { wholePercent } from '@/format/money';
+
 import { colours, radii, type Tone, tones } from '@/theme';
 
 export function Meter({ label, share, tone }: { label: string; share: Decimal; tone: Tone }): ReactNode {
@@ -15,7 +15,7 @@ export function Meter({ label, share, tone }: { label: string; share: Decimal; t
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={filled}
-      aria-valuetext={wholePercent(share)}
+      aria-valuetext={`${filled}%`}
       style={styles.track}
     >
       <View style={[styles.fill, { width: `${filled}%`, backgroundColor: tones[tone].fill }]} />

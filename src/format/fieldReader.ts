@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import { dateField, problemWith } from '@/domain/fields';
+import { dateField } from '@/domain/fields';
 
 import { parseAmount } from './amount';
 
@@ -28,8 +28,9 @@ export function createFieldReader<Name extends string>(decimalSeparator: string)
       return undefined;
     },
     value(name, field, value) {
-      const problem = problemWith(field, value);
-      return problem ? reader.refuse(name, problem) : field.parse(value);
+      const { data, error } = field.safeParse(value);
+      const problem = error?.issues[0];
+      return problem ? reader.refuse(name, problem.message) : data;
     },
     amount(name, field, text) {
       const parsed = parseAmount(text, decimalSeparator);

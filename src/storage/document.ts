@@ -10,7 +10,7 @@ import {
   settingsSchema,
 } from '@/domain/records';
 
-export const DOCUMENT_VERSION = 1;
+const DOCUMENT_VERSION = 1;
 
 /** Android writes a value over about 2 MB and can then never read it. */
 const MAX_DOCUMENT_BYTES = 1_800_000;
@@ -84,8 +84,9 @@ export function recordsFrom(json: unknown): Records {
   return records;
 }
 
-export function documentText(records: Records): string {
-  return JSON.stringify({ schemaVersion: DOCUMENT_VERSION, ...records });
+/** Only a backup has `exportedAt`. */
+export function documentText(records: Records, exportedAt?: string): string {
+  return JSON.stringify({ schemaVersion: DOCUMENT_VERSION, exportedAt, ...records });
 }
 
 /** 0 for a document that fits. */

@@ -17,14 +17,14 @@ import { space, tones } from '@/theme';
 import { gaugeHref } from '../shared/navigation';
 import { outcomeTone, STATE_LOOKS } from '../shared/stateLook';
 
-/** The big figure is always the room. Where that is not simply the buffer, the buffer stands beside it. */
+/** The big figure is always the room. While trading is open and the floor is nearer, the buffer stands beside it. */
 function liveFigures({ room, buffer, limitedBy, mayTrade }: Standing): {
   label: string;
   amount: string;
   aside?: string;
 } {
   if (!mayTrade) return { label: 'Room today', amount: money(room) };
-  if (limitedBy === 'daily' && buffer?.eq(room)) return { label: "Today's buffer", amount: money(room) };
+  if (limitedBy === 'daily') return { label: "Today's buffer", amount: money(room) };
   return {
     label: 'Room today',
     amount: money(room),

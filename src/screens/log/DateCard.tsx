@@ -33,11 +33,11 @@ export function DateCard({
 }): ReactNode {
   const { shortcuts, dateText, date, setDate, stored, problems } = form;
   const { todays } = shortcuts;
-  const offersBothTodays = todays.length === 2 && (dateText === null || todays.includes(dateText));
+  const offersBothTodays = dateText === null || (todays.length === 2 && todays.includes(dateText));
 
   return (
     <Card>
-      {(offersBothTodays || dateText === null) && (
+      {offersBothTodays && (
         <ChoiceField
           fills
           label="The firm's next day has begun. Which are you logging?"

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { type Question, useAsk } from '@/components/Dialog';
 import { feelSaved } from '@/services/haptics';
 import type { Change, SaveOptions, SaveResult } from '@/state/store';
@@ -42,31 +40,25 @@ export function useSave(): Save {
   const { store } = useStore();
   const ask = useAsk();
 
-  return useCallback(
-    async function save(change: Change, options: SaveOptions = {}): Promise<boolean> {
-      const result = await store.save(change, options);
-      if (result === 'saved') {
-        feelSaved();
-        return true;
-      }
-      const refusal = REFUSALS[result];
-      const triesAgain = (await ask(refusal)) && refusal.no !== undefined;
-      return (
-        triesAgain &&
-        save(change, result === 'unreadable' ? { ...options, overwriteUnreadable: true } : options)
-      );
-    },
-    [store, ask],
-  );
+  return async function save(change: Change, options: SaveOptions = {}): Promise<boolean> {
+    const result = await store.save(change, options);
+    if (result === 'saved') {
+      feelSaved();
+      return true;
+    }
+    const refusal = REFUSALS[result];
+    const triesAgain = (await ask(refusal)) && refusal.no !== undefined;
+    return (
+      triesAgain &&
+      save(change, result === 'unreadable' ? { ...options, overwriteUnreadable: true } : options)
+    );
+  };
 }
 
 /** Asks first, then saves. */
 export function useConfirmedDelete(): (title: string, message: string, change: Change) => Promise<boolean> {
   const save = useSave();
   const ask = useAsk();
-  return useCallback(
-    async (title, message, change) =>
-      (await ask({ title, message, yes: 'Delete', no: 'Cancel', isDestructive: true })) && save(change),
-    [ask, save],
-  );
+  return async (title, message, change) =>
+    (await ask({ title, message, yes: 'Delete', no: 'Cancel', isDestructive: true })) && save(change);
 }
