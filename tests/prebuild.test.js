@@ -1,6 +1,6 @@
 // What app.json really produces. A prebuild needs no SDK: it only writes the native projects' text files.
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -24,12 +24,22 @@ test("Android's cloud backup is off", () => {
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
 });
 
-test('Android asks only for the network and the vibration motor', () => {
-  const tags = read('android/app/src/main/AndroidManifest.xml').match(/<uses-permission [^>]+>/g);
-  const asked = tags
-    .filter((tag) => !tag.includes('tools:node="remove"'))
-    .map((tag) => /permission\.(\w+)/.exec(tag)[1]);
-  expect(asked.sort()).toEqual(['INTERNET', 'VIBRATE']);
+/** The manifests that a build merges into the app's: those of every installed package. */
+function libraryManifests() {
+  return Object.keys(JSON.parse(readFileSync('package-lock.json', 'utf8')).packages)
+    .filter((path) => path.startsWith('node_modules'))
+    .map((path) => join(path, 'android/src/main/AndroidManifest.xml'))
+    .filter((path) => existsSync(path))
+    .map((path) => readFileSync(path, 'utf8'));
+}
+
+test('Android asks only for the network and the vibration motor, libraries included', () => {
+  const manifests = [read('android/app/src/main/AndroidManifest.xml'), ...libraryManifests()];
+  const tags = manifests.join().match(/<uses-permission[^>]+>/g);
+  const nameOf = (tag) => /android:name="[\w.]*?(\w+)"/.exec(tag)[1];
+  const blocked = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
+  const asked = new Set(tags.map(nameOf).filter((name) => !blocked.includes(name)));
+  expect([...asked].sort()).toEqual(['ACCESS_NETWORK_STATE', 'INTERNET', 'VIBRATE']);
 });
 
 test('iOS asks for no permission, and uses scenes', () => {
