@@ -5,6 +5,7 @@ const globals = require('globals');
 // A layer may import only those listed after it.
 const LAYERS = [
   'screens',
+  'forms',
   'components',
   'theme',
   'format',
@@ -15,6 +16,20 @@ const LAYERS = [
   'presets',
   'engine',
   'domain',
+].map((layer) => `src/${layer}`);
+
+// By the file that an import resolves to, however it is spelled.
+const zones = [
+  ...LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: LAYERS.slice(0, index + 1),
+    message: 'Imports run only down the layers.',
+  })),
+  {
+    target: 'src/components',
+    from: ['src/state', 'src/storage'],
+    message: 'Components take props and know no state.',
+  },
 ];
 
 const PLATFORM_PACKAGES = {
@@ -22,22 +37,20 @@ const PLATFORM_PACKAGES = {
   message: 'The engine and the domain are pure TypeScript: no React, React Native or storage.',
 };
 
-const layerRule = (layer, index) => {
-  const above = LAYERS.slice(0, index);
-  const upward = {
-    regex: `^(@/|(\\.\\./)+)(${above.join('|')})(/|$)`,
-    message: 'Imports run only down the layers.',
-  };
-  const isPure = layer === 'engine' || layer === 'domain';
-  const stateless = { regex: '^@/(state|storage)', message: 'Components take props and know no state.' };
-  const patterns = [upward, isPure && PLATFORM_PACKAGES, layer === 'components' && stateless].filter(Boolean);
-  return { files: [`src/${layer}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
-};
-
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
   expo,
-  ...LAYERS.map(layerRule).slice(1),
+  {
+    files: ['src/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['src/{engine,domain}/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [PLATFORM_PACKAGES] }] },
+  },
   {
     files: ['app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],

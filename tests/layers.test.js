@@ -1,24 +1,25 @@
 import { spawnSync } from 'node:child_process';
 
-test('the lint rules keep React, React Native and storage out of the engine', () => {
-  const banned = [
-    'react',
-    'react-native',
-    '@react-native-async-storage/async-storage',
-    '@/storage/document',
-    '../storage/document',
-  ];
-  const input = [...banned, 'decimal.js'].map((name) => `import '${name}';`).join('\n');
-  const args = [
-    'node_modules/eslint/bin/eslint.js',
-    '--stdin',
-    '--stdin-filename',
-    'src/engine/walk.ts',
-    '--format',
-    'json',
-  ];
+/** Those of some imports that the lint rules refuse in a file. */
+function refusedIn(file, imports) {
+  const input = imports.map((name) => `import '${name}';`).join('\n');
+  const args = ['node_modules/eslint/bin/eslint.js', '--stdin', '--stdin-filename', file, '--format', 'json'];
   const [{ messages }] = JSON.parse(spawnSync(process.execPath, args, { input }).stdout);
-  expect(messages.filter(({ ruleId }) => ruleId === 'no-restricted-imports').map(({ line }) => line)).toEqual(
-    [1, 2, 3, 4, 5],
-  );
+  return messages.filter(({ ruleId }) => /no-restricted/.test(ruleId)).map(({ line }) => imports[line - 1]);
+}
+
+test.each([
+  [
+    'src/engine/walk.ts',
+    [
+      'react',
+      'react-native',
+      '@react-native-async-storage/async-storage',
+      '@/storage/document',
+      '../storage/document',
+    ],
+  ],
+  ['src/components/Pill.tsx', ['@/state/StoreContext', '../state/StoreContext', './../../src/forms/useSave']],
+])('the lint rules keep %s in its layer', (file, banned) => {
+  expect(refusedIn(file, [...banned, 'decimal.js', '../domain/money'])).toEqual(banned);
 });

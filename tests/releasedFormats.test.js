@@ -4,33 +4,94 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { unpackBackup } from '@/backup/backupFile';
+import { clockAt } from '@/domain/clock';
 import { viewOf } from '@/state/selectors';
+import { recordsFrom } from '@/storage/document';
 import { createDocumentStorage } from '@/storage/documentStorage';
 
-const zip = new Uint8Array(readFileSync('tests/fixtures/backup-v1.zip'));
-const { exportedAt, schemaVersion, ...written } = JSON.parse(strFromU8(unzipSync(zip)['backup.json']));
+import { entries, ledgerItem } from './support/builders';
 
-test('a version 1 backup opens whole, with the same figures', async () => {
-  const { records } = await unpackBackup({ size: zip.length, bytes: async () => zip });
-  expect(records).toMatchObject(written);
-  const rooms = records.challenges.map((each) => [
-    each.id,
-    viewOf(records, each, new Date(exportedAt)).standing.room.toFixed(),
-  ]);
-  expect(Object.fromEntries(rooms)).toMatchObject({
-    ok: '764.5',
-    warning: '200',
-    bestCase: '350',
-    breached: '0',
-    huge: '1234567.89',
+const ROOMS_IN_1 = { ok: '764.5', warning: '200', bestCase: '350', breached: '0', huge: '1234567.89' };
+const ROOMS_IN_2 = { ...ROOMS_IN_1, matched: '1380.5', openLoss: '2500' };
+
+const open = (bytes) => unpackBackup({ size: bytes.length, bytes: async () => bytes });
+const zipOf = (version) => new Uint8Array(readFileSync(`tests/fixtures/backup-v${version}.zip`));
+const contentOf = (version) => JSON.parse(strFromU8(unzipSync(zipOf(version))['backup.json']));
+
+describe.each([
+  [1, ROOMS_IN_1],
+  [2, ROOMS_IN_2],
+])('version %i', (version, expectedRooms) => {
+  const { exportedAt, schemaVersion, ...written } = contentOf(version);
+
+  test('a backup opens whole, with the same figures', async () => {
+    const { records } = await open(zipOf(version));
+    expect(schemaVersion).toBe(version);
+    expect(records).toMatchObject(written);
+    const clock = clockAt(new Date(exportedAt));
+    const rooms = records.challenges.map((each) => [
+      each.id,
+      viewOf(records, each, clock).standing.room.toFixed(),
+    ]);
+    expect(Object.fromEntries(rooms)).toMatchObject(expectedRooms);
+  });
+
+  test('a store opens whole, from its released key', async () => {
+    const disk = { 'challenge-tracker:document': JSON.stringify({ schemaVersion, ...written }) };
+    const storage = createDocumentStorage(
+      { getItem: async (key) => disk[key] ?? null },
+      () => new Date(exportedAt),
+    );
+    expect(await storage.read()).toMatchObject({ ok: true, records: written });
   });
 });
 
-test('a version 1 store opens whole, from its released key', async () => {
-  const disk = { 'challenge-tracker:document': JSON.stringify({ schemaVersion, ...written }) };
-  const storage = createDocumentStorage(
-    { getItem: async (key) => disk[key] ?? null },
-    () => new Date(exportedAt),
-  );
-  expect(await storage.read()).toMatchObject({ ok: true, records: written });
+describe('the migration from version 1', () => {
+  const old = contentOf(1);
+  const challenge = (id, fields) => ({ ...old.challenges[0], id, ...fields });
+  const migrate = (challenges, ledger = []) =>
+    recordsFrom({ ...old, challenges, entries: [], ledger }).challenges;
+
+  test("gives a challenge its firm's daily start and weekends", () => {
+    const firms = ['fundingpips', 'hyrotrader', 'topstep', null];
+    expect(migrate(firms.map((presetId) => challenge(`${presetId}`, { presetId })))).toMatchObject([
+      { rules: { dailyStart: 'higher', weekends: false }, currency: 'USD', confirmedTo: null },
+      { rules: { dailyStart: 'equity', weekends: true } },
+      { rules: { dailyStart: 'balance', weekends: false } },
+      { rules: { dailyStart: 'balance', weekends: false } },
+    ]);
+  });
+
+  test('links the first fee as the cost, unless the trader named it', () => {
+    const ledger = [
+      ledgerItem({ id: 'cost' }),
+      ledgerItem({ id: 'second month' }),
+      ledgerItem({ id: 'feed', challengeId: 'b', note: 'Data feed' }),
+    ];
+    expect(migrate([challenge('a'), challenge('b')], ledger).map(({ costItemId }) => costItemId)).toEqual([
+      'cost',
+      null,
+    ]);
+  });
+
+  test('links a second phase to the one pass that it follows', () => {
+    const passed = { planId: 'ftmo-2-step-50000-1', status: 'archived', outcome: 'passed' };
+    const challenges = [
+      challenge('a', { ...passed, nickname: 'Swing' }),
+      challenge('b', passed),
+      challenge('c', { planId: 'ftmo-2-step-50000-2', nickname: 'Swing' }),
+    ];
+    expect(migrate(challenges).map(({ followsId }) => followsId)).toEqual([null, null, 'a']);
+  });
+
+  test('takes the backup of a store that was full', async () => {
+    const challenges = Array.from({ length: 800 }, (_, index) => challenge(`${index}`));
+    const days = challenges.flatMap(({ id }) =>
+      entries(Array(12).fill({ openPnl: undefined }), { challengeId: id }),
+    );
+    const full = { ...old, challenges, entries: days, ledger: [] };
+    while (JSON.stringify(full).length > 1_800_000) days.length -= 100;
+    expect(JSON.stringify(full).length).toBeGreaterThan(1_780_000);
+    expect((await open(Buffer.from(JSON.stringify(full)))).records.entries).toHaveLength(days.length);
+  });
 });

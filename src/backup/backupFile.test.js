@@ -1,9 +1,19 @@
+import { clockAt } from '@/domain/clock';
 import { evaluateChallenge } from '@/engine';
 import { UnreadableError } from '@/storage/document';
 import { anyEntries, anyPlan, dollars, SEEDED } from '@tests/support/arbitraries';
-import { challenge, entries, entry, ledgerItem, plan, records, START } from '@tests/support/builders';
+import {
+  challenge,
+  checkpoint,
+  entries,
+  entry,
+  ledgerItem,
+  plan,
+  records,
+  START,
+} from '@tests/support/builders';
 import * as fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 
 import { packBackup, unpackBackup } from './backupFile';
 
@@ -11,17 +21,29 @@ const NOW = new Date('2027-01-06T12:00:00Z');
 const DATA = records({
   challenges: [challenge()],
   entries: entries(['1250.5', { closedPnl: '-300', note: 'Späte Eröffnung' }]),
+  checkpoints: [checkpoint({ balance: '51240.5', floor: '49860' })],
   ledger: [ledgerItem()],
 });
-const DOCUMENT = { schemaVersion: 1, exportedAt: NOW.toISOString(), ...DATA };
+const DOCUMENT = { schemaVersion: 2, exportedAt: NOW.toISOString(), ...DATA };
 const TEXT = JSON.stringify(DOCUMENT);
-const BACKUP = packBackup(DATA, NOW).bytes;
+const BACKUP = packBackup(DATA, clockAt(NOW)).bytes;
 
 const open = (bytes) => unpackBackup({ size: bytes.length, bytes: async () => bytes });
 const zipOf = (text, options) => zipSync({ 'backup.json': strToU8(text) }, options);
 const zipWith = (changes) => zipOf(JSON.stringify({ ...DOCUMENT, ...changes }));
 const withDay = (fields) => zipWith({ entries: [entry(fields)] });
 const withRules = (rules) => zipWith({ challenges: [challenge({ rules: plan(rules) })] });
+
+/** With the sizes and the CRC after the content, as Finder writes them. */
+function streamed(text) {
+  const chunks = [];
+  const zip = new Zip((_, chunk) => chunks.push(chunk));
+  const file = new ZipDeflate('backup.json');
+  zip.add(file);
+  file.push(strToU8(text), true);
+  zip.end();
+  return Buffer.concat(chunks);
+}
 
 function claimingSize(zip, size) {
   const view = new DataView(zip.buffer);
@@ -79,7 +101,7 @@ test('any stored data survives export and restore with identical figures', () =>
         ledger: attempts.flatMap((each, at) => owned(each.items.map(ledgerItem), at)),
         settings: { warningPct },
       });
-      const restored = (await open(packBackup(data, NOW).bytes)).records;
+      const restored = (await open(packBackup(data, clockAt(NOW)).bytes)).records;
       expect(restored).toEqual(data);
       expect(figures(restored)).toEqual(figures(data));
     },
@@ -111,6 +133,12 @@ test.each([
     }),
   ],
   ['zipped again by Explorer', zipSync({ 'my backup\\backup.json': strToU8(TEXT) })],
+  ['zipped as a stream', streamed(TEXT)],
+  ['unzipped by a tap', strToU8(TEXT)],
+  [
+    'whose one JSON file was renamed',
+    zipSync({ 'backup 2.JSON': strToU8(TEXT), 'notes.txt': strToU8('hi') }),
+  ],
   ['stored without compression', zipOf(TEXT, { level: 0 })],
   [
     'saved with a BOM, CRLF and indentation',
@@ -132,25 +160,36 @@ test('a field that this app adds takes its default when it is absent', async () 
 test.each([
   ['is empty', new Uint8Array(), /empty/],
   ['is truncated', BACKUP.slice(0, -30), /truncated/],
-  ['is not a zip', strToU8(TEXT), /not a zip/],
-  ['holds another file', zipSync({ 'notes.txt': strToU8('hi') }), /no backup.json/],
+  ['is some other file', strToU8('%PDF-1.7'), /not this app's data/],
+  ['holds another file', zipSync({ 'notes.txt': strToU8('hi') }), /no backup/],
   [
     'holds two backups',
     zipSync({ 'a/backup.json': strToU8(TEXT), 'b/backup.json': strToU8(TEXT) }),
     /more than one/,
   ],
-  ['is not JSON', zipOf('hello'), /not valid JSON/],
+  ['is not JSON', zipOf('hello'), /not this app's data/],
   ['is not UTF-8', zipSync({ 'backup.json': strToU8(TEXT, true) }), /UTF-8/],
-  ['is some other JSON', zipOf('[1]'), /no schema version/],
-  ['has a newer schema', zipWith({ schemaVersion: 2 }), /newer version/],
-  ['has no date', zipWith({ exportedAt: 'soon' }), /exportedAt \(soon\)/],
-  ['has NaN', withDay({ closedPnl: 'NaN' }), /Logged day 1, closedPnl \(NaN\)/],
-  ['has an exponent', withDay({ closedPnl: '1e9' }), /closedPnl \(1e9\)/],
-  ['has a float', withDay({ closedPnl: 0.1 }), /closedPnl \(0.1\)/],
+  ['is some other JSON', zipOf('[1]'), /not this app's data/],
+  ['lacks a list', zipWith({ entries: undefined }), /^Its list of logged days: Missing.$/],
+  [
+    'has an unknown status',
+    zipWith({ challenges: [challenge({ status: 'won' })] }),
+    /status \(won\): Damaged.$/,
+  ],
+  [
+    'matches a day twice',
+    zipWith({ checkpoints: [checkpoint({}), checkpoint({ id: 'b' })] }),
+    /two dashboard matches/,
+  ],
+  ['has a newer schema', zipWith({ schemaVersion: 3 }), /newer version/],
+  ['has no date', zipWith({ exportedAt: 'soon' }), /Its date \(soon\)/],
+  ['has NaN', withDay({ closedPnl: 'NaN' }), /Logged day 1, result \(NaN\)/],
+  ['has an exponent', withDay({ closedPnl: '1e9' }), /result \(1e9\)/],
+  ['has a float', withDay({ closedPnl: 0.1 }), /result \(0.1\)/],
   ['has an impossible date', withDay({ date: '2026-02-30' }), /real date/],
   ['has a negative fee', zipWith({ ledger: [ledgerItem({ amount: '-5' })] }), /more than 0/],
   ['has a drawdown of the whole account', withRules({ maxDrawdown: '50000' }), /smaller than the account/],
-  ['has a drawdown that is no number', withRules({ maxDrawdown: 'lots' }), /maxDrawdown \(lots\)/],
+  ['has a drawdown that is no number', withRules({ maxDrawdown: 'lots' }), /max drawdown \(lots\)/],
   [
     'has a lock below the floor',
     withRules({ drawdownType: 'locking', lockLevel: '48000' }),
@@ -173,7 +212,7 @@ test.each([
   [
     "is past the store's limit",
     zipWith({ entries: entries(Array(6000).fill({ note: 'n'.repeat(200) })) }),
-    /1.8 MB/,
+    /2 MB/,
   ],
 ])('a backup that %s is refused with its cause', async (_, bytes, cause) => {
   const error = await open(bytes).catch((thrown) => thrown);

@@ -1,27 +1,30 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import * as z from 'zod';
 
-import { phoneDateOf } from '@/domain/dates';
+import type { Clock } from '@/domain/clock';
 import { instantField } from '@/domain/fields';
 import { NO_RECORDS, type Records } from '@/domain/records';
 import {
-  bytesOverLimit,
+  bytesIn,
   checked,
   documentText,
+  MAX_BYTES,
   parseJson,
   recordsFrom,
   TOO_MUCH_DATA,
   UnreadableError,
 } from '@/storage/document';
 
-import { extract, listEntries, type ZipEntry } from './zip';
+import { extract, filesIn } from './zip';
 
-const CONTENT_NAME = 'backup.json';
+export const BACKUP_NAME = 'challenge-tracker-backup';
+export const CONTENT_NAME = 'backup.json';
 const MAX_FILE_BYTES = 5_000_000;
 const MAX_CONTENT_BYTES = 8_000_000;
 
 export interface Backup {
-  exportedAt: string;
+  /** Absent from a stored document that was exported as unreadable and then repaired. */
+  exportedAt?: string;
   records: Records;
 }
 
@@ -35,28 +38,38 @@ export interface IncomingFile {
   bytes(): Promise<Uint8Array>;
 }
 
-const exportedAtSchema = z.object({ exportedAt: instantField });
+const exportedAtSchema = z.object({ exportedAt: instantField.optional() });
 
-export function packBackup(records: Records, now: Date): OutgoingFile {
-  const text = documentText(records, now.toISOString());
+function zipOf(name: string, texts: [string, string][], { now, date }: Clock): OutgoingFile {
+  const files = Object.fromEntries(texts.map(([path, text]) => [path, strToU8(text)]));
   return {
-    name: `challenge-tracker-backup-${phoneDateOf(now)}.zip`,
-    bytes: zipSync({ [CONTENT_NAME]: strToU8(text) }, { level: 1, mtime: now }) as Uint8Array<ArrayBuffer>,
+    name: `${name}-${date}.zip`,
+    bytes: zipSync(files, { level: 1, mtime: now }) as Uint8Array<ArrayBuffer>,
   };
 }
 
+export function packBackup(records: Records, clock: Clock): OutgoingFile {
+  return zipOf(BACKUP_NAME, [[CONTENT_NAME, documentText(records, clock.now.toISOString())]], clock);
+}
+
+export function packUnreadable(texts: string[], clock: Clock): OutgoingFile {
+  return zipOf(
+    'challenge-tracker-unreadable',
+    texts.map((text, index) => [`unreadable-${index + 1}.json`, text]),
+    clock,
+  );
+}
+
 /** Finder and Explorer put it in a folder when they zip it again, and Finder adds copies under __MACOSX. */
-function contentEntry(entries: ZipEntry[]): ZipEntry {
-  const [entry, another] = entries.filter(({ path }) => {
-    const parts = path.split(/[\\/]/);
-    return parts.at(-1)?.toLowerCase() === CONTENT_NAME && !parts.includes('__MACOSX');
-  });
-  if (!entry) throw new UnreadableError(`The zip has no ${CONTENT_NAME} in it.`);
-  if (another) throw new UnreadableError(`The zip has more than one ${CONTENT_NAME} in it.`);
-  if (Math.max(entry.size, entry.packedSize) > MAX_CONTENT_BYTES) {
+function contentOf(zip: Uint8Array): Uint8Array {
+  const jsonFiles = filesIn(zip).filter(({ name }) => /\.json$/i.test(name) && !name.includes('__MACOSX'));
+  const named = jsonFiles.filter(({ name }) => name.split(/[\\/]/).at(-1)?.toLowerCase() === CONTENT_NAME);
+  const [file, another] = named.length > 0 ? named : jsonFiles;
+  if (!file) throw new UnreadableError('The zip has no backup in it.');
+  if (another) throw new UnreadableError('The zip has more than one backup in it.');
+  if (file.originalSize > MAX_CONTENT_BYTES)
     throw new UnreadableError('Its content is over the limit of 8 MB.');
-  }
-  return entry;
+  return extract(zip, file);
 }
 
 /** Drops a byte order mark, and refuses another encoding where a lenient decoder would garble the notes. */
@@ -64,18 +77,20 @@ function decodeText(content: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(content);
   } catch {
-    throw new UnreadableError('Its content is not JSON saved as UTF-8.');
+    throw new UnreadableError('It is not a backup, or it was saved again as other text than UTF-8.');
   }
 }
 
-/** Throws an `UnreadableError` unless the whole backup is sound and fits the store. */
+/** Takes a zip or its JSON. Throws an `UnreadableError` unless the whole backup is sound and fits the store. */
 export async function unpackBackup(file: IncomingFile): Promise<Backup> {
   if (file.size > MAX_FILE_BYTES) throw new UnreadableError('The file is over the limit of 5 MB.');
-  const zip = await file.bytes();
-  const json = parseJson(decodeText(extract(zip, contentEntry(listEntries(zip)))));
+  const bytes = await file.bytes();
+  if (bytes.length === 0) throw new UnreadableError('The file is empty.');
+  const isZip = strFromU8(bytes.subarray(0, 2), true) === 'PK';
+  const json = parseJson(decodeText(isZip ? contentOf(bytes) : bytes));
   const records = recordsFrom(json);
   // Settings differ by a few bytes between phones, which must not shut out the backup of a full store.
-  if (bytesOverLimit(documentText({ ...records, settings: NO_RECORDS.settings })) > 0)
+  if (bytesIn(documentText({ ...records, settings: NO_RECORDS.settings })) > MAX_BYTES)
     throw new UnreadableError(TOO_MUCH_DATA);
   return { ...checked(exportedAtSchema, json), records };
 }

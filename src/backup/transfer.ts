@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { IncomingFile, OutgoingFile } from './backupFile';
 
@@ -8,7 +9,7 @@ import type { IncomingFile, OutgoingFile } from './backupFile';
 export async function shareFile({ name, bytes }: OutgoingFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(bytes);
+  await file.write(bytes);
   await shareAsync(file.uri, {
     mimeType: 'application/zip',
     UTI: 'public.zip-archive',
@@ -18,6 +19,8 @@ export async function shareFile({ name, bytes }: OutgoingFile): Promise<void> {
 
 /** Any type is offered, because Android greys out a zip whose provider gave it another MIME type. */
 export async function pickFile(): Promise<IncomingFile | null> {
-  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
+  // Android would copy it on the main thread, whatever its size, to where Expo Go cannot read it.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory })).assets?.[0];
   return asset ? new File(asset.uri) : null;
 }

@@ -41,6 +41,8 @@ interface ButtonProps {
   small?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Its share of a row's width. */
+  grow?: number;
   style?: StyleProp<ViewStyle>;
   'aria-label'?: string;
 }
@@ -52,6 +54,7 @@ export function Button({
   small,
   busy,
   disabled,
+  grow,
   style,
   ...props
 }: ButtonProps): ReactNode {
@@ -62,7 +65,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       {...props}
-      style={[styles.button, !small && styles.large, { backgroundColor }, style]}
+      style={[styles.button, !small && styles.large, { backgroundColor, flex: grow }, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={inkColour(ink)} />

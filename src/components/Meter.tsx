@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import type { Decimal } from '@/domain/money';
-
 import { colours, radii, type Tone, tones } from '@/theme';
 
-export function Meter({ label, share, tone }: { label: string; share: Decimal; tone: Tone }): ReactNode {
+import { useGlide } from './motion';
+
+interface MeterProps {
+  label: string;
+  share: Decimal;
+  tone: Tone;
+  isThin?: boolean;
+}
+
+export function Meter({ label, share, tone, isThin }: MeterProps): ReactNode {
   const filled = share.times(100).floor().toNumber();
+  const width = useGlide(filled).interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'] });
   return (
     <View
       accessible
@@ -16,14 +25,15 @@ export function Meter({ label, share, tone }: { label: string; share: Decimal; t
       aria-valuemax={100}
       aria-valuenow={filled}
       aria-valuetext={`${filled}%`}
-      style={styles.track}
+      style={[styles.track, isThin && styles.thin]}
     >
-      <View style={[styles.fill, { width: `${filled}%`, backgroundColor: tones[tone].fill }]} />
+      <Animated.View style={[styles.fill, { width, backgroundColor: tones[tone].fill }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: { height: 10, borderRadius: radii.pill, backgroundColor: colours.track, overflow: 'hidden' },
+  thin: { height: 6 },
   fill: { height: '100%', borderRadius: radii.pill },
 });

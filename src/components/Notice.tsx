@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { radii, space, type Tone, tones } from '@/theme';
 
+import { useAnnouncement } from './announce';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -11,12 +12,19 @@ interface NoticeProps {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  /** Screen readers are told when it shows. */
+  isNews?: boolean;
   children?: ReactNode;
 }
 
-export function Notice({ text, tone = 'accent', icon = 'info', children }: NoticeProps): ReactNode {
+export function Notice({ text, tone = 'accent', icon = 'info', isNews, children }: NoticeProps): ReactNode {
+  useAnnouncement(isNews ? text : null);
   return (
-    <Column gap="sm" aria-live="polite" style={[styles.notice, { backgroundColor: tones[tone].wash }]}>
+    <Column
+      gap="sm"
+      role={isNews ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tones[tone].wash }]}
+    >
       <Row>
         <Icon name={icon} tone={tone} size={18} />
         <Text variant="label" tone={tone}>

@@ -23,7 +23,13 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   }, [onDismiss]);
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+    // Fabric would flatten a plain view away, and with it the height of the dialog in an iOS sheet.
+    <View
+      collapsable={false}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );

@@ -5,9 +5,17 @@ import { fonts, radii, space, type Tone, tones } from '@/theme';
 
 import { Caption } from './Text';
 
-export function Pill({ label, tone = 'quiet' }: { label: string; tone?: Tone }): ReactNode {
+export function Pill({
+  label,
+  tone = 'quiet',
+  testID,
+}: {
+  label: string;
+  tone?: Tone;
+  testID?: string;
+}): ReactNode {
   return (
-    <View style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
+    <View testID={testID} style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
       <Caption tone={tone} style={styles.label}>
         {label}
       </Caption>

@@ -1,14 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { ReactNode, Ref } from 'react';
+import { Platform, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, space } from '@/theme';
 
 import { IconButton } from './Button';
 import { Figure } from './Figure';
+import { KeyboardStickyView } from './keyboard';
 import { Column, Row } from './layout';
 import { TAB_BAR_CLEARANCE } from './FloatingTabs';
 import { Caption, Text } from './Text';
@@ -66,8 +66,8 @@ function Header({ kind, title, subtitle, action }: Omit<ScreenProps, 'children'>
 /** The backdrop, the header and the pinned footer. Its child is whatever scrolls between them. */
 export function Screen({ kind = 'page', footer, children, ...header }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  // A sheet already starts below the status bar.
-  const paddingTop = kind === 'sheet' ? 0 : insets.top;
+  // An iOS sheet already starts below the status bar. Android's fills the screen.
+  const paddingTop = kind === 'sheet' && Platform.OS === 'ios' ? 0 : insets.top;
   return (
     <LinearGradient
       colors={colours.backdrop}
@@ -95,11 +95,15 @@ export function useContentStyle(kind: Kind = 'page'): StyleProp<ViewStyle> {
   return [styles.content, { paddingBottom: bottom + (kind === 'tab' ? TAB_BAR_CLEARANCE : space.xl) }];
 }
 
-export function ScrollScreen({ children, ...screen }: ScreenProps): ReactNode {
+export function ScrollScreen({
+  ref,
+  children,
+  ...screen
+}: ScreenProps & { ref?: Ref<ScrollView> }): ReactNode {
   const contentStyle = useContentStyle(screen.kind);
   return (
     <Screen {...screen}>
-      <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={ref} contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
         {children}
       </ScrollView>
     </Screen>

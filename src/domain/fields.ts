@@ -37,6 +37,7 @@ function textField(most: number): z.ZodString {
   return z.string().max(most, `Use ${most} characters or fewer`);
 }
 
+export const currencyField = z.enum(['USD', 'EUR', 'GBP', 'CZK', 'CAD', 'AUD', 'CHF']);
 export const noteField = textField(200);
 export const nicknameField = textField(100);
 export const firmNameField = textField(100).regex(/\S/, "Enter the firm's name");

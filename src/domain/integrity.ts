@@ -6,21 +6,29 @@ function firstRepeat(values: string[]): string | undefined {
 }
 
 /** The first way in which records that are each valid contradict one another, or null. */
-export function integrityProblem({ challenges, entries, ledger }: Records): string | null {
-  const lists = { challenges, 'logged days': entries, 'ledger items': ledger };
+export function integrityProblem({ challenges, entries, checkpoints, ledger }: Records): string | null {
+  const lists = {
+    challenges,
+    'logged days': entries,
+    'dashboard matches': checkpoints,
+    'ledger items': ledger,
+  };
   for (const [name, list] of Object.entries(lists)) {
     const repeat = firstRepeat(list.map(({ id }) => id));
     if (repeat !== undefined) return `Two ${name} have the same id, ${repeat}.`;
   }
 
-  const datesLogged = new Map(challenges.map(({ id }) => [id, new Set<string>()]));
-  for (const { challengeId, date } of entries) {
-    const dates = datesLogged.get(challengeId);
-    if (!dates) return `The day logged for ${date} belongs to a missing challenge.`;
-    if (dates.has(date)) return `One challenge has two entries for ${date}.`;
-    dates.add(date);
+  for (const [name, list] of Object.entries({ entries, 'dashboard matches': checkpoints })) {
+    const datesTaken = new Map(challenges.map(({ id }) => [id, new Set<string>()]));
+    for (const { challengeId, date } of list) {
+      const dates = datesTaken.get(challengeId);
+      if (!dates) return `One of the ${name} for ${date} belongs to a missing challenge.`;
+      if (dates.has(date)) return `One challenge has two ${name} for ${date}.`;
+      dates.add(date);
+    }
   }
 
-  const orphan = ledger.find(({ challengeId }) => !datesLogged.has(challengeId));
+  const ids = new Set(challenges.map(({ id }) => id));
+  const orphan = ledger.find(({ challengeId }) => !ids.has(challengeId));
   return orphan ? `The ${orphan.type} of ${orphan.date} belongs to a missing challenge.` : null;
 }

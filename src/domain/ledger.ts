@@ -1,16 +1,26 @@
 import { Decimal, ZERO } from './money';
-import type { LedgerItem } from './records';
+import type { Challenge, Currency, LedgerItem } from './records';
+
+export function isCost({ type }: Pick<LedgerItem, 'type'>): boolean {
+  return type === 'fee' || type === 'reset';
+}
 
 /** Positive for money received, negative for money spent. */
-export function cashFlowOf({ type, amount }: LedgerItem): Decimal {
-  return type === 'payout' || type === 'refund' ? new Decimal(amount) : new Decimal(amount).neg();
+export function cashFlowOf(item: LedgerItem): Decimal {
+  return isCost(item) ? new Decimal(item.amount).neg() : new Decimal(item.amount);
 }
 
-export function netOf(ledger: LedgerItem[]): Decimal {
-  return ledger.reduce((net, item) => net.plus(cashFlowOf(item)), ZERO);
+/** Payouts less costs, for each currency that the challenges use. */
+export function netsOf(challenges: Challenge[], ledger: LedgerItem[]): Map<Currency, Decimal> {
+  const currencies = new Map(challenges.map(({ id, currency }) => [id, currency]));
+  const nets = new Map(challenges.map(({ currency }) => [currency, ZERO]));
+  for (const item of ledger) {
+    const currency = currencies.get(item.challengeId);
+    if (currency) nets.set(currency, cashFlowOf(item).plus(nets.get(currency) ?? ZERO));
+  }
+  return nets.size > 0 ? nets : new Map([['USD', ZERO]]);
 }
 
-/** A challenge's cost is the first fee recorded for it. */
-export function costItemOf(ledger: LedgerItem[], challengeId: string): LedgerItem | undefined {
-  return ledger.find((item) => item.challengeId === challengeId && item.type === 'fee');
+export function costItemOf(ledger: LedgerItem[], { id, costItemId }: Challenge): LedgerItem | undefined {
+  return ledger.find((item) => item.id === costItemId && item.challengeId === id && isCost(item));
 }

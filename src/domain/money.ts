@@ -12,6 +12,22 @@ export function fractionOf(percent: string | number): Decimal {
   return new Decimal(percent).times('0.01');
 }
 
-export function decimalOrNull(amount: string | null): Decimal | null {
-  return amount === null ? null : new Decimal(amount);
+/** A percentage of an account, to the cent and against the trader: a limit rounds down and a goal up. */
+export function percentOf(size: string, percent: string, kind: 'limit' | 'goal'): string {
+  const rounding = kind === 'limit' ? Decimal.ROUND_DOWN : Decimal.ROUND_UP;
+  return fractionOf(percent).times(size).toDecimalPlaces(2, rounding).toFixed();
+}
+
+export function decimalOrNull(amount: string | null | undefined): Decimal | null {
+  return amount ? new Decimal(amount) : null;
+}
+
+export function nonZero(amount: Decimal | string | null | undefined): Decimal | null {
+  const value = amount ? new Decimal(amount) : ZERO;
+  return value.isZero() ? null : value;
+}
+
+/** Unlike `Decimal.min`, it copies neither. */
+export function lowerOf(first: Decimal, second: Decimal): Decimal {
+  return first === second || first.lte(second) ? first : second;
 }

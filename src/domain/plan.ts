@@ -28,6 +28,10 @@ export const planFields = {
     .object({ time: timeField, zone: z.string().refine(isKnownZone, 'Use a known time zone') })
     .nullable()
     .default(null),
+  /** What the daily limit is measured from: the opening balance, the opening equity or the higher. */
+  dailyStart: z.enum(['balance', 'equity', 'higher']).default('balance'),
+  /** Saturday and Sunday are sessions too. */
+  weekends: z.boolean().default(false),
 };
 
 const planShape = z.object(planFields);

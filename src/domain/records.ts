@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {
   amountField,
+  currencyField,
   dateField,
   firmNameField,
   idField,
@@ -11,7 +12,7 @@ import {
   signedAmountField,
   warningPctField,
 } from './fields';
-import { planSchema } from './plan';
+import { planFields, planSchema } from './plan';
 
 export const challengeSchema = z.object({
   id: idField,
@@ -26,6 +27,14 @@ export const challengeSchema = z.object({
   /** How an archived challenge had ended. */
   outcome: z.enum(['passed', 'failed']).nullable().default(null),
   createdAt: instantField,
+  /** Every session up to this date that has no entry had no trade. */
+  confirmedTo: dateField.nullable().default(null),
+  /** Only a label: nothing is converted. */
+  currency: currencyField.default('USD'),
+  /** The ledger item that is its cost. */
+  costItemId: idField.nullable().default(null),
+  /** The phase or the attempt before it. */
+  followsId: idField.nullable().default(null),
 });
 
 export const entrySchema = z.object({
@@ -36,7 +45,24 @@ export const entrySchema = z.object({
   equityPeak: amountField.nullable(),
   equityLow: amountField.nullable().default(null),
   countsAsTradingDay: z.boolean().nullable().default(null),
+  /** The P&L of the trades left open. It has no default, which would swell a full store of version 1. */
+  openPnl: signedAmountField.nullish(),
   note: noteField,
+});
+
+/** What the firm's dashboard showed at one moment. */
+export const checkpointSchema = z.object({
+  id: idField,
+  challengeId: idField,
+  date: dateField,
+  balance: amountField,
+  /** How much of that balance was made that day. */
+  dayPnl: signedAmountField,
+  floor: amountField.nullable().default(null),
+  /** The P&L of the trades that were open when that day began. */
+  openPnl: signedAmountField.nullable().default(null),
+  bestDay: signedAmountField.regex(/^\d/, 'Must be 0 or more').nullable().default(null),
+  daysTraded: planFields.minDays.nullable().default(null),
 });
 
 export const ledgerItemSchema = z.object({
@@ -59,6 +85,8 @@ export const settingsSchema = z.object({
 export type Challenge = z.infer<typeof challengeSchema>;
 export type Outcome = NonNullable<Challenge['outcome']>;
 export type DayEntry = z.infer<typeof entrySchema>;
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+export type Currency = Challenge['currency'];
 export type LedgerItem = z.infer<typeof ledgerItemSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -66,6 +94,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export interface Records {
   challenges: Challenge[];
   entries: DayEntry[];
+  checkpoints: Checkpoint[];
   ledger: LedgerItem[];
   settings: Settings;
 }
@@ -73,6 +102,7 @@ export interface Records {
 export const NO_RECORDS: Records = {
   challenges: [],
   entries: [],
+  checkpoints: [],
   ledger: [],
   settings: {
     warningPct: 25,

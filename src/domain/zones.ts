@@ -1,3 +1,5 @@
+import { MINUTE_MS } from './dates';
+
 // Building a formatter is slow on Hermes, so each zone keeps its own.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -27,8 +29,9 @@ export function isKnownZone(zone: string): boolean {
   }
 }
 
-/** What a clock in the zone reads at an instant, to the minute, as if that reading were UTC. */
-export function zoneReading(zone: string, time: number): number {
+/** What a clock in the zone reads at an instant, to the minute, as if that reading were UTC. Null is the runtime's zone. */
+export function zoneReading(zone: string | null, time: number): number {
+  if (zone === null) return time - new Date(time).getTimezoneOffset() * MINUTE_MS;
   // Hermes on iOS guesses formatToParts, so the digits come from the text, such as "1/5/2027, 24:30".
   const text = formatterFor(zone).format(time);
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = text.split(/\D+/).map(Number);

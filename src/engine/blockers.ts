@@ -1,24 +1,14 @@
 import type { Blocker } from './types';
 
-interface PassConditions {
-  breached: boolean;
-  timeIsUp: boolean;
-  loggedAfterLastDay: boolean;
-  targetReached: boolean;
-  enoughDays: boolean;
-  consistent: boolean;
-}
+const MOST_SERIOUS_FIRST: Blocker[] = ['breach', 'expired', 'target', 'days', 'consistency', 'bestDay'];
 
-/** What stands between the trader and a pass, most serious first. */
-export function blockersOf(conditions: PassConditions): Blocker[] {
-  const { breached, timeIsUp, loggedAfterLastDay, targetReached, enoughDays, consistent } = conditions;
-  const passEarnedInTime = !breached && targetReached && enoughDays && consistent && !loggedAfterLastDay;
-
-  const blockers: Blocker[] = [];
-  if (breached) blockers.push('breach');
-  if (timeIsUp && !passEarnedInTime) blockers.push('expired');
-  if (!targetReached) blockers.push('target');
-  if (!enoughDays) blockers.push('days');
-  if (!consistent) blockers.push('consistency');
-  return blockers;
+/** What stands between the trader and a pass. One that was earned in time does not expire. */
+export function blockersOf(
+  unmet: Record<Exclude<Blocker, 'expired'>, boolean>,
+  timeIsUp: boolean,
+  loggedAfterLastDay: boolean,
+): Blocker[] {
+  const expired = timeIsUp && (loggedAfterLastDay || Object.values(unmet).includes(true));
+  const holds = { ...unmet, expired };
+  return MOST_SERIOUS_FIRST.filter((blocker) => holds[blocker]);
 }

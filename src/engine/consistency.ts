@@ -1,28 +1,30 @@
 import { Decimal, ZERO } from '@/domain/money';
 
-import type { Rules } from './rules';
-import type { Standing } from './types';
+import type { ParsedPlan } from './parsedPlan';
+import type { Day, Standing } from './types';
 
-type Profit = Pick<
+type Goal = Pick<
   Standing,
-  'countedProfit' | 'bestDay' | 'bestDayLimit' | 'consistencyOk' | 'profitNeeded' | 'dayCap'
+  'countedProfit' | 'bestDayShare' | 'bestDayLimit' | 'consistencyOk' | 'profitNeeded' | 'dayCap'
 >;
 
-interface Inputs {
-  share: Decimal;
-  target: Decimal;
-  net: Decimal;
+interface Results {
+  profit: Decimal;
   bestDay: Decimal;
   winningDays: Decimal[];
 }
 
+function shareIn(base: Decimal, bestDay: Decimal): Decimal | null {
+  return base.gt(0) && bestDay.gt(0) ? bestDay.div(base) : null;
+}
+
 /** The best day may be at most a share of `base`, which grows one for one with further profit. */
-function shareOf(base: Decimal, { share, target, net, bestDay }: Inputs): Profit {
+function shareOf(base: Decimal, share: Decimal, target: Decimal, { profit, bestDay }: Results): Goal {
   const bestDayLimit = Decimal.max(ZERO, share.times(base));
-  const toTarget = target.minus(net);
+  const toTarget = target.minus(profit);
   return {
-    countedProfit: net,
-    bestDay,
+    countedProfit: profit,
+    bestDayShare: shareIn(base, bestDay),
     bestDayLimit,
     consistencyOk: bestDay.lte(bestDayLimit),
     profitNeeded: Decimal.max(toTarget, bestDay.div(share).minus(base)),
@@ -31,53 +33,92 @@ function shareOf(base: Decimal, { share, target, net, bestDay }: Inputs): Profit
 }
 
 /** Whatever a day makes above a share of the target does not count. */
-function cappedDays({ share, target, net, bestDay, winningDays }: Inputs): Profit {
+function cappedDays(share: Decimal, target: Decimal, { profit, bestDay, winningDays }: Results): Goal {
   const cap = share.times(target);
-  const countedProfit = winningDays.reduce((sum, day) => (day.gt(cap) ? sum.minus(day).plus(cap) : sum), net);
+  const countedProfit = winningDays.reduce(
+    (sum, day) => (day.gt(cap) ? sum.minus(day).plus(cap) : sum),
+    profit,
+  );
   return {
     countedProfit,
-    bestDay,
+    bestDayShare: shareIn(target, bestDay),
     bestDayLimit: cap,
-    consistencyOk: countedProfit.gte(Decimal.min(net, target)),
+    consistencyOk: countedProfit.gte(Decimal.min(profit, target)),
     profitNeeded: target.minus(countedProfit),
     dayCap: cap,
   };
 }
 
-function exactProfit(rules: Rules, net: Decimal, winningDays: Decimal[]): Profit {
+function exactGoal(rules: ParsedPlan, results: Results): Goal {
   const { consistency: share, profitTarget: target } = rules;
-  const bestDay = winningDays.reduce((best, day) => (day.gt(best) ? day : best), ZERO);
+  const { profit, winningDays } = results;
   if (share === null) {
-    const profitNeeded = target.minus(net);
-    return {
-      countedProfit: net,
-      bestDay,
-      bestDayLimit: null,
-      consistencyOk: null,
-      profitNeeded,
-      dayCap: null,
-    };
+    const noRule = { bestDayShare: null, bestDayLimit: null, consistencyOk: null, dayCap: null };
+    return { ...noRule, countedProfit: profit, profitNeeded: target.minus(profit) };
   }
 
-  const inputs = { share, target, net, bestDay, winningDays };
-  switch (rules.plan.consistencyBasis) {
+  switch (rules.consistencyBasis) {
     case 'netProfit':
-      return shareOf(net, inputs);
+      return shareOf(profit, share, target, results);
     case 'winningDays': {
       const wins = winningDays.reduce((sum, day) => sum.plus(day), ZERO);
-      return shareOf(wins, inputs);
+      // Days that were never logged must have won at least the profit.
+      return shareOf(Decimal.max(wins, profit), share, target, results);
     }
     case 'targetCap':
-      return cappedDays(inputs);
+      return cappedDays(share, target, results);
   }
 }
 
-/** Profit against the target and the consistency rule. Both goals round to the cent against the trader. */
-export function assessProfit(rules: Rules, net: Decimal, winningDays: Decimal[]): Profit {
-  const profit = exactProfit(rules, net, winningDays);
+/** Both goals round to the cent against the trader. */
+function goalFor(rules: ParsedPlan, results: Results): Goal {
+  const goal = exactGoal(rules, results);
   return {
-    ...profit,
-    profitNeeded: Decimal.max(ZERO, profit.profitNeeded).toDecimalPlaces(2, Decimal.ROUND_CEIL),
-    dayCap: profit.dayCap && profit.dayCap.toDecimalPlaces(2, Decimal.ROUND_FLOOR),
+    ...goal,
+    profitNeeded: Decimal.max(ZERO, goal.profitNeeded).toDecimalPlaces(2, Decimal.ROUND_CEIL),
+    dayCap: goal.dayCap && goal.dayCap.toDecimalPlaces(2, Decimal.ROUND_FLOOR),
   };
+}
+
+/** The best day, and whether days that the log lacks may hide a better one. */
+function bestDayOf(rules: ParsedPlan, days: Day[], winningDays: Decimal[]): [Decimal, boolean] {
+  const { consistency, consistencyBasis, profitTarget } = rules;
+  const cap = consistency && consistencyBasis === 'targetCap' ? consistency.times(profitTarget) : Infinity;
+  const logged = winningDays.reduce((best, day) => (day.gt(best) ? day : best), ZERO);
+
+  let given = ZERO;
+  let hasUnseenDays = false;
+  for (const { checkpoint, movedBy } of days) {
+    if (movedBy) hasUnseenDays = true;
+    if (!checkpoint?.bestDay) continue;
+    given = new Decimal(checkpoint.bestDay);
+    // Where one unseen day is above the cap, others may be too.
+    if (given.lte(cap)) hasUnseenDays = false;
+  }
+  const isUnknown = hasUnseenDays || (given.gt(cap) && given.gt(logged));
+  return [Decimal.max(logged, given), consistency !== null && isUnknown];
+}
+
+/** Profit against the target and the consistency rule. */
+export function assessProfit(
+  rules: ParsedPlan,
+  profit: Decimal,
+  days: Day[],
+  todayPnl: Decimal | null,
+): Goal & Pick<Standing, 'bestDay' | 'neededIfMadeToday'> & { isBestDayUnknown: boolean } {
+  const winningDays = days.map(({ closedPnl }) => closedPnl).filter((pnl) => pnl.isPositive());
+  const [bestDay, isBestDayUnknown] = bestDayOf(rules, days, winningDays);
+  const goal = goalFor(rules, { profit, bestDay, winningDays });
+  const { profitNeeded, dayCap } = goal;
+
+  let neededIfMadeToday = null;
+  if (dayCap && todayPnl?.gte(dayCap) && profitNeeded.gt(0)) {
+    const biggerDay = todayPnl.plus(profitNeeded);
+    neededIfMadeToday = goalFor(rules, {
+      profit: profit.plus(profitNeeded),
+      bestDay: biggerDay,
+      winningDays: winningDays.map((day) => (day === todayPnl ? biggerDay : day)),
+    }).profitNeeded;
+  }
+  return { ...goal, bestDay, neededIfMadeToday, isBestDayUnknown };
 }

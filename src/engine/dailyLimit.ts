@@ -1,14 +1,17 @@
 import { type Decimal, ZERO } from '@/domain/money';
 
-import type { Rules } from './rules';
+import type { ParsedPlan } from './parsedPlan';
+import type { DayStart } from './types';
 
-/** How much a day that opens at this balance may lose, or null with no daily limit. */
-export function dailyLimitFrom({ dailyLoss, plan }: Rules, openingBalance: Decimal): Decimal | null {
-  if (dailyLoss === null || plan.dailyBasis === 'fixed') return dailyLoss;
-  return openingBalance.isNegative() ? ZERO : openingBalance.times(dailyLoss);
-}
+/** The daily limit of a day that opens at this balance, with this P&L in open trades. */
+export function startDay(rules: ParsedPlan, opening: Decimal, carriedPnl: Decimal | null): DayStart {
+  const { dailyLoss, dailyBasis, dailyStart } = rules;
+  if (dailyLoss === null) return { opening, carriedPnl, dailyBase: null, dailyLimit: null, dailyFloor: null };
 
-export function dailyFloorFrom(rules: Rules, openingBalance: Decimal): Decimal | null {
-  const limit = dailyLimitFrom(rules, openingBalance);
-  return limit && openingBalance.minus(limit);
+  const fromEquity =
+    carriedPnl && (dailyStart === 'equity' || (dailyStart === 'higher' && carriedPnl.isPositive()));
+  const dailyBase = fromEquity ? opening.plus(carriedPnl) : opening;
+  const dailyLimit =
+    dailyBasis === 'fixed' ? dailyLoss : dailyBase.isNegative() ? ZERO : dailyBase.times(dailyLoss);
+  return { opening, carriedPnl, dailyBase, dailyLimit, dailyFloor: dailyBase.minus(dailyLimit) };
 }

@@ -1,24 +1,25 @@
 import { addDays, daysBetween } from '@/domain/dates';
-import type { Plan } from '@/domain/plan';
 
+import type { ParsedPlan } from './parsedPlan';
 import type { Standing } from './types';
 
 type Deadlines = Pick<Standing, 'lastDay' | 'daysLeft' | 'timeIsUp' | 'tradeBy' | 'daysLeftToTrade'>;
 
-/** The last of `days` calendar days, where `firstDay` is day 1. */
-export function lastDayOf(firstDay: string, days: number): string {
-  return addDays(firstDay, days - 1);
+interface Dates {
+  start: string;
+  lastTraded: string;
+  lastMatched: string;
+  today: string;
 }
 
 export function deadlinesOf(
-  plan: Plan,
-  startDate: string,
-  lastTradedOn: string | null,
-  today: string,
+  { timeLimitDays, inactivityDays }: ParsedPlan,
+  { start, lastTraded, lastMatched, today }: Dates,
 ): Deadlines {
-  const { timeLimitDays, inactivityDays } = plan;
-  const lastDay = timeLimitDays === null ? null : lastDayOf(startDate, timeLimitDays);
-  const tradeBy = inactivityDays === null ? null : lastDayOf(lastTradedOn ?? startDate, inactivityDays);
+  const lastDay = timeLimitDays === null ? null : addDays(start, timeLimitDays - 1);
+  const idleUntil = inactivityDays === null ? null : addDays(lastTraded, inactivityDays - 1);
+  // An account that was still open after that date has had a trade that the log lacks.
+  const tradeBy = idleUntil !== null && idleUntil >= lastMatched ? idleUntil : null;
   const daysUntil = (date: string | null): number | null =>
     date === null ? null : daysBetween(today, date) + 1;
   return {

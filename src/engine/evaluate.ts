@@ -1,14 +1,19 @@
-import { laterOf } from '@/domain/dates';
-import { ZERO } from '@/domain/money';
+import { addDays, earlierOf, laterOf } from '@/domain/dates';
+import { Decimal, lowerOf } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
 
 import { blockersOf } from './blockers';
 import { assessProfit } from './consistency';
+import { startDay } from './dailyLimit';
+import { dayOn, lastDayThat } from './days';
 import { deadlinesOf } from './deadlines';
-import { startingTrail } from './floor';
-import { roomToday } from './room';
-import { parseRules } from './rules';
-import type { Blocker, ChallengeFacts, Limit, RiskState, Standing } from './types';
+import { liveDoubtsOf } from './doubt';
+import { floorUntilTonight, lastRaiseOf, startingTrail } from './floor';
+import { countDaysTraded } from './minimumDays';
+import { parsePlan } from './parsedPlan';
+import { leastBufferOf, roomWithin } from './room';
+import { unloggedSessions } from './sessions';
+import type { Blocker, ChallengeFacts, Day, Limit, RiskState, Standing } from './types';
 import { walk } from './walk';
 
 function stateOf(blockers: Blocker[], paused: boolean, warnedBy: Limit[]): RiskState {
@@ -20,60 +25,82 @@ function stateOf(blockers: Blocker[], paused: boolean, warnedBy: Limit[]): RiskS
 
 /** Every figure of one challenge, from scratch. */
 export function evaluateChallenge(facts: ChallengeFacts): Standing {
-  const rules = parseRules(facts.rules);
-  const history = walk(rules, facts.entries);
-  const { balance, trail, breach, daysTraded, doubts, days } = history;
+  const { startDate, confirmedTo, today, warningPct } = facts;
+  const rules = parsePlan(facts.rules);
+  const { balance, openPnl, trail, days, hits, doubts } = walk(rules, facts);
+  const equity = openPnl ? balance.plus(openPnl) : balance;
+  const startingFloor = startingTrail(rules).floor;
 
-  // A clock that was set back must not hide the latest entry.
-  const lastLogged = days.at(-1)?.date;
-  const today = laterOf(facts.today, lastLogged ?? facts.today);
-  const paused = history.lastPausedOn === today;
+  const start = earlierOf(startDate, days[0]?.date ?? startDate);
+  const lastDate = (holds: (day: Day) => unknown): string => lastDayThat(days, holds)?.date ?? start;
+  const lastMatched = lastDate(({ checkpoint }) => checkpoint);
+  const lastTraded = lastDate(({ closedPnl }) => !closedPnl.isZero());
+  // A clock that was set back must not bring back time.
+  const latest = laterOf(today, days.at(-1)?.date ?? today);
+  const deadlines = deadlinesOf(rules, { start, lastTraded, lastMatched, today: latest });
+  const { lastDay, timeIsUp } = deadlines;
 
-  const deadlines = deadlinesOf(facts.rules, facts.startDate, history.lastTradedOn, today);
-  const mayTrade = breach === null && !paused && !deadlines.timeIsUp;
-  const room = roomToday(rules, {
-    balance,
-    floor: trail.floor,
-    closedPnl: lastLogged === today ? history.lastPnl : ZERO,
-    mayTrade,
-    warningPct: facts.warningPct,
-  });
+  const happened = hits.filter(({ source, loggedOn }) => source !== 'reset' || loggedOn < today);
+  const breachHit = happened.find(({ isPause }) => !isPause) ?? null;
+  const paused = happened.some(({ isPause, date }) => isPause && date >= today);
+  const mayTrade = !breachHit && !paused && !timeIsUp;
 
-  const net = balance.minus(rules.accountSize);
-  const profit = assessProfit(rules, net, history.winningDays);
-  const daysNeeded = Math.max(0, facts.rules.minDays - daysTraded);
-  const blockers = blockersOf({
-    breached: breach !== null,
-    timeIsUp: deadlines.timeIsUp,
-    loggedAfterLastDay:
-      lastLogged !== undefined && deadlines.lastDay !== null && lastLogged > deadlines.lastDay,
-    targetReached: net.gte(rules.profitTarget),
-    enoughDays: daysNeeded === 0,
-    consistent: profit.consistencyOk !== false,
-  });
+  const current = days.filter(({ date }) => date >= today);
+  const daily = leastBufferOf(
+    current.length > 0 ? current : [{ ...startDay(rules, balance, openPnl), equity }],
+  );
+  const headroom = lowerOf(balance, equity).minus(trail.floor);
+  const room = roomWithin(rules, daily, headroom, mayTrade, warningPct);
 
+  const todaysDay = dayOn({ days }, today);
+  const todayPnl = todaysDay?.entry ? todaysDay.closedPnl : null;
+  const profit = lowerOf(balance, equity).minus(rules.accountSize);
+  const { isBestDayUnknown, ...goal } = assessProfit(rules, profit, days, todayPnl);
+  const daysTraded = countDaysTraded(rules, days);
+  const unmet = {
+    breach: breachHit !== null,
+    target: profit.lt(rules.profitTarget),
+    days: daysTraded < rules.minDays,
+    consistency: goal.consistencyOk === false,
+    bestDay: isBestDayUnknown,
+  };
+  const blockers = blockersOf(unmet, timeIsUp, lastDay !== null && lastDate(({ entry }) => entry) > lastDay);
+
+  const unknownFrom = confirmedTo ? laterOf(lastMatched, addDays(confirmedTo, 1)) : lastMatched;
   return {
-    today,
+    start,
+    today: latest,
     state: stateOf(blockers, paused, room.warnedBy),
+    startingBalance: rules.accountSize,
     balance,
-    net,
+    openPnl,
+    equity,
+    todayPnl,
     highWater: trail.highWater,
-    startingFloor: startingTrail(rules).floor,
+    startingFloor,
     floor: trail.floor,
     floorLocked: trail.locked,
-    lockedOn: history.lockedOn,
-    floorIsBestCase: !trail.locked && doubts.some(({ reason }) => reason === 'noPeak'),
+    floorRaisedOn: lastRaiseOf(days, startingFloor, trail.floor),
+    floorUntilTonight: floorUntilTonight(rules, todaysDay),
+    headroom,
+    ...daily,
+    stopLevel: Decimal.max(trail.floor, daily.dailyFloor ?? trail.floor),
+    hitAtReset: happened.length < hits.length,
     mayTrade,
     ...room,
-    breach,
+    breach: breachHit && { date: breachHit.date, rule: breachHit.rule },
+    breachHit,
     targetBalance: rules.accountSize.plus(rules.profitTarget),
-    targetProgress: profit.countedProfit.div(rules.profitTarget).clamp(0, 1),
+    profit,
+    targetProgress: goal.countedProfit.div(rules.profitTarget).clamp(0, 1),
     daysTraded,
-    daysNeeded,
-    ...profit,
+    daysNeeded: Math.max(0, rules.minDays - daysTraded),
+    ...goal,
     blockers,
     ...deadlines,
+    ...unloggedSessions(rules, days, unknownFrom, earlierOf(addDays(today, -1), lastDay ?? today)),
     doubts,
+    liveDoubts: liveDoubtsOf(rules, doubts, days, trail),
     days,
   };
 }

@@ -1,11 +1,11 @@
-import { addDays, DAY_MS, MINUTE_MS, phoneReading, utcDateOf, utcMidnight } from '@/domain/dates';
+import { addDays, DAY_MS, MINUTE_MS, utcDateOf, utcMidnight } from '@/domain/dates';
 import type { Plan } from '@/domain/plan';
 import { zoneReading } from '@/domain/zones';
 
 type Rollover = Plan['rollover'];
 
 function readingAt(time: number, rollover: Rollover): number {
-  return rollover ? zoneReading(rollover.zone, time) : phoneReading(time);
+  return zoneReading(rollover?.zone ?? null, time);
 }
 
 /** How long after its calendar midnight a trading day opens. From 12:00 on, it opens the evening before. */

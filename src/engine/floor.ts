@@ -1,6 +1,7 @@
 import type { Decimal } from '@/domain/money';
 
-import type { Rules } from './rules';
+import type { ParsedPlan } from './parsedPlan';
+import type { Day } from './types';
 
 /** The high-water mark and the floor that hangs from it. */
 export interface Trail {
@@ -10,14 +11,14 @@ export interface Trail {
 }
 
 /** The mark starts at the account size, so a losing first day cannot sink the floor. */
-export function startingTrail({ accountSize, maxDrawdown }: Rules): Trail {
+export function startingTrail({ accountSize, maxDrawdown }: ParsedPlan): Trail {
   return { highWater: accountSize, floor: accountSize.minus(maxDrawdown), locked: false };
 }
 
 /** The trail once the account has reached `high`. It is the same object when that is no new high. */
-export function trailAfter(rules: Rules, trail: Trail, high: Decimal): Trail {
+export function trailAfter(rules: ParsedPlan, trail: Trail, high: Decimal): Trail {
   if (high.lte(trail.highWater)) return trail;
-  if (trail.locked || rules.plan.drawdownType === 'static') {
+  if (trail.locked || rules.drawdownType === 'static') {
     return { highWater: high, floor: trail.floor, locked: trail.locked };
   }
 
@@ -25,4 +26,19 @@ export function trailAfter(rules: Rules, trail: Trail, high: Decimal): Trail {
   return rules.lockLevel?.lte(floor)
     ? { highWater: high, floor: rules.lockLevel, locked: true }
     : { highWater: high, floor, locked: false };
+}
+
+/** The date on which the floor reached its present level, or null if it has never risen. */
+export function lastRaiseOf(days: Day[], startingFloor: Decimal, floor: Decimal): string | null {
+  if (floor.eq(startingFloor)) return null;
+  let first = days.length - 1;
+  // Days share one Decimal while the floor stands still, which spares most comparisons.
+  while (days[first - 1]?.floor === floor || days[first - 1]?.floor.eq(floor)) first -= 1;
+  return days[first]?.date ?? null;
+}
+
+export function floorUntilTonight({ drawdownType }: ParsedPlan, today: Day | undefined): Decimal | null {
+  return drawdownType !== 'intradayTrailing' && today?.floor.gt(today.openingFloor)
+    ? today.openingFloor
+    : null;
 }

@@ -1,14 +1,15 @@
-export { lastDayOf } from './deadlines';
+export { includedPnl } from './checkpoint';
+export { dayOn, lastDayThat, openingOn } from './days';
 export { evaluateChallenge, firstDayOf } from './evaluate';
 export { dayOpensAt, nextRollover, tradingDate } from './firmDay';
-export type {
-  Blocker,
-  Breach,
-  ChallengeFacts,
-  DayClose,
-  DayFigures,
-  Doubt,
-  Limit,
-  RiskState,
-  Standing,
-} from './types';
+export { isSession, stepSession } from './sessions';
+export type { Blocker, ChallengeFacts, Day, Doubt, Hit, Limit, RiskState, Standing } from './types';
+export {
+  floorMisfit,
+  isBalanceTooLow,
+  isUnlikelyProfit,
+  lowMisfit,
+  misfitsIn,
+  peakMisfit,
+  unlikelyRules,
+} from './plausibility';

@@ -1,40 +1,39 @@
-import { Decimal, fractionOf, ZERO } from '@/domain/money';
+import { Decimal, fractionOf, lowerOf, ZERO } from '@/domain/money';
 
-import { dailyLimitFrom } from './dailyLimit';
-import type { Rules } from './rules';
-import type { Limit, Standing } from './types';
+import type { ParsedPlan } from './parsedPlan';
+import type { Day, DayStart, Limit, Standing } from './types';
 
-type Room = Pick<
-  Standing,
-  | 'headroom'
-  | 'openingBalance'
-  | 'lostToday'
-  | 'dailyLimit'
-  | 'buffer'
-  | 'room'
-  | 'roomShare'
-  | 'limitedBy'
-  | 'warnedBy'
->;
+type DailyRoom = Pick<Standing, 'dailyBase' | 'dailyLimit' | 'dailyFloor' | 'dailyUsed' | 'buffer'>;
+type Room = Pick<Standing, 'room' | 'roomShare' | 'limitedBy' | 'warnedBy'>;
 
-interface Today {
-  balance: Decimal;
-  floor: Decimal;
-  closedPnl: Decimal;
-  mayTrade: boolean;
-  warningPct: number;
+function dailyRoomOf({
+  dailyBase,
+  dailyLimit,
+  dailyFloor,
+  equity,
+}: DayStart & Pick<Day, 'equity'>): DailyRoom {
+  // A day's profit adds nothing to its buffer, which errs on the safe side.
+  const buffer = dailyLimit && dailyFloor && lowerOf(dailyLimit, equity.minus(dailyFloor));
+  return { dailyBase, dailyLimit, dailyFloor, dailyUsed: buffer && dailyLimit.minus(buffer), buffer };
 }
 
-/** How far each limit is, and the one answer: the nearer of the two. */
-export function roomToday(rules: Rules, { balance, floor, closedPnl, mayTrade, warningPct }: Today): Room {
-  const headroom = balance.minus(floor);
-  const openingBalance = balance.minus(closedPnl);
-  const dailyLimit = dailyLimitFrom(rules, openingBalance);
-  // Today's profit adds nothing to the buffer, which errs on the safe side.
-  const lostToday = closedPnl.lt(0) ? closedPnl.neg() : ZERO;
+/** The least buffer of some days, the latest on a tie, so that a day dated in the future hides no loss. */
+export function leastBufferOf(days: (DayStart & Pick<Day, 'equity'>)[]): DailyRoom {
+  return days
+    .map(dailyRoomOf)
+    .reduce((least, day) => (day.buffer && least.buffer?.lt(day.buffer) ? least : day));
+}
 
+/** The one answer: the nearer of the two limits. */
+export function roomWithin(
+  rules: ParsedPlan,
+  { buffer, dailyLimit }: DailyRoom,
+  headroom: Decimal,
+  mayTrade: boolean,
+  warningPct: number,
+): Room {
   const drawdown = { rule: 'drawdown' as Limit, left: headroom, size: rules.maxDrawdown };
-  const daily = dailyLimit && { rule: 'daily' as Limit, left: dailyLimit.minus(lostToday), size: dailyLimit };
+  const daily = buffer && dailyLimit && { rule: 'daily' as Limit, left: buffer, size: dailyLimit };
   const nearer = daily?.left.lt(headroom) ? daily : drawdown;
   const room = mayTrade ? Decimal.max(ZERO, nearer.left) : ZERO;
 
@@ -44,11 +43,6 @@ export function roomToday(rules: Rules, { balance, floor, closedPnl, mayTrade, w
   );
 
   return {
-    headroom,
-    openingBalance,
-    lostToday,
-    dailyLimit,
-    buffer: daily && daily.left,
     room,
     roomShare: room.isZero() ? ZERO : room.div(nearer.size).clamp(0, 1),
     limitedBy: nearer.rule,

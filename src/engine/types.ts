@@ -1,24 +1,21 @@
 import type { Decimal } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
-import type { DayEntry } from '@/domain/records';
-
-export type DayFigures = Pick<
-  DayEntry,
-  'date' | 'closedPnl' | 'equityPeak' | 'equityLow' | 'countsAsTradingDay'
->;
+import type { Checkpoint, DayEntry } from '@/domain/records';
 
 export interface ChallengeFacts {
   rules: Plan;
   startDate: string;
-  /** In any order, at most one for each date. */
-  entries: readonly DayFigures[];
+  /** In any order, at most one for each date. So are the checkpoints. */
+  entries: readonly DayEntry[];
+  checkpoints?: readonly Checkpoint[];
+  confirmedTo?: string | null;
   /** The firm's date. */
   today: string;
   warningPct: number;
 }
 
 export type Limit = 'daily' | 'drawdown';
-export type Blocker = 'breach' | 'expired' | 'target' | 'days' | 'consistency';
+export type Blocker = 'breach' | 'expired' | 'target' | 'days' | 'consistency' | 'bestDay';
 export type RiskState = 'breached' | 'expired' | 'paused' | 'warning' | 'ok';
 
 export interface Breach {
@@ -26,70 +23,166 @@ export interface Breach {
   rule: Limit;
 }
 
+/** A value that reached a level. */
+export interface Hit extends Breach {
+  /** The walked date that holds the figure: the day before `date` for a hit at the reset. */
+  loggedOn: string;
+  source: 'checkpoint' | 'day' | 'reset';
+  value: Decimal;
+  level: Decimal;
+  /** It ends the day, not the account. */
+  isPause: boolean;
+}
+
 export interface Doubt {
   date: string;
-  reason: 'noPeak' | 'low';
+  reason: 'noFloor' | 'noPeak' | 'low' | 'future';
 }
 
-export interface DayClose {
+/** How a day begins. The last three are null with no daily limit. */
+export interface DayStart {
+  /** The opening balance, after any checkpoint. */
+  opening: Decimal;
+  /** The P&L of trades carried into the day, or null for none. */
+  carriedPnl: Decimal | null;
+  /** What the daily limit is measured from. */
+  dailyBase: Decimal | null;
+  dailyLimit: Decimal | null;
+  dailyFloor: Decimal | null;
+}
+
+/** One walked date. */
+export interface Day extends DayStart {
   date: string;
+  entry: DayEntry | null;
+  checkpoint: Checkpoint | null;
+  /** How far the checkpoint moved the balance, or null when it did not. */
+  movedBy: Decimal | null;
+  closedPnl: Decimal;
+  /** The P&L of trades left open, or null for none. */
+  openPnl: Decimal | null;
   balance: Decimal;
+  equity: Decimal;
+  /** The lowest of its balance, its equity and its logged low. */
+  lowest: Decimal;
+  /** After any checkpoint, before the day's result. */
+  openingFloor: Decimal;
   floor: Decimal;
+  /** The first of its hits, and of its doubts, that still stands. */
+  hit: Hit | null;
+  doubt: Doubt['reason'] | null;
 }
 
-/** Every figure that a screen shows. docs/rules.md defines each one. */
+/** Every figure that a screen shows. docs/rules.md gives the formulas. */
 export interface Standing {
-  /** The later of the given date and the last entry's. */
+  /** The earliest of the start date and all walked dates. */
+  start: string;
+  /** The later of the given date and the last walked one. Deadlines run to it. */
   today: string;
+  /** The first that holds, in the order of `RiskState`. */
   state: RiskState;
 
+  /** The account size. */
+  startingBalance: Decimal;
+  /** After the last walked date, like the next two. */
   balance: Decimal;
-  net: Decimal;
+  /** Null with no trade open. */
+  openPnl: Decimal | null;
+  /** The balance plus the open P&L. */
+  equity: Decimal;
+  /** The closed result logged for the given date, or null with no entry. */
+  todayPnl: Decimal | null;
+
+  /** The high from which a trailing floor hangs. */
   highWater: Decimal;
+  /** The account size less the max drawdown. */
   startingFloor: Decimal;
+  /** The account value at which the drawdown is used up. */
   floor: Decimal;
+  /** The floor has reached the lock level. */
   floorLocked: boolean;
-  lockedOn: string | null;
-  /** A peak is missing and the floor has not locked, so the real floor may be higher. */
-  floorIsBestCase: boolean;
+  /** The date on which the floor last rose, or null. */
+  floorRaisedOn: string | null;
+  /** What the firm shows until tonight, when today's profit has raised an end-of-day floor. Else null. */
+  floorUntilTonight: Decimal | null;
+  /** The lower of balance and equity, less the floor. */
   headroom: Decimal;
 
-  openingBalance: Decimal;
-  /** Today's closed loss as a positive amount; 0 on a winning day or with no entry. */
-  lostToday: Decimal;
+  /** These three are of the day that sets the buffer: see `DayStart`. */
+  dailyBase: Decimal | null;
   dailyLimit: Decimal | null;
+  dailyFloor: Decimal | null;
+  /** How much of the daily limit is gone, 0 or more. Null with no limit. */
+  dailyUsed: Decimal | null;
+  /** What is left of the daily limit. Null with no limit. */
   buffer: Decimal | null;
+  /** The higher of the floor and the daily floor: the account value to stay above. */
+  stopLevel: Decimal;
+  /** The open loss will hit the next day's limit at the reset. */
+  hitAtReset: boolean;
 
   /** False after a breach, on a paused day and past the last day. */
   mayTrade: boolean;
+  /** The lower of buffer and headroom, at least 0; 0 unless `mayTrade`. */
   room: Decimal;
   /** Room as a fraction, 0 to 1, of the limit that sets it. */
   roomShare: Decimal;
+  /** The nearer limit; the drawdown on a tie. */
   limitedBy: Limit;
+  /** The limits with no more than the warning threshold left. */
   warnedBy: Limit[];
+  /** The first breach that stands, or null. */
   breach: Breach | null;
+  /** The same, with the figure and the level that it hit. */
+  breachHit: Hit | null;
 
+  /** The account size plus the profit target. */
   targetBalance: Decimal;
+  /** The lower of balance and equity, less the account size. */
+  profit: Decimal;
+  /** The profit, less whatever a `targetCap` rule leaves out. */
   countedProfit: Decimal;
+  /** Counted profit over the target, 0 to 1. */
   targetProgress: Decimal;
+  /** The days that count toward the minimum. */
   daysTraded: number;
   /** Trading days still to go. */
   daysNeeded: number;
+  /** The larger of the best logged day and the latest that a checkpoint gives; at least 0. */
   bestDay: Decimal;
+  /** The best day as a fraction of what the rule measures it against. Null unless both are above 0. */
+  bestDayShare: Decimal | null;
+  /** The largest best day that the rule allows now. Null with no rule, like the next two. */
   bestDayLimit: Decimal | null;
   consistencyOk: boolean | null;
-  profitNeeded: Decimal;
+  /** The biggest day that does not move the goal further away. */
   dayCap: Decimal | null;
+  /** The further profit that meets both the target and the consistency rule. */
+  profitNeeded: Decimal;
+  /** Once today has reached `dayCap`: what would still be needed after making `profitNeeded` today. Else null. */
+  neededIfMadeToday: Decimal | null;
+  /** What stands in the way of a pass, in the order of `Blocker`. */
   blockers: Blocker[];
 
+  /** The last date that the time limit allows, or null. */
   lastDay: string | null;
   /** Counting today: 1 on the last day, 0 or less after it. */
   daysLeft: number | null;
+  /** Today is after the last day. */
   timeIsUp: boolean;
+  /** The last date on which a trade keeps an idle account open, or null. */
   tradeBy: string | null;
   /** Counted like `daysLeft`. */
   daysLeftToTrade: number | null;
 
+  /** The past sessions that no entry, checkpoint or confirmation accounts for: how many, the first and the last. */
+  unloggedDays: number;
+  firstUnlogged: string | null;
+  lastUnlogged: string | null;
+  /** Days that the figures cannot clear, in date order, with the future ones last. */
   doubts: Doubt[];
-  days: DayClose[];
+  /** Those that still bear on the floor or on a breach. */
+  liveDoubts: Doubt[];
+  /** One for each walked date, in order. */
+  days: Day[];
 }

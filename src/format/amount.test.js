@@ -1,9 +1,10 @@
+import { currencyField } from '@/domain/fields';
 import cases from '@tests/fixtures/amounts.json';
 import { dollars, SEEDED } from '@tests/support/arbitraries';
 import * as fc from 'fast-check';
 
-import { amountText, parseAmount, statedSign } from './amount';
-import { money } from './money';
+import { amountText, parseAmount, statedSign, withoutSign } from './amount';
+import { moneyIn } from './money';
 
 const MORE_CASES = [
   ['$-300', '-300'],
@@ -25,8 +26,12 @@ const MORE_CASES = [
   ['+-5', null],
   ['5-3', null],
   ['(5', null],
-  ['€50', null],
-  ['50K', null],
+  ['€50', '50'],
+  ['−$1.2k', '-1200'],
+  ['500 Kč', '500'],
+  ['500¹', null],
+  ['120\t350', null],
+  ['1800+', null],
   ['5%', null],
   ['.', null],
   ['12 34', null],
@@ -49,14 +54,25 @@ test("three digits after the phone's decimal sign is an error about decimals", (
 
 test('whatever the app shows or fills in reads back the same on any phone', () => {
   const amounts = fc.integer({ min: -99_999_999_999, max: 99_999_999_999 }).map(dollars);
-  const property = fc.property(amounts, fc.constantFrom('.', ','), (amount, separator) => {
-    for (const text of [money(amount), amountText(amount, separator)]) {
-      expect(parseAmount(text, separator)).toEqual({ ok: true, value: String(Number(amount)) });
-    }
-  });
+  const property = fc.property(
+    amounts,
+    fc.constantFrom('.', ','),
+    fc.constantFrom(...currencyField.options),
+    (amount, separator, currency) => {
+      for (const text of [moneyIn(currency).amount(amount), amountText(amount, separator)]) {
+        expect(parseAmount(text, separator)).toEqual({ ok: true, value: String(Number(amount)) });
+      }
+    },
+  );
   fc.assert(property, SEEDED);
 });
 
 test('a sign is stated by a minus, brackets or a plus', () => {
   expect(['−', '(3', '+3', '3'].map(statedSign)).toEqual(['loss', 'loss', 'profit', null]);
+});
+
+test('only a sign that leads the amount, or a minus that ends it, is stated', () => {
+  expect(['$-3', '3-', '3- USD'].map(statedSign)).toEqual(['loss', 'loss', 'loss']);
+  expect(['1800+', '1800+1450', '5-3', '5 (net)'].filter(statedSign)).toEqual([]);
+  expect(['($1,740)', '−$49.00', '-120-350'].map(withoutSign)).toEqual(['$1,740', '$49.00', '120-350']);
 });

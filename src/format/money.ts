@@ -1,32 +1,61 @@
 import { Decimal } from '@/domain/money';
+import type { Currency } from '@/domain/records';
 
 type Amount = Decimal | string;
 
-/** The one money formatter. It rounds toward −∞, so a figure is never shown in the trader's favour. */
-export function money(amount: Amount): string {
-  const rounded = new Decimal(amount).toDecimalPlaces(2, Decimal.ROUND_FLOOR);
-  const digits = rounded
-    .abs()
-    .toFixed(2)
-    .replace(/\B(?=(\d{3})+\.)/g, ',');
-  return `${rounded.lt(0) ? '−' : ''}$${digits}`;
+/** The one money formatter. No figure is shown in the trader's favour. */
+export interface Money {
+  symbol: string;
+  /** Rounds toward −∞. */
+  amount(amount: Amount): string;
+  /** A level to stay above, which rounds up. */
+  level(amount: Amount): string;
+  signed(amount: Amount): string;
+  /** For sentences: no ".00". */
+  plain(amount: Amount): string;
+  /** An account size as traders say it: 50K, 2.5K, or in full when it is not round. */
+  size(amount: Amount): string;
 }
 
-export function signedMoney(amount: Amount): string {
-  return `${new Decimal(amount).gt(0) ? '+' : ''}${money(amount)}`;
+const PREFIXES: Record<Currency, string> = {
+  USD: '$',
+  EUR: '€',
+  GBP: '£',
+  CZK: 'Kč\u00a0',
+  CAD: 'C$',
+  AUD: 'A$',
+  CHF: 'CHF\u00a0',
+};
+
+function formatterFor(prefix: string): Money {
+  function amount(value: Amount): string {
+    const rounded = new Decimal(value).toDecimalPlaces(2, Decimal.ROUND_FLOOR);
+    const digits = rounded
+      .abs()
+      .toFixed(2)
+      .replace(/\B(?=(\d{3})+\.)/g, ',');
+    return `${rounded.lt(0) ? '−' : ''}${prefix}${digits}`;
+  }
+  const plain = (value: Amount): string => amount(value).replace(/\.00$/, '');
+
+  return {
+    symbol: prefix.trim(),
+    amount,
+    level: (value) => amount(new Decimal(value).toDecimalPlaces(2, Decimal.ROUND_CEIL)),
+    signed: (value) => `${new Decimal(value).gt(0) ? '+' : ''}${amount(value)}`,
+    plain,
+    size(value) {
+      const thousands = new Decimal(value).div(1000);
+      const isRound = thousands.gte(1) && thousands.lt(1000) && thousands.decimalPlaces() <= 1;
+      return isRound ? `${thousands}K` : plain(value);
+    },
+  };
 }
 
-/** For sentences: no ".00". */
-export function plainMoney(amount: Amount): string {
-  return money(amount).replace(/\.00$/, '');
-}
+const formatters: Partial<Record<Currency, Money>> = {};
 
-/** An account size as traders say it: 50K, 2.5K, or in full when it is not round. */
-export function sizeName(size: string): string {
-  const thousands = new Decimal(size).div(1000);
-  return thousands.gte(1) && thousands.lt(1000) && thousands.decimalPlaces() <= 1
-    ? `${thousands}K`
-    : plainMoney(size);
+export function moneyIn(currency: Currency): Money {
+  return (formatters[currency] ??= formatterFor(PREFIXES[currency]));
 }
 
 /** Rounds down, so 100% shows only when it is reached. */
@@ -34,6 +63,11 @@ export function wholePercent(fraction: Decimal): string {
   return `${fraction.times(100).floor()}%`;
 }
 
-export function percent(value: string): string {
+/** A share held against a limit. It rounds up, so it reads as within the limit only when it is. */
+export function sharePercent(fraction: Decimal): string {
+  return fraction.gt(1) ? 'over 100%' : `${fraction.times(100).ceil()}%`;
+}
+
+export function percent(value: Amount): string {
   return `${new Decimal(value)}%`;
 }

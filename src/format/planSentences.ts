@@ -2,35 +2,44 @@ import type { Plan } from '@/domain/plan';
 import { firstDayOf } from '@/engine';
 
 import { zoneName } from './dates';
-import { percent, plainMoney } from './money';
+import { type Money, percent } from './money';
 import { counted } from './words';
 
-function floorSentence(plan: Plan): string {
-  const gap = plainMoney(plan.maxDrawdown);
+export const DAILY_BASE_NAMES: Record<Plan['dailyStart'], string> = {
+  balance: 'opening balance',
+  equity: 'opening equity',
+  higher: 'opening balance or equity, whichever is higher',
+};
+
+function floorSentence(plan: Plan, money: Money): string {
+  const gap = money.plain(plan.maxDrawdown);
   if (plan.drawdownType === 'static') {
-    return `Your floor is fixed at ${plainMoney(firstDayOf(plan).floor)}, ${gap} below the account size.`;
+    return `Your floor is fixed at ${money.plain(firstDayOf(plan).floor)}, ${gap} below the account size.`;
   }
   const high =
     plan.drawdownType === 'intradayTrailing'
       ? 'highest equity, open trades included'
       : 'best closing balance';
-  const end = plan.lockLevel ? `stops at ${plainMoney(plan.lockLevel)}` : 'never stops rising with it';
+  const end = plan.lockLevel ? `stops at ${money.plain(plan.lockLevel)}` : 'never stops rising with it';
   return `Your floor follows your ${high}, ${gap} below it, and ${end}.`;
 }
 
-function dailySentence({ dailyLoss, dailyBasis, dailyAction }: Plan): string {
+function dailySentence({ dailyLoss, dailyBasis, dailyAction, dailyStart }: Plan, money: Money): string {
   if (dailyLoss === null) return 'There is no daily loss limit.';
+  const base = `the day's ${DAILY_BASE_NAMES[dailyStart]}`;
   const limit =
-    dailyBasis === 'fixed' ? plainMoney(dailyLoss) : `${percent(dailyLoss)} of the day's opening balance`;
+    dailyBasis === 'fixed'
+      ? money.plain(dailyLoss) + (dailyStart === 'balance' ? '' : `, from ${base}`)
+      : `${percent(dailyLoss)} of ${base}`;
   const result = dailyAction === 'pause' ? 'ends your day, not the account' : 'fails the account';
   return `Your daily loss limit is ${limit}. Hitting it ${result}.`;
 }
 
-function targetSentence({ profitTarget, minDays, minDayProfit }: Plan): string {
-  const target = `To pass, make ${plainMoney(profitTarget)}`;
+function targetSentence({ profitTarget, minDays, minDayProfit }: Plan, money: Money): string {
+  const target = `To pass, make ${money.plain(profitTarget)}`;
   if (minDays === 0) return `${target}. There is no minimum number of days.`;
   const days = `${target} and trade on at least ${counted(minDays, 'day')}.`;
-  return minDayProfit ? `${days} A day counts only if it makes ${plainMoney(minDayProfit)} or more.` : days;
+  return minDayProfit ? `${days} A day counts only if it makes ${money.plain(minDayProfit)} or more.` : days;
 }
 
 function consistencySentence({ consistencyPct, consistencyBasis }: Plan): string {
@@ -44,15 +53,15 @@ function consistencySentence({ consistencyPct, consistencyBasis }: Plan): string
 }
 
 /** Any plan in plain sentences. The directory, the form and the Gauge all use it, so words follow numbers. */
-export function describePlan(plan: Plan): string[] {
-  const { touchBreaches, timeLimitDays, inactivityDays, rollover } = plan;
+export function describePlan(plan: Plan, money: Money): string[] {
+  const { touchBreaches, timeLimitDays, inactivityDays, rollover, weekends } = plan;
   return [
-    floorSentence(plan),
-    dailySentence(plan),
+    floorSentence(plan, money),
+    dailySentence(plan, money),
     touchBreaches
       ? 'Landing exactly on a limit counts as hitting it.'
       : 'A limit is hit only when you go past it.',
-    targetSentence(plan),
+    targetSentence(plan, money),
     consistencySentence(plan),
     timeLimitDays && `You have ${counted(timeLimitDays, 'calendar day')}, and the start date is day 1.`,
     inactivityDays &&
@@ -60,5 +69,12 @@ export function describePlan(plan: Plan): string[] {
     rollover
       ? `The trading day resets at ${rollover.time} ${zoneName(rollover.zone)} time.`
       : 'The trading day resets at midnight on your phone.',
+    weekends && 'Saturday and Sunday are trading days too.',
   ].filter((sentence) => typeof sentence === 'string');
+}
+
+/** The sentences in which a plan differs from another. */
+export function differingSentences(plan: Plan, other: Plan, money: Money): string[] {
+  const shared = describePlan(other, money);
+  return describePlan(plan, money).filter((sentence) => !shared.includes(sentence));
 }

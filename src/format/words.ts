@@ -1,9 +1,9 @@
 import type { DrawdownType, Plan } from '@/domain/plan';
 import { type Challenge, type LedgerItem, outcomeOf } from '@/domain/records';
 import type { Blocker, Limit, Standing } from '@/engine';
-import { findPlan, type FirmPreset, hasPhases, type PresetPlan } from '@/presets';
+import type { FirmPreset } from '@/presets';
 
-import { percent, sizeName } from './money';
+import { percent } from './money';
 
 export const LIMIT_NAMES: Record<Limit, string> = { daily: 'daily loss limit', drawdown: 'drawdown floor' };
 
@@ -49,23 +49,14 @@ export function statusName(challenge: Challenge): string {
   return [...statuses].map((status) => STATUS_NAMES[status]).join(' · ');
 }
 
-/** "100K · 2-Step · Phase 1" */
-export function planName(accountSize: string, plan: PresetPlan | undefined): string {
-  const phase = plan && hasPhases(plan) && `Phase ${plan.phase}`;
-  return [sizeName(accountSize), plan?.programme, phase].filter(Boolean).join(' · ');
-}
-
-export function challengeSubtitle({ nickname, rules, planId }: Challenge): string {
-  return [nickname, planName(rules.accountSize, findPlan(planId))].filter(Boolean).join(' · ');
-}
-
 export function verdictOf({ blockers: [first] }: Standing, { consistencyPct }: Plan): string {
-  const reasons: Record<Blocker, string> = {
-    breach: 'a limit was breached',
-    expired: 'time limit has passed',
-    target: 'profit target not reached',
-    days: 'minimum trading days not met',
-    consistency: `best day exceeds ${consistencyPct && percent(consistencyPct)}`,
+  const verdicts: Record<Blocker, string> = {
+    breach: 'Not safe: a limit was breached',
+    expired: 'Not safe: time limit has passed',
+    target: 'Not yet: profit target not reached',
+    days: 'Not yet: minimum trading days not met',
+    consistency: `Not safe: best day exceeds ${consistencyPct && percent(consistencyPct)}`,
+    bestDay: 'Not yet: best day unknown',
   };
-  return first ? `Not safe: ${reasons[first]}` : 'Safe to request pass';
+  return first ? verdicts[first] : 'Safe to request pass';
 }

@@ -1,4 +1,4 @@
-import { Decimal, fractionOf } from '@/domain/money';
+import { Decimal, percentOf } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
 
 import type { FirmSource, Terms } from './schema';
@@ -14,8 +14,15 @@ export interface PresetPlan {
   rules: Plan;
 }
 
-export interface FirmPreset extends Omit<FirmSource, 'terms' | 'programmes'> {
+export interface Programme {
+  /** What the ids of its plans begin with. */
+  id: string;
+  name: string;
+  isRetired: boolean;
+  /** One for each size sold and each phase. */
   plans: PresetPlan[];
+  /** Its phases at any size. Null unless all its terms are percentages. */
+  scaledTo: ((size: string) => PresetPlan[]) | null;
 }
 
 const USUAL_TERMS: Partial<Terms> = {
@@ -33,60 +40,83 @@ const USUAL_TERMS: Partial<Terms> = {
   inactivityDays: null,
 };
 
-function figureFor(figure: Terms['maxDrawdown'], size: number): string {
+function figureFor(figure: Terms['maxDrawdown'], size: string): string {
   const found = typeof figure === 'string' ? figure : figure[size];
   if (found === undefined) throw new Error(`A preset lacks a figure for size ${size}`);
   return found;
 }
 
-function dollars(figure: Terms['maxDrawdown'], size: number): string {
+function amountFor(figure: Terms['maxDrawdown'], size: string, kind: 'limit' | 'goal'): string {
   const found = figureFor(figure, size);
-  return found.endsWith('%') ? fractionOf(found.slice(0, -1)).times(size).toFixed() : found;
+  return found.endsWith('%') ? percentOf(size, found.slice(0, -1), kind) : found;
 }
 
-function dailyRules(terms: Terms, size: number): Pick<Plan, 'dailyLoss' | 'dailyBasis' | 'dailyAction'> {
+function dailyRules(terms: Terms, size: string): Pick<Plan, 'dailyLoss' | 'dailyBasis' | 'dailyAction'> {
   const { dailyLoss, dailyBasis, dailyAction } = terms;
   if (dailyLoss === null) return { dailyLoss, dailyBasis: 'fixed', dailyAction: 'breach' };
   const limit =
-    dailyBasis === 'fixed' ? dollars(dailyLoss, size) : figureFor(dailyLoss, size).replace('%', '');
+    dailyBasis === 'fixed'
+      ? amountFor(dailyLoss, size, 'limit')
+      : figureFor(dailyLoss, size).replace('%', '');
   return { dailyLoss: limit, dailyBasis, dailyAction };
 }
 
-function rulesFor(terms: Terms, size: number, target: string): Plan {
+function rulesFor(firm: FirmSource, terms: Terms, size: string, target: string): Plan {
   const lockAbove = terms.lockAboveSize === 'target' ? target : terms.lockAboveSize;
   return {
-    accountSize: String(size),
+    accountSize: size,
     ...dailyRules(terms, size),
-    maxDrawdown: dollars(terms.maxDrawdown, size),
+    maxDrawdown: amountFor(terms.maxDrawdown, size, 'limit'),
     drawdownType: terms.drawdownType,
-    lockLevel: lockAbove && new Decimal(dollars(lockAbove, size)).plus(size).toFixed(),
-    profitTarget: dollars(target, size),
+    lockLevel: lockAbove && new Decimal(amountFor(lockAbove, size, 'goal')).plus(size).toFixed(),
+    profitTarget: amountFor(target, size, 'goal'),
     minDays: terms.minDays,
     consistencyPct: terms.consistencyPct,
     touchBreaches: terms.touchBreaches,
     consistencyBasis: terms.consistencyBasis,
-    minDayProfit: terms.minDayProfit && dollars(terms.minDayProfit, size),
+    minDayProfit: terms.minDayProfit && amountFor(terms.minDayProfit, size, 'goal'),
     timeLimitDays: terms.timeLimitDays,
     inactivityDays: terms.inactivityDays,
     rollover: terms.rollover,
+    dailyStart: firm.dailyStart,
+    weekends: firm.weekends,
   };
 }
 
-/** One plan for each programme, size and phase. A programme's terms override its firm's. */
-export function expandFirm({ terms: firmTerms, programmes, ...firm }: FirmSource): FirmPreset {
-  const plans = programmes.flatMap(({ id, name, ...ownTerms }) => {
-    const terms = { ...USUAL_TERMS, ...firmTerms, ...ownTerms } as Terms;
-    return terms.sizes.flatMap((size) => {
-      const planId = (phase: number): string => `${firm.id}-${id}-${size}-${phase}`;
+function isAllPercentages(terms: Terms): boolean {
+  const { targets, maxDrawdown, dailyLoss, minDayProfit, lockAboveSize, phaseSizes } = terms;
+  return [...targets, maxDrawdown, dailyLoss, minDayProfit, lockAboveSize, phaseSizes].every(
+    (figure) => figure === null || (typeof figure === 'string' && figure.endsWith('%')),
+  );
+}
+
+/** A programme's terms override its firm's. Those listed under one name are its tiers, smallest sizes first. */
+export function expandProgrammes(firm: FirmSource): Programme[] {
+  return [...new Map(firm.programmes.map((each) => [each.name, each])).values()].map((largest) => {
+    const termsOf = (own: Partial<Terms>): Terms => ({ ...USUAL_TERMS, ...firm.terms, ...own }) as Terms;
+    const { name } = largest;
+    const id = `${firm.id}-${largest.id}`;
+    const listed = firm.programmes.filter((each) => each.name === name);
+    const tiers = listed.map(termsOf);
+
+    function plansAt(size: string): PresetPlan[] {
+      const terms = tiers.find(({ sizes }) => Decimal.max(...sizes).gte(size)) ?? termsOf(largest);
       return terms.targets.map((target, index) => ({
-        id: planId(index + 1),
+        id: `${id}-${size}-${index + 1}`,
         programme: name,
-        size: String(size),
+        size,
         phase: index + 1,
-        nextPlanId: index + 1 < terms.targets.length ? planId(index + 2) : null,
-        rules: rulesFor(terms, terms.phaseSizes?.[index] ?? size, target),
+        nextPlanId: index + 1 < terms.targets.length ? `${id}-${size}-${index + 2}` : null,
+        rules: rulesFor(firm, terms, String(terms.phaseSizes?.[index] ?? size), target),
       }));
-    });
+    }
+
+    return {
+      id,
+      name,
+      isRetired: listed.some(({ retired }) => retired),
+      plans: tiers.flatMap(({ sizes }) => sizes.map(String).flatMap(plansAt)),
+      scaledTo: tiers.every(isAllPercentages) ? plansAt : null,
+    };
   });
-  return { ...firm, plans };
 }

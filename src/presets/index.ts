@@ -1,29 +1,38 @@
-import { expandFirm, type FirmPreset, type PresetPlan } from './expand';
+import { expandProgrammes, type PresetPlan, type Programme } from './expand';
 import firms from './firms.json';
-import type { FirmSource } from './schema';
+import type { FirmSource as FirmPreset } from './schema';
 
-export type { FirmPreset, PresetPlan };
+export type { FirmPreset, PresetPlan, Programme };
 
-export const firmPresets: FirmPreset[] = (firms as FirmSource[]).map(expandFirm);
+export const firmPresets = firms as FirmPreset[];
 
-const plansById = new Map(firmPresets.flatMap(({ plans }) => plans.map((plan) => [plan.id, plan])));
+const expanded = new Map<FirmPreset, Programme[]>();
+
+/** Expanded on first use, so that a launch pays only for the firms that the trader has. */
+export function programmesOf(firm: FirmPreset): Programme[] {
+  const programmes = expanded.get(firm) ?? expandProgrammes(firm);
+  expanded.set(firm, programmes);
+  return programmes;
+}
+
+export function plansOf(firm: FirmPreset): PresetPlan[] {
+  return programmesOf(firm).flatMap(({ plans }) => plans);
+}
 
 export function findFirm(id: string | null | undefined): FirmPreset | undefined {
   return firmPresets.find((firm) => firm.id === id);
 }
 
+/** An id is `firm-programme-size-phase`. The size need not be one that is listed, where the programme scales. */
 export function findPlan(id: string | null | undefined): PresetPlan | undefined {
-  return id ? plansById.get(id) : undefined;
+  const [, programmeId, firmId, size] = /^((\w+)-.+)-(\d{1,9}(?:\.\d\d?)?)-\d$/.exec(id ?? '') ?? [];
+  const firm = findFirm(firmId);
+  if (!firm || !size) return undefined;
+  const hasId = (plan: PresetPlan): boolean => plan.id === id;
+  const scaledTo = programmesOf(firm).find((each) => each.id === programmeId)?.scaledTo;
+  return plansOf(firm).find(hasId) ?? scaledTo?.(size).find(hasId);
 }
 
 export function hasPhases({ phase, nextPlanId }: PresetPlan): boolean {
   return phase > 1 || nextPlanId !== null;
-}
-
-const searchable = (text: string): string => text.toLowerCase().replace(/[\s!-/:-@[-`{-~\u2010-\u2027]/g, '');
-
-/** By name or market, ignoring case, spaces and punctuation. */
-export function searchFirms(query: string): FirmPreset[] {
-  const wanted = searchable(query);
-  return firmPresets.filter(({ name, market }) => searchable(name).includes(wanted) || market === wanted);
 }

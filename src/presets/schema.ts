@@ -1,7 +1,7 @@
 // The shape of firms.json. A test checks the file against it, so the app need not at each launch.
 import * as z from 'zod';
 
-import { dateField } from '@/domain/fields';
+import { currencyField, dateField } from '@/domain/fields';
 import { planFields } from '@/domain/plan';
 
 /** Dollars, or a percentage such as "5%". */
@@ -38,6 +38,8 @@ const text = z.string().min(1);
 export const firmSourceSchema = z.strictObject({
   id: slug,
   name: text,
+  /** What traders call it, where the name is too long for a card. */
+  shortName: text.optional(),
   market: z.enum(['futures', 'forex', 'crypto']),
   verifiedOn: dateField,
   evidence: text,
@@ -45,8 +47,20 @@ export const firmSourceSchema = z.strictObject({
   summary: text,
   notes: z.array(text),
   tradingDayDefinition: text.optional(),
+  dailyStart: planFields.dailyStart.unwrap(),
+  weekends: z.boolean(),
+  /** Trades may stay open over the reset. */
+  allowsOpenTrades: z.boolean(),
+  /** What its platforms call a trailing floor. Some show only the distance to it. */
+  floorNames: z
+    .array(z.strictObject({ platform: text, name: text, isDistance: z.literal(true).optional() }))
+    .optional(),
+  /** Where it sells accounts in more than US dollars. */
+  currencies: z.array(currencyField).optional(),
   terms: terms.partial(),
-  programmes: z.array(terms.partial().extend({ id: slug, name: text })).min(1),
+  programmes: z
+    .array(terms.partial().extend({ id: slug, name: text, retired: z.literal(true).optional() }))
+    .min(1),
 });
 
 export type Terms = z.infer<typeof terms>;

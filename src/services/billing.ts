@@ -14,9 +14,10 @@ const MODE_KEY = 'billing-stand-in:mode';
 
 let owned = false;
 
-/** `succeed`, `cancel` or `fail`: the stored setting, else the build's. */
+/** `succeed`, `cancel` or `fail`: the stored setting, else the build's. Set to `silent`, it never answers. */
 async function mode(): Promise<string> {
-  return (await AsyncStorage.getItem(MODE_KEY)) ?? process.env.EXPO_PUBLIC_BILLING_MODE ?? 'succeed';
+  const setTo = (await AsyncStorage.getItem(MODE_KEY)) ?? process.env.EXPO_PUBLIC_BILLING_MODE ?? 'succeed';
+  return setTo === 'silent' ? new Promise(() => {}) : setTo;
 }
 
 async function reachStore(): Promise<void> {

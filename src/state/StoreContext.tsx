@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createContext,
   type ReactNode,
@@ -9,6 +8,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 
+import { device } from '@/storage/device';
 import { createDocumentStorage } from '@/storage/documentStorage';
 
 import { createStore, type Snapshot, type Store } from './store';
@@ -17,12 +17,15 @@ type StoreValue = Snapshot & { store: Store };
 
 const StoreContext = createContext<StoreValue | null>(null);
 
-/** Reads the document once, and shows its children when that read has ended. */
+/** Reads the document, and shows its children when that read has ended. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
-  const [store] = useState(() => createStore(createDocumentStorage(AsyncStorage, () => new Date())));
+  const [store] = useState(() => createStore(createDocumentStorage(device, () => new Date())));
   const snapshot = useSyncExternalStore(store.subscribe, store.snapshot);
   const value = useMemo(() => snapshot && { ...snapshot, store }, [snapshot, store]);
-  useEffect(() => void store.load(), [store]);
+  useEffect(() => {
+    void store.load();
+    return device.watch?.(store.load);
+  }, [store]);
   return value && <StoreContext value={value}>{children}</StoreContext>;
 }
 

@@ -1,12 +1,17 @@
-import { challenge, entries, entry, ledgerItem, records } from '@tests/support/builders';
+import { challenge, checkpoint, entries, entry, ledgerItem, records } from '@tests/support/builders';
 
 import {
+  confirmIdle,
   inOrder,
+  putChallengeAndCost,
+  putCheckpoint,
   putEntry,
   putLedgerItem,
   removeChallenge,
+  removeCheckpoint,
+  removeEntry,
+  removeLedgerItem,
   restoreFrom,
-  setCost,
   setStatus,
 } from './changes';
 
@@ -29,8 +34,26 @@ test('a new day counts as logged; an edit or a move does not', () => {
   });
 });
 
-test('a day before the start moves the start back', () => {
-  expect(putEntry(entry({ date: '2026-12-30' }))(BASE).challenges[0].startDate).toBe('2026-12-30');
+test('a day before the start leaves the stored start alone', () => {
+  expect(putEntry(entry({ date: '2026-12-30' }))(BASE).challenges).toBe(BASE.challenges);
+});
+
+describe('a confirmation of idle days does not come to cover', () => {
+  const [day, matched] = [entry({ date: '2027-01-06' }), checkpoint({ date: '2027-01-06' })];
+  const confirmed = inOrder(putEntry(day), putCheckpoint(matched), confirmIdle('a', '2027-01-11'))(BASE);
+
+  test.each([
+    ['a deleted day', removeEntry(day), '2027-01-05'],
+    ['the date that a day moved from', putEntry({ ...day, date: '2027-01-08' }), '2027-01-05'],
+    ['what a deleted checkpoint covered', removeCheckpoint(matched), null],
+    [
+      'an earlier start',
+      putChallengeAndCost({ ...confirmed.challenges[0], startDate: '2026-12-28' }, null),
+      null,
+    ],
+  ])('%s', (_, change, confirmedTo) => {
+    expect(change(confirmed).challenges[0].confirmedTo).toBe(confirmedTo);
+  });
 });
 
 test('nothing is recorded for a challenge that is gone', () => {
@@ -47,10 +70,19 @@ test('archiving remembers the outcome, and reopening forgets it', () => {
   expect(setStatus('a', 'active')(archived).challenges[0]).toMatchObject({ status: 'active', outcome: null });
 });
 
-test('the cost is one fee, however often it is set', () => {
-  const twice = inOrder(setCost('a', '49', 'first'), setCost('a', '59', 'second'))(BASE);
-  expect(twice.ledger).toEqual([ledgerItem({ id: 'first', amount: '59' })]);
-  expect(setCost('a', null, 'third')(twice).ledger).toEqual([]);
+test('the cost is one linked item, whose date follows the start', () => {
+  const save = (amount, id, fields) => (data) =>
+    putChallengeAndCost({ ...data.challenges[0], ...fields }, amount && { id, type: 'fee', amount })(data);
+  const feed = ledgerItem({ amount: '85', note: 'Data feed' });
+  const twice = inOrder(
+    putLedgerItem(feed),
+    save('49', 'first'),
+    save('59', 'second', { startDate: '2027-01-02' }),
+  )(BASE);
+  expect(twice.ledger).toEqual([feed, ledgerItem({ id: 'first', amount: '59', date: '2027-01-02' })]);
+  for (const removal of [save(null), removeLedgerItem(twice.ledger[1])]) {
+    expect(removal(twice)).toMatchObject({ ledger: [feed], challenges: [{ costItemId: null }] });
+  }
 });
 
 test('deleting a challenge takes its days and costs, and no others', () => {
@@ -58,6 +90,7 @@ test('deleting a challenge takes its days and costs, and no others', () => {
   const both = records({
     challenges: [challenge(), ...other.challenges],
     entries: [...BASE.entries, ...other.entries],
+    checkpoints: [checkpoint({})],
     ledger: [ledgerItem()],
   });
   expect(removeChallenge('a')(both)).toEqual(records(other));

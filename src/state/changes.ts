@@ -1,8 +1,9 @@
 // Every way in which the records change, each a pure function of the latest records.
-import { laterOf } from '@/domain/dates';
+import { addDays, laterOf } from '@/domain/dates';
 import { costItemOf } from '@/domain/ledger';
 import {
   type Challenge,
+  type Checkpoint,
   type DayEntry,
   type LedgerItem,
   outcomeOf,
@@ -11,6 +12,11 @@ import {
 } from '@/domain/records';
 
 import type { Change } from './store';
+
+type Dated = Pick<DayEntry, 'challengeId' | 'date'>;
+
+const isSameDay = (first: Dated, second: Dated): boolean =>
+  first.date === second.date && first.challengeId === second.challengeId;
 
 function upsert<Item extends { id: string }>(list: Item[], item: Item): Item[] {
   return list.some(({ id }) => id === item.id)
@@ -29,12 +35,16 @@ function whileExists(
   };
 }
 
-export function inOrder(...changes: Change[]): Change {
-  return (records) => changes.reduce((latest, change) => change(latest), records);
+export function inOrder(...changes: (Change | false | null | undefined)[]): Change {
+  return (records) => changes.reduce((latest, change) => (change ? change(latest) : latest), records);
 }
 
 export function putChallenge(challenge: Challenge): Change {
   return (records) => ({ ...records, challenges: upsert(records.challenges, challenge) });
+}
+
+export function editChallenge(challengeId: string, fields: Partial<Challenge>): Change {
+  return whileExists(challengeId, (records, challenge) => putChallenge({ ...challenge, ...fields })(records));
 }
 
 export function setStatus(challengeId: string, status: Challenge['status']): Change {
@@ -44,60 +54,99 @@ export function setStatus(challengeId: string, status: Challenge['status']): Cha
   });
 }
 
-export function removeChallenge(challengeId: string): Change {
+/** The trader says that no session before `today` without an entry had a trade. */
+export function confirmIdle(challengeId: string, today: string): Change {
+  return editChallenge(challengeId, { confirmedTo: addDays(today, -1) });
+}
+
+export function removeChallenge(id: string): Change {
+  const isOthers = ({ challengeId }: { challengeId: string }): boolean => challengeId !== id;
   return (records) => ({
     ...records,
-    challenges: records.challenges.filter(({ id }) => id !== challengeId),
-    entries: records.entries.filter((entry) => entry.challengeId !== challengeId),
-    ledger: records.ledger.filter((item) => item.challengeId !== challengeId),
+    challenges: records.challenges.filter((challenge) => challenge.id !== id),
+    entries: records.entries.filter(isOthers),
+    checkpoints: records.checkpoints.filter(isOthers),
+    ledger: records.ledger.filter(isOthers),
   });
 }
 
-/** Replaces the entry with the same id or the same date. Only a new day counts as logged. */
+/** Replaces the checkpoint with the same date. */
+export function putCheckpoint(checkpoint: Checkpoint): Change {
+  return whileExists(checkpoint.challengeId, (records) => ({
+    ...records,
+    checkpoints: [...records.checkpoints.filter((old) => !isSameDay(old, checkpoint)), checkpoint],
+  }));
+}
+
+/** The sessions that it covered were never confirmed as idle, whatever was confirmed after it. */
+export function removeCheckpoint({ id, challengeId, date }: Checkpoint): Change {
+  return whileExists(challengeId, (records, { confirmedTo }) => {
+    const rest = { ...records, checkpoints: records.checkpoints.filter((each) => each.id !== id) };
+    return confirmedTo && confirmedTo >= date
+      ? editChallenge(challengeId, { confirmedTo: null })(rest)
+      : rest;
+  });
+}
+
+/** Its date is unlogged again: the trader never said that it had no trade. */
+export function removeEntry({ id, challengeId, date }: DayEntry): Change {
+  return whileExists(challengeId, (records, { confirmedTo, startDate }) => {
+    const rest = { ...records, entries: records.entries.filter((each) => each.id !== id) };
+    const isFirst = (): boolean =>
+      ![...rest.entries, ...rest.checkpoints].some(
+        (each) => each.challengeId === challengeId && each.date <= date,
+      );
+    if (!confirmedTo || date > confirmedTo || (date < startDate && isFirst())) return rest;
+    return confirmIdle(challengeId, date)(rest);
+  });
+}
+
+/** Replaces the entry with the same date, and moves the one with the same id. Only a new day counts as logged. */
 export function putEntry(entry: DayEntry): Change {
-  return whileExists(entry.challengeId, (records, challenge) => {
-    const others = records.entries.filter(
-      (old) => old.id !== entry.id && (old.date !== entry.date || old.challengeId !== entry.challengeId),
-    );
-    const loggedDayCount = records.settings.loggedDayCount + Number(others.length === records.entries.length);
-    const next = {
-      ...records,
-      entries: [...others, entry],
-      settings: { ...records.settings, loggedDayCount },
-    };
-    return entry.date < challenge.startDate
-      ? putChallenge({ ...challenge, startDate: entry.date })(next)
-      : next;
+  return whileExists(entry.challengeId, (records) => {
+    const old = records.entries.filter((each) => each.id === entry.id || isSameDay(each, entry));
+    const replaced = old.find(({ date }) => date === entry.date);
+    const moved = old.find((each) => each !== replaced);
+    // A checkpoint whose entry has gone includes none of the next one.
+    const stranded = replaced ? undefined : records.checkpoints.find((each) => isSameDay(each, entry));
+    return inOrder(
+      moved && removeEntry(moved),
+      stranded && putCheckpoint({ ...stranded, dayPnl: '0' }),
+      old.length === 0 && changeSettings({ loggedDayCount: records.settings.loggedDayCount + 1 }),
+      (latest) => ({ ...latest, entries: [...latest.entries.filter((each) => each !== replaced), entry] }),
+    )(records);
   });
-}
-
-export function removeEntry(entryId: string): Change {
-  return (records) => ({ ...records, entries: records.entries.filter(({ id }) => id !== entryId) });
 }
 
 export function putLedgerItem(item: LedgerItem): Change {
   return whileExists(item.challengeId, (records) => ({ ...records, ledger: upsert(records.ledger, item) }));
 }
 
-export function removeLedgerItem(itemId: string): Change {
-  return (records) => ({ ...records, ledger: records.ledger.filter(({ id }) => id !== itemId) });
+export function removeLedgerItem({ id, challengeId }: LedgerItem): Change {
+  return whileExists(challengeId, (records, { costItemId }) => {
+    const rest = { ...records, ledger: records.ledger.filter((item) => item.id !== id) };
+    return costItemId === id ? editChallenge(challengeId, { costItemId: null })(rest) : rest;
+  });
 }
 
-/** Adds, changes or removes the one fee that is the challenge's cost. */
-export function setCost(challengeId: string, amount: string | null, newItemId: string): Change {
-  return whileExists(challengeId, (records, { startDate }) => {
-    const fee = costItemOf(records.ledger, challengeId);
-    if (amount === null) return fee ? removeLedgerItem(fee.id)(records) : records;
-    return putLedgerItem({
-      id: newItemId,
-      challengeId,
-      type: 'fee',
-      date: startDate,
-      note: '',
-      ...fee,
-      amount,
-    })(records);
-  });
+/** `id` and `type` are for an item that does not exist yet. */
+export type Cost = Pick<LedgerItem, 'id' | 'type' | 'amount'>;
+
+/** Saves a challenge with the one ledger item that is its cost, whose date follows the start date. */
+export function putChallengeAndCost(challenge: Challenge, cost: Cost | null): Change {
+  return (records) => {
+    const { id: challengeId, startDate } = challenge;
+    const before = records.challenges.find(({ id }) => id === challengeId);
+    const old = before && costItemOf(records.ledger, before);
+    const date = old && before.startDate === startDate ? old.date : startDate;
+    const item = cost && { ...cost, challengeId, note: '', ...old, amount: cost.amount, date };
+    // An earlier start brings in sessions that the trader never confirmed as idle.
+    const confirmedTo = before && startDate < before.startDate ? null : challenge.confirmedTo;
+    return inOrder(
+      putChallenge({ ...challenge, confirmedTo, costItemId: item?.id ?? null }),
+      item ? putLedgerItem(item) : old && removeLedgerItem(old),
+    )(records);
+  };
 }
 
 export function changeSettings(settings: Partial<Settings>): Change {

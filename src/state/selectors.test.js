@@ -1,8 +1,10 @@
+import { clockAt } from '@/domain/clock';
 import { challenge, entries, entry, plan, records } from '@tests/support/builders';
 
 import { changeSettings, putEntry, setStatus } from './changes';
 import { isReviewDue } from './reviewPrompt';
-import { awaitsNextPhase, viewOf } from './selectors';
+import { viewOf } from './selectors';
+import { successionOf } from './sequels';
 
 const NOW = new Date('2027-01-05T04:00:00Z');
 const TWO = records({
@@ -10,7 +12,7 @@ const TWO = records({
   entries: [...entries(['100', '-600']), ...entries(['50'], { challengeId: 'b' })],
   settings: { loggedDayCount: 5 },
 });
-const views = (data, now = NOW) => data.challenges.map((each) => viewOf(data, each, now));
+const views = (data, now = NOW) => data.challenges.map((each) => viewOf(data, each, clockAt(now)));
 
 describe('a view', () => {
   test('is derived again only for the challenge that changed', () => {
@@ -28,16 +30,21 @@ describe('a view', () => {
 
   test('of a finished challenge stands as of its last entry', () => {
     const [view] = views(setStatus('a', 'failed')(TWO), new Date('2028-01-01'));
-    expect(view.standing).toMatchObject({ today: '2027-01-05', timeIsUp: false });
+    expect(view.standing).toMatchObject({ today: '2027-01-05', timeIsUp: false, doubts: [] });
   });
 });
 
-test('an archived pass leads on to the next phase until that is started', () => {
+test('an archived challenge leads on until its own sequel is started', () => {
   const first = challenge({ planId: 'ftmo-2-step-50000-1', status: 'archived', outcome: 'passed' });
-  const second = challenge({ id: 'b', planId: 'ftmo-2-step-50000-2', createdAt: NOW.toISOString() });
-  expect(awaitsNextPhase(records({ challenges: [first] }), first)).toBe(true);
-  expect(awaitsNextPhase(records({ challenges: [first, second] }), first)).toBe(false);
-  expect(awaitsNextPhase(records(), { ...first, outcome: 'failed' })).toBe(false);
+  const offer = (own, followsId) => {
+    const data = records({
+      challenges: [own, challenge({ id: 'b', planId: 'ftmo-2-step-50000-2', followsId })],
+    });
+    return successionOf(data, views(data)[0]);
+  };
+  expect(offer(first, 'another')).toBe('nextPhase');
+  expect(offer(first, 'a')).toBeNull();
+  expect(offer({ ...first, outcome: 'failed' }, null)).toBe('again');
 });
 
 describe('the review prompt', () => {
@@ -53,6 +60,6 @@ describe('the review prompt', () => {
     ['when another was breached today', breach('b', '2027-01-05'), false],
     ['when another was breached last month', breach('b', '2026-12-01'), true],
   ])('%s', (_, change, due) => {
-    expect(isReviewDue(change(TWO), logged, NOW)).toBe(due);
+    expect(isReviewDue(change(TWO), logged, clockAt(NOW))).toBe(due);
   });
 });

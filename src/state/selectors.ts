@@ -1,107 +1,108 @@
-import { byDate } from '@/domain/dates';
-import { type Challenge, type DayEntry, outcomeOf, type Records } from '@/domain/records';
-import { evaluateChallenge, type Standing, tradingDate } from '@/engine';
-import { findPlan, type PresetPlan } from '@/presets';
+import type { Clock } from '@/domain/clock';
+import { laterOf } from '@/domain/dates';
+import type { Challenge, Checkpoint, DayEntry, Records } from '@/domain/records';
+import { evaluateChallenge, type Standing } from '@/engine';
+import { findPlan } from '@/presets';
+
+import { firmDateOf } from './firmClock';
+import type { Change } from './store';
 
 /** A challenge with all that is derived from it. It stays the same object until one of its inputs changes. */
 export interface ChallengeView {
   challenge: Challenge;
-  /** In date order, like `standing.days`. */
-  entries: DayEntry[];
   standing: Standing;
+  firmDate: string;
 }
 
-interface Derived {
-  view: ChallengeView;
-  storedEntries: DayEntry[];
-  time: number;
-  today: string;
+interface Inputs {
+  entries: DayEntry[];
+  checkpoints: Checkpoint[];
+  firmDate: string;
   warningPct: number;
 }
 
-const groupings = new WeakMap<DayEntry[], Map<string, DayEntry[]>>();
-const derivations = new WeakMap<Challenge, Derived>();
+type Owned = { challengeId: string };
 
-function entriesOf(entries: DayEntry[], challengeId: string): DayEntry[] {
-  let groups = groupings.get(entries);
+const groupings = new WeakMap<Owned[], Map<string, Owned[]>>();
+const derivations = new WeakMap<Challenge, Inputs & { view: ChallengeView }>();
+
+function ownedBy<Item extends Owned>(list: Item[], challengeId: string): Item[] {
+  let groups = groupings.get(list);
   if (!groups) {
     groups = new Map();
-    for (const entry of entries) {
-      const group = groups.get(entry.challengeId);
-      if (group) group.push(entry);
-      else groups.set(entry.challengeId, [entry]);
+    for (const item of list) {
+      const group = groups.get(item.challengeId);
+      if (group) group.push(item);
+      else groups.set(item.challengeId, [item]);
     }
-    groupings.set(entries, groups);
+    groupings.set(list, groups);
   }
-  return groups.get(challengeId) ?? [];
+  return (groups.get(challengeId) ?? []) as Item[];
 }
 
-function sameItems(first: DayEntry[], second: DayEntry[]): boolean {
+function sameItems(first: Owned[], second: Owned[]): boolean {
   return (
     first === second ||
     (first.length === second.length && first.every((item, index) => item === second[index]))
   );
 }
 
-/**
- * The `today` to give the engine. A finished challenge stands as of its last entry: the engine
- * takes the later of that and the date given.
- */
-export function todayFor({ status, rules, startDate }: Challenge, now: Date): string {
-  return status === 'active' ? tradingDate(now, rules.rollover) : startDate;
-}
-
-function derive(
-  challenge: Challenge,
-  storedEntries: DayEntry[],
-  today: string,
-  warningPct: number,
-): ChallengeView {
-  const entries = [...storedEntries].sort(byDate);
-  const { rules, startDate } = challenge;
+function inputsOf(records: Records, { id, rules }: Challenge, clock: Clock): Inputs {
   return {
-    challenge,
-    entries,
-    standing: evaluateChallenge({ rules, startDate, entries, today, warningPct }),
+    entries: ownedBy(records.entries, id),
+    checkpoints: ownedBy(records.checkpoints, id),
+    firmDate: firmDateOf(rules, clock),
+    warningPct: records.settings.warningPct,
   };
 }
 
-export function viewOf(records: Records, challenge: Challenge, now: Date): ChallengeView {
-  const last = derivations.get(challenge);
-  const storedEntries = entriesOf(records.entries, challenge.id);
-  const { warningPct } = records.settings;
-  // Asking for a firm's date goes through Intl, which is slow on Hermes.
-  const time = now.getTime();
-  const today = last?.time === time ? last.today : todayFor(challenge, now);
+/** The one place that builds the engine's input. A finished challenge stands as of its last logged date. */
+function derive(challenge: Challenge, { entries, checkpoints, firmDate, warningPct }: Inputs): ChallengeView {
+  const { rules, startDate, confirmedTo, status } = challenge;
+  const today =
+    status === 'active'
+      ? firmDate
+      : [...entries, ...checkpoints].map(({ date }) => date).reduce(laterOf, startDate);
+  const standing = evaluateChallenge({
+    rules,
+    startDate,
+    entries,
+    checkpoints,
+    confirmedTo,
+    today,
+    warningPct,
+  });
+  return { challenge, standing, firmDate };
+}
 
+export function viewOf(records: Records, challenge: Challenge, clock: Clock): ChallengeView {
+  const last = derivations.get(challenge);
+  const inputs = inputsOf(records, challenge, clock);
   const isCurrent =
-    last?.today === today && last.warningPct === warningPct && sameItems(last.storedEntries, storedEntries);
-  const view = isCurrent ? last.view : derive(challenge, storedEntries, today, warningPct);
-  derivations.set(challenge, { view, storedEntries, time, today, warningPct });
+    last?.firmDate === inputs.firmDate &&
+    last.warningPct === inputs.warningPct &&
+    sameItems(last.entries, inputs.entries) &&
+    sameItems(last.checkpoints, inputs.checkpoints);
+  const view = isCurrent ? last.view : derive(challenge, inputs);
+  derivations.set(challenge, { ...inputs, view });
   return view;
 }
 
-/** The home list's groups, each with the newest first. */
-export function shelvesOf({ challenges }: Records): Record<'active' | 'finished' | 'archived', Challenge[]> {
-  const newestFirst = [...challenges].reverse();
-  return {
-    active: newestFirst.filter(({ status }) => status === 'active'),
-    finished: newestFirst.filter(({ status }) => status === 'passed' || status === 'failed'),
-    archived: newestFirst.filter(({ status }) => status === 'archived'),
-  };
+/** How a challenge would stand after a change. Forms pass the change that they save, so the two cannot differ. */
+export function standingAfter(change: Change, records: Records, id: string, clock: Clock): Standing | null {
+  const changed = change(records);
+  const challenge = changed.challenges.find((each) => each.id === id);
+  return challenge ? derive(challenge, inputsOf(changed, challenge, clock)).standing : null;
 }
 
-/** The phase that follows a passed one. */
-export function nextPlanOf(challenge: Challenge): PresetPlan | undefined {
-  return outcomeOf(challenge) === 'passed' ? findPlan(findPlan(challenge.planId)?.nextPlanId) : undefined;
-}
-
-/** An archived phase leads on only until the next one has been started. */
-export function awaitsNextPhase({ challenges }: Records, challenge: Challenge): boolean {
-  const next = nextPlanOf(challenge);
-  if (!next) return false;
-  const isStarted = challenges.some(
-    ({ planId, createdAt }) => planId === next.id && createdAt >= challenge.createdAt,
+/** Its place among the challenges that would bear the same name, or null when it is the only one. */
+export function attemptNumberOf(challenges: Challenge[], challenge: Challenge): number | null {
+  const alike = challenges.filter(
+    ({ nickname, firmName, rules, planId }) =>
+      nickname === challenge.nickname &&
+      firmName === challenge.firmName &&
+      rules.accountSize === challenge.rules.accountSize &&
+      (planId === challenge.planId || findPlan(planId)?.phase === findPlan(challenge.planId)?.phase),
   );
-  return challenge.status === 'passed' || !isStarted;
+  return alike.length > 1 ? alike.indexOf(challenge) + 1 : null;
 }

@@ -1,6 +1,8 @@
+import { passesFreeLimit } from '@/domain/freeLimit';
 import { NO_RECORDS, type Records } from '@/domain/records';
-import { bytesOverLimit, documentText } from '@/storage/document';
+import { documentText } from '@/storage/document';
 import type { DocumentStorage, ReadResult } from '@/storage/documentStorage';
+import { fits, readsBack } from '@/storage/writeChecks';
 
 export type Change = (records: Records) => Records;
 
@@ -13,11 +15,12 @@ export interface Snapshot {
 export interface SaveOptions {
   /** The trader has agreed to write over a document that cannot be read. */
   overwriteUnreadable?: boolean;
-  /** A backup, whose size has been checked. It must not replace data that the trader has not seen. */
+  /** A backup, which has been checked. It must not replace data that the trader has not seen. */
   replacesAll?: boolean;
 }
 
-export type SaveResult = 'saved' | 'writeFailed' | 'full' | 'unreadable' | 'recovered';
+export type SaveResult =
+  'saved' | 'writeFailed' | 'invalid' | 'needsUnlock' | 'full' | 'unreadable' | 'recovered';
 
 export interface Store {
   /** Null until the first read ends. */
@@ -26,13 +29,18 @@ export interface Store {
   load(): Promise<void>;
   /** Applies a change to the latest records. It shows only once it is written. */
   save(change: Change, options?: SaveOptions): Promise<SaveResult>;
-  /** For housekeeping that is no save of the trader's: it holds even when it cannot be written. */
-  remember(change: Change): Promise<void>;
+  /** For what is no save of the trader's, such as the unlock: it holds even unwritten. True once it is written. */
+  remember(change: Change): Promise<boolean>;
+  /** Every text that could not be read: the stored document's, if so, and those set aside. */
+  unreadableTexts(): Promise<string[]>;
+  deleteSetAside(): Promise<void>;
 }
 
 export function createStore(storage: DocumentStorage): Store {
   const listeners = new Set<() => void>();
   let current: Snapshot | null = null;
+  let unreadableText: string | null = null;
+  let unwritten: Change[] = [];
   let queue: Promise<unknown> = Promise.resolve();
 
   function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -50,30 +58,25 @@ export function createStore(storage: DocumentStorage): Store {
 
   async function read(): Promise<ReadResult> {
     const result = await storage.read();
-    if (result.ok) publish(result.records);
-    else publish(latest(), result.cause);
+    const records = unwritten.reduce((all, change) => change(all), result.ok ? result.records : NO_RECORDS);
+    unreadableText = result.ok ? null : result.text;
+    publish(records, result.ok ? null : result.cause);
     return result;
   }
 
-  /** A change that does not grow the document always fits, so deleting always works. */
-  function fits(text: string): boolean {
-    const excess = bytesOverLimit(text);
-    return excess === 0 || excess <= bytesOverLimit(documentText(latest()));
-  }
-
-  async function write(
-    records: Records,
-    options: SaveOptions = {},
-    unreadableText: string | null = null,
-  ): Promise<SaveResult> {
+  async function write(records: Records, { replacesAll }: SaveOptions = {}): Promise<SaveResult> {
     const text = documentText(records);
-    if (!options.replacesAll && !fits(text)) return 'full';
+    if (!readsBack(latest(), records)) return 'invalid';
+    if (!replacesAll && !passesFreeLimit(latest(), records)) return 'needsUnlock';
+    if (!replacesAll && !fits(latest(), records, text)) return 'full';
     try {
       if (unreadableText !== null) await storage.setAside(unreadableText);
       await storage.write(text);
     } catch {
       return 'writeFailed';
     }
+    unreadableText = null;
+    unwritten = [];
     publish(records);
     return 'saved';
   }
@@ -81,17 +84,18 @@ export function createStore(storage: DocumentStorage): Store {
   async function save(change: Change, options: SaveOptions): Promise<SaveResult> {
     if (current?.readProblem !== null) {
       const stored = await read();
-      if (!stored.ok)
-        return options.overwriteUnreadable ? write(change(latest()), options, stored.text) : 'unreadable';
-      if (options.replacesAll && stored.records.challenges.length > 0) return 'recovered';
+      if (!stored.ok && !options.overwriteUnreadable) return 'unreadable';
+      if (stored.ok && options.replacesAll && stored.records.challenges.length > 0) return 'recovered';
     }
     return write(change(latest()), options);
   }
 
-  async function remember(change: Change): Promise<void> {
+  async function remember(change: Change): Promise<boolean> {
     const records = change(latest());
-    const written = current?.readProblem === null && (await write(records)) === 'saved';
-    if (!written) publish(records, current?.readProblem);
+    if (current?.readProblem === null && (await write(records)) === 'saved') return true;
+    unwritten.push(change);
+    publish(records, current?.readProblem);
+    return false;
   }
 
   return {
@@ -103,5 +107,10 @@ export function createStore(storage: DocumentStorage): Store {
     load: () => inTurn(async () => void (await read())),
     save: (change, options = {}) => inTurn(() => save(change, options)),
     remember: (change) => inTurn(() => remember(change)),
+    async unreadableTexts() {
+      const texts = new Set([unreadableText, ...(await storage.readSetAside())]);
+      return [...texts].filter((text) => text !== null);
+    },
+    deleteSetAside: () => inTurn(storage.deleteSetAside),
   };
 }

@@ -88,6 +88,7 @@ test('9. Net', async ({ trader }) => {
   await trader.createCustom('Static', { Nickname: 'B' });
   await trader.tap('Record payout');
   await trader.fill({ Amount: '800' });
+  await trader.choose('No');
   await trader.saveAndReturn();
   await trader.seesFigures({ headroom: '$2,000.00' });
   await trader.tap('Back');

@@ -24,34 +24,41 @@ async function expectUsable(page) {
   expect(await page.evaluate(layoutFaults)).toEqual([]);
 }
 
+// A path, its title, and what to tap there.
 const SCREENS = [
-  ['/', 'Archived (1)'],
-  ['/firms'],
-  ['/firm/the5ers'],
-  ['/settings'],
-  ['/paywall'],
-  ['/nowhere'],
-  ['/new'],
-  ['/new?firm=the5ers'],
-  ['/new?after=passed', 'More rules'],
-  ['/challenge/huge/edit'],
-  ['/challenge/bestCase/log', 'More', 'Previous day', 'Save'],
-  ['/challenge/huge/log?date=2027-01-04'],
-  ['/challenge/breached/history'],
-  ['/challenge/empty/history'],
-  ['/challenge/ok/ledger'],
-  ['/challenge/ok/ledger-item', 'Save'],
-  ['/challenge/ok', 'Delete'],
-  ...SCENE_NAMES.map((name) => [`/challenge/${name}`, 'How this is worked out']),
+  ['/', 'Challenges', 'Archived (1)'],
+  ['/firms', 'Firms'],
+  ['/firm/the5ers', 'The5%ers'],
+  ['/settings', 'Settings'],
+  ['/paywall', 'Lifetime unlock'],
+  ['/nowhere', 'Not found'],
+  ['/new', 'New challenge'],
+  ['/new?firm=ftmo&programme=2-Step&size=80000', 'New challenge'],
+  ['/new?from=passed&sequel=nextPhase', 'Next phase', 'More rules'],
+  ['/new?from=breached&sequel=again', 'Start again'],
+  ['/challenge/huge/edit', 'Edit rules'],
+  ['/challenge/bestCase/log', 'Log day', 'More', 'Save'],
+  ['/challenge/openLoss/log', 'Edit day', 'Previous day'],
+  ['/challenge/huge/log?date=2027-01-04', 'Edit day'],
+  ['/challenge/openLoss/match', 'Match dashboard', 'Save'],
+  ['/challenge/matched/match?date=2027-01-12', 'Edit match'],
+  ...['breached', 'matched', 'empty'].map((name) => [`/challenge/${name}/history`, 'Day history']),
+  ['/challenge/ok/ledger', 'Payouts and costs'],
+  ['/challenge/ok/ledger-item?type=payout', 'Record payout', 'Save'],
+  ['/challenge/ok', 'Equity curve', 'Delete'],
+  ...SCENE_NAMES.map((name) => [`/challenge/${name}`, 'Equity curve', 'How this is worked out']),
 ];
 
-test.describe('at 320 wide', () => {
-  test.use({ viewport: { width: 320, height: 2400 } });
+// Contrast cannot be judged halfway through a fade.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-  for (const [path, ...taps] of SCREENS) {
+test.describe('at 320 wide', () => {
+  test.use({ viewport: { width: 320, height: 3600 } });
+
+  for (const [path, title, ...taps] of SCREENS) {
     test(`${path} ${taps.join(', ')} is accessible and unclipped`, async ({ trader, page }) => {
       await trader.launch({ stored: sceneRecords(SCENE_NAMES, { unlocked: true }), path });
-      await expect(page.getByRole('heading').first()).toBeVisible();
+      await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
       for (const name of taps) await trader.tap(name);
       await expectUsable(page);
     });
@@ -73,8 +80,7 @@ test.describe('at 360×640', () => {
       for (const part of [
         trader.figure(/-banner$/),
         trader.figure('floor'),
-        trader.text('Closed trades only'),
-        trader.button('Log day'),
+        trader.button('Match dashboard'),
       ]) {
         await expect(part).toBeInViewport({ ratio: 1 });
       }

@@ -20,7 +20,7 @@ for (const [firm, choices, days, ending] of JOURNEYS) {
     await trader.launch();
     await trader.createPreset(firm, choices);
     await trader.logDays('2027-01-04', days.slice(0, -1));
-    await trader.seesFigures({ verdict: /^Not safe: (profit target|best day|minimum)/ });
+    await trader.seesFigures({ verdict: /^Not yet: (profit target|minimum)|^Not safe: best day/ });
     await trader.log(days.at(-1));
     await trader.seesFigures(ending);
     expect((await trader.stored()).challenges[0].status).toBe('active');
@@ -33,14 +33,15 @@ test('the directory finds a firm, explains it and starts a challenge with it', a
   await expect(trader.text('FTMO')).toBeHidden();
   await trader.text('The5%ers').click();
   await trader.sees('Verified on 27 Nov 2026 against');
-  await trader.choose('100K', 'Phase 2');
+  await trader.choose('High Stakes New', '100K', 'Phase 2');
   await trader.sees('Your floor is fixed at $92,000');
   await expect(trader.text('may have changed')).toBeHidden();
   await trader.returnAt('2027-02-26T15:00:00Z');
   await trader.sees('the rules may have changed');
 
-  await trader.tap('Start challenge with this firm');
+  await expect(trader.option('Hyper Growth')).toHaveText(/Target 10% · Daily limit 3%\sDrawdown 6%, static/);
   await trader.choose('Bootcamp 100K', '100K', 'Phase 2');
+  await trader.tap('Start challenge with this firm');
   await trader.saveAndReturn();
   await trader.seesFigures({ floor: '$47,500.00' });
 });

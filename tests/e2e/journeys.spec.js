@@ -1,5 +1,6 @@
 // Whole stretches of a trader's life, with the clock moving.
-import { addDays, isWeekend } from '@/domain/dates';
+import { addDays } from '@/domain/dates';
+import { isSession } from '@/engine';
 
 import { sceneRecords } from '../support/scenes';
 import { AMOUNT, expect, test } from './trader';
@@ -15,23 +16,22 @@ test('a month on Apex Intraday', async ({ trader }) => {
 
   let balance = 50_000;
   for (let date = '2027-01-04'; date <= '2027-02-01'; date = addDays(date, 1)) {
-    if (isWeekend(date)) continue;
+    if (!isSession({ weekends: false }, date)) continue;
     await trader.returnAt(`${date}T21:30:00Z`);
     balance += 100;
     await trader.log(100, date === '2027-01-06' ? {} : { 'Equity peak': String(balance + 250) });
   }
   await trader.seesFigures({ floor: '$50,350.00', 'room-today': '$1,750.00' });
-  await trader.sees('2 days left');
 
-  await trader.text('the equity peak is missing on 1 day').click();
-  await trader.text('Wed 6 Jan').click();
+  await trader.seesFigures({ status: 'Check', prompt: /Peak missing on Wed 6 Jan/ });
+  await trader.tap('Add it');
   await trader.fill({ 'Equity peak': '400' });
   await trader.tap('Save');
   await trader.sees("cannot be below the day's close of $50,300.00");
   await trader.fill({ 'Equity peak': '50,700' });
   await trader.saveAndReturn();
-  await trader.tap('Back');
-  await expect(trader.text('Best case')).toBeHidden();
+  await trader.sees('2 days left');
+  await expect(trader.figure('prompt')).toBeHidden();
 
   await trader.returnAt('2027-02-02T23:00:00Z');
   await trader.seesFigures({
@@ -115,7 +115,7 @@ test("the buffer comes back at the moment that the firm's day resets", async ({ 
     path: '/challenge/warning',
     now: '2027-01-12T22:50:00Z',
   });
-  await trader.sees('The day resets today at 18:00');
+  await trader.sees('Resets 18:00');
   await page.clock.pauseAt('2027-01-12T22:59:58Z');
   await trader.seesFigures({ 'room-today': '$200.00' });
   await page.clock.runFor(2000);
@@ -129,7 +129,7 @@ test.describe('a German phone in Tokyo', () => {
   test("takes comma decimals, and logs to the firm's day", async ({ trader }) => {
     await trader.launch({ now: '2027-01-12T22:00:00Z' });
     await trader.createPreset('TopStep', ['Trading Combine with daily limit', '50K']);
-    await trader.sees('The day resets today at 08:00');
+    await trader.sees('Resets 08:00');
     await trader.tap('Log day');
     await trader.sees('Tue 12 Jan runs Tue 08:00 to Wed 08:00');
     await trader.fill({ [AMOUNT]: '+1,250' });

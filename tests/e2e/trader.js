@@ -4,7 +4,8 @@ import { test as base, expect } from '@playwright/test';
 import { documentText } from '@/storage/document';
 import { DOCUMENT_KEY } from '@/storage/documentStorage';
 
-import { NOW } from '../support/scenes';
+import { entries, records } from '../support/builders';
+import { NOW, presetChallenge } from '../support/scenes';
 
 export { expect };
 
@@ -25,6 +26,16 @@ class Trader {
     if (!stored?.settings) await this.tap('I understand');
   }
 
+  /** Opens the Gauge of one preset challenge, with `days` logged from its start. */
+  async openGauge(planId, startDate, days = [], { now, more, ...fields } = {}) {
+    const challenges = [presetChallenge(planId, { startDate, ...fields })];
+    await this.launch({
+      stored: records({ challenges, entries: entries(days, { from: startDate }), ...more }),
+      path: '/challenge/a',
+      now,
+    });
+  }
+
   /** As when the app comes back to the foreground at another time. */
   async returnAt(time) {
     await this.page.clock.setSystemTime(new Date(time));
@@ -33,6 +44,8 @@ class Trader {
 
   storedText = () => this.page.evaluate((key) => localStorage.getItem(key), DOCUMENT_KEY);
   stored = async () => JSON.parse(await this.storedText());
+  amounts = async () =>
+    Object.fromEntries((await this.stored()).entries.map(({ date, closedPnl }) => [date, closedPnl]));
 
   button = (name) => this.page.getByRole('button', { name, exact: true });
   option = (name) => this.page.getByRole('radio', { name, exact: true });
@@ -74,7 +87,7 @@ class Trader {
   async createCustom(drawdownType, fields) {
     await this.tap('New challenge');
     await this.tap('Custom');
-    await this.choose(drawdownType);
+    await this.choose(drawdownType, 'This phone, at midnight');
     await this.fill({
       'Firm name': 'Own rules',
       'Account size': '50000',
@@ -91,15 +104,29 @@ class Trader {
     await this.fill({ [AMOUNT]: String(Math.abs(amount)) });
   }
 
-  async log(amount, fields) {
+  /** Where the sheet offers two days, this picks the later. */
+  async openLog() {
     await this.tap('Log day');
+    await expect(this.button('Save')).toBeVisible();
+    const days = this.page.getByRole('radiogroup', { name: 'Which day' });
+    if (await days.isVisible()) await days.getByRole('radio').last().click();
+  }
+
+  async match(fields, ...choices) {
+    await this.tap('Match dashboard');
+    await this.fill(fields);
+    await this.choose(...choices);
+  }
+
+  async log(amount, fields) {
+    await this.openLog();
     await this.enter(amount, fields);
     await this.saveAndReturn();
   }
 
   /** Day after day from `from`, in one sheet. A day is an amount, or an amount and its other fields. */
   async logDays(from, days) {
-    await this.tap('Log day');
+    await this.openLog();
     await this.fill({ Date: from });
     for (const [index, day] of days.entries()) {
       if (index > 0) {
@@ -135,6 +162,16 @@ class Trader {
     await this.answer('Replace all data');
     await this.answer('OK');
   }
+}
+
+/** Runs in the page: makes the next call of a storage method throw. */
+export function failOnce(method) {
+  const real = Storage.prototype[method];
+  Storage.prototype[method] = function fail(key, ...rest) {
+    if (key !== 'challenge-tracker:document') return real.call(this, key, ...rest);
+    Storage.prototype[method] = real;
+    throw new Error('Storage is unavailable');
+  };
 }
 
 export const AMOUNT = "Whole day's total, after fees";

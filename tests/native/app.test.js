@@ -1,57 +1,29 @@
-// The real routes, under Jest's iOS and Android presets.
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getDocumentAsync } from 'expo-document-picker';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { requestReview } from 'expo-store-review';
 import { Platform } from 'react-native';
 
-import { documentText } from '@/storage/document';
-import { DOCUMENT_KEY } from '@/storage/documentStorage';
-
-import { challenge, entries, records } from '../support/builders';
+import { entries, records } from '../support/builders';
 import { sceneRecords } from '../support/scenes';
+import { enter, find, launch, log, seesFigure, stored, systemPickerFor, tap, type, upToDate } from './phone';
 
-// 22:00 on Tuesday 12 January on the phone, and the same date at every firm.
-const NOW = new Date('2027-01-12T14:00:00Z');
-const PATIENT = { timeout: 10_000 };
-
-async function launch(initialUrl, data) {
-  if (data) await AsyncStorage.setItem(DOCUMENT_KEY, documentText(data));
-  jest.useFakeTimers({ now: NOW });
-  renderRouter('./app', { initialUrl });
-  await act(async () => {});
-}
-
-const stored = async () => JSON.parse(await AsyncStorage.getItem(DOCUMENT_KEY));
-const find = (name, role = 'button') => screen.findByRole(role, { name }, PATIENT);
-const press = (element) => act(async () => void fireEvent.press(element));
-const tap = async (name, role) => press(await find(name, role));
-const seesFigure = (testId, text) =>
-  waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text), PATIENT);
-
-async function enter(sign, amount) {
-  await tap(sign, 'radio');
-  fireEvent.changeText(screen.getByLabelText("Whole day's total, after fees"), amount);
-}
-
-async function log(sign, amount) {
-  await tap('Log day');
-  await enter(sign, amount);
+test('joining TopStep midway, also after a restart', async () => {
+  await launch('/new', records());
+  await tap('TopStep');
+  for (const choice of ['Trading Combine', '50K', 'Yes']) await tap(choice, 'radio');
   await tap('Save');
-}
+  await tap('No trades', 'radio');
+  type('Balance', '51,240.50');
+  type('Floor', '49,860');
+  await tap('Save');
+  await seesFigure('room-today', '$1,380.50');
 
-/** The props of the system's picker, once it is showing. */
-async function openDatePicker(label) {
-  if (Platform.OS === 'ios') return (await screen.findByLabelText(label)).props;
-  await tap(label);
-  return DateTimePickerAndroid.open.mock.lastCall[0];
-}
-
-beforeEach(async () => {
-  await AsyncStorage.clear();
-  jest.clearAllMocks();
+  screen.unmount();
+  await launch('/');
+  await tap(/TopStep/);
+  await seesFigure('room-today', '$1,380.50');
+  await seesFigure('status', 'OK');
 });
 
 test('TopStep 50K, +500 then −500, also after a restart', async () => {
@@ -80,7 +52,7 @@ test('TopStep 50K, +500 then −500, also after a restart', async () => {
 });
 
 test('a double tap on Save logs once and goes back once', async () => {
-  await launch('/challenge/a', records({ challenges: [challenge()] }));
+  await launch('/challenge/a', records({ challenges: [upToDate()] }));
   await tap('Log day');
   await enter('Loss', '300');
   const save = await find('Save');
@@ -90,9 +62,9 @@ test('a double tap on Save logs once and goes back once', async () => {
 });
 
 test("the system's date picker offers no future day, and its answer is the date saved", async () => {
-  await launch('/challenge/a', records({ challenges: [challenge()] }));
+  await launch('/challenge/a', records({ challenges: [upToDate()] }));
   await tap('Log day');
-  const picker = await openDatePicker('Date');
+  const picker = await systemPickerFor('Date');
   expect(picker).toMatchObject({
     mode: 'date',
     value: new Date(2027, 0, 12, 12),
@@ -123,7 +95,11 @@ test('a backup goes out through the share sheet and comes back through the file 
   await tap('Restore backup');
   await tap('Replace all data');
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
-  expect(await stored()).toEqual({ schemaVersion: 1, ...data });
+  expect(await stored()).toEqual({ schemaVersion: 2, ...data });
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    type: '*/*',
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
 });
 
 test('export and restore show that they are busy, and never run together', async () => {
@@ -151,7 +127,7 @@ test('a share sheet that fails is reported', async () => {
 
 describe('the review prompt', () => {
   const fourDays = records({
-    challenges: [challenge()],
+    challenges: [upToDate()],
     entries: entries(['1', '2', '3', '4']),
     settings: { loggedDayCount: 4 },
   });
@@ -168,7 +144,10 @@ describe('the review prompt', () => {
     await launch('/challenge/a', fourDays);
     await log('Loss', '2500');
     await seesFigure('room-today', '$0.00');
-    await log('Loss', '250');
+    await tap('Log day');
+    await enter('Loss', '250');
+    await tap("Whole day's total", 'radio');
+    await tap('Save');
     await seesFigure('room-today', '$1,760.00');
     expect(requestReview).not.toHaveBeenCalled();
   });
@@ -178,6 +157,7 @@ test('the firms directory opens a firm', async () => {
   await launch('/', records());
   await tap('Firms', 'tab');
   await tap(/FTMO/);
+  for (const choice of ['2-Step', '10K', 'Phase 1']) await tap(choice, 'radio');
   expect(
     await screen.findByText('Your floor is fixed at $9,000, $1,000 below the account size.'),
   ).toBeOnTheScreen();

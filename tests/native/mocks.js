@@ -1,5 +1,4 @@
 // Stand-ins for the native libraries, shaped after their own source. No phone is involved.
-require('react-native-gesture-handler/jestSetup');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -13,9 +12,9 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ decimalSeparator: '.' }],
-  getCalendars: () => [{ uses24hourClock: false }],
+  getCalendars: jest.fn(),
 }));
-jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+jest.mock('expo-network', () => ({ useNetworkState: jest.fn() }));
 jest.mock('expo-store-review', () => ({
   isAvailableAsync: async () => true,
   requestReview: jest.fn(async () => {}),
@@ -29,11 +28,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
-  __esModule: true,
-  default: ({ children }) => children,
-}));
-
 jest.mock('expo-file-system', () => {
   const disk = new Map();
   class File {
@@ -42,6 +36,17 @@ jest.mock('expo-file-system', () => {
     }
     get size() {
       return disk.get(this.uri).length;
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    async text() {
+      return disk.get(this.uri);
+    }
+    async move(target, options) {
+      target.create(options);
+      disk.set(target.uri, disk.get(this.uri));
+      disk.delete(this.uri);
     }
     create({ overwrite } = {}) {
       if (disk.has(this.uri) && !overwrite) throw new Error('The file exists');
@@ -54,5 +59,5 @@ jest.mock('expo-file-system', () => {
       return disk.get(this.uri);
     }
   }
-  return { File, Paths: { cache: 'file:///cache' } };
+  return { disk, File, Paths: { cache: 'file:///cache', document: 'file:///files' } };
 });

@@ -5,54 +5,129 @@ import { Decimal } from '@/domain/money';
 const max = (...amounts) => Decimal.max(...amounts);
 const min = (...amounts) => Decimal.min(...amounts);
 const sum = (amounts) => Decimal.sum(0, ...amounts);
+const sorted = (...dates) => dates.filter(Boolean).sort();
+const thoseThatHold = (conditions) => Object.keys(conditions).filter((name) => conditions[name]);
 
-function limitFor(rules, opening) {
-  if (rules.dailyLoss === null) return null;
-  return rules.dailyBasis === 'fixed'
-    ? new Decimal(rules.dailyLoss)
-    : max(0, opening.times(rules.dailyLoss).div(100));
+function dailyFigures(rules, balance, open) {
+  if (rules.dailyLoss === null) return { dailyLimit: null, dailyFloor: null };
+  const equity = balance.plus(open);
+  const base = { balance, equity, higher: max(balance, equity) }[rules.dailyStart];
+  const dailyLimit =
+    rules.dailyBasis === 'fixed'
+      ? new Decimal(rules.dailyLoss)
+      : max(0, base.times(rules.dailyLoss).div(100));
+  return { dailyLimit, dailyFloor: base.minus(dailyLimit) };
 }
 
-function walk(rules, entries) {
-  const hit = (value, level) => value.lt(level) || (rules.touchBreaches && value.eq(level));
-  const intraday = rules.drawdownType === 'intradayTrailing';
-  const locked = (floor) => rules.lockLevel !== null && floor.gte(rules.lockLevel);
-  let balance = new Decimal(rules.accountSize);
-  let highWater = balance;
-  let floor = balance.minus(rules.maxDrawdown);
-  let breach = null;
-  const [days, doubts, dailyHits] = [[], [], []];
+const withBuffer = (daily, equity) => ({
+  ...daily,
+  buffer: daily.dailyLimit && min(daily.dailyLimit, equity.minus(daily.dailyFloor)),
+});
 
-  for (const { date, closedPnl, equityPeak, equityLow } of entries) {
-    const limit = limitFor(rules, balance);
-    const dailyFloor = limit && balance.minus(limit);
-    const openFloor = floor;
-    balance = balance.plus(closedPnl);
-    const worst = min(balance, equityLow ?? balance);
-    highWater = max(highWater, balance, (intraday && equityPeak) || balance);
-    if (rules.drawdownType !== 'static') {
-      floor = max(floor, min(highWater.minus(rules.maxDrawdown), rules.lockLevel ?? Infinity));
+function walk({ rules, entries, checkpoints, today }) {
+  const hit = (value, level) =>
+    level !== null && (value.lt(level) || (rules.touchBreaches && value.eq(level)));
+  const intraday = rules.drawdownType === 'intradayTrailing';
+  const trails = rules.drawdownType !== 'static';
+  const locked = (floor) => rules.lockLevel !== null && floor.gte(rules.lockLevel);
+  const size = new Decimal(rules.accountSize);
+  const floorOf = (high) => min((trails ? high : size).minus(rules.maxDrawdown), rules.lockLevel ?? Infinity);
+
+  let [balance, highWater, floor, open, daysTraded, hitAtReset] = [size, size, floorOf(size), '0', 0, false];
+  let [breaches, doubts] = [[], []];
+  const [days, dailyHits, buffers, moved] = [[], [], [], []];
+  const dailyHit = (date) => {
+    dailyHits.push(date);
+    if (rules.dailyAction === 'breach') breaches.push({ date, rule: 'daily' });
+  };
+
+  for (const date of new Set(sorted(...[...entries, ...checkpoints].map((each) => each.date)))) {
+    const entry = entries.find((each) => each.date === date);
+    const point = checkpoints.find((each) => each.date === date);
+    const dayPnl = new Decimal((entry && point?.dayPnl) ?? 0);
+    const hasFloor = trails && Boolean(point?.floor);
+    let openFloor = floor;
+
+    if (point) {
+      const [logged, loggedFloor, shown] = [balance, floor, new Decimal(point.balance)];
+      balance = shown.minus(dayPnl);
+      open = point.openPnl ?? '0';
+      if (!balance.eq(logged)) moved.push(date);
+      if (hasFloor) highWater = new Decimal(point.floor).plus(rules.maxDrawdown);
+      highWater = max(highWater, size, balance, intraday ? shown : 0);
+      floor = floorOf(highWater);
+      for (const day of days) day.floor = min(day.floor, floor);
+      if (hit(shown, floor)) {
+        const [earlier, sameDay] = [true, false].map((is) =>
+          breaches.filter((each) => each.date < date === is),
+        );
+        breaches = [...earlier, { date, rule: 'drawdown' }, ...sameDay];
+      } else if (balance.minus(floor).gt(logged.minus(loggedFloor))) {
+        breaches = breaches.filter(({ rule }) => rule === 'daily');
+      }
+      const mayHaveRaised = !dayPnl.isZero() && (intraday || floor.eq(floorOf(shown)));
+      openFloor = mayHaveRaised ? min(loggedFloor, floor) : floor;
+      if (hasFloor) doubts = [];
+      else if (trails && moved.includes(date) && !locked(floor)) doubts.push({ date, reason: 'noFloor' });
     }
-    const drawdown = hit(worst, openFloor) || hit(balance, floor);
-    const dailyHit = dailyFloor !== null && hit(worst, dailyFloor);
-    const daily = dailyHit && rules.dailyAction === 'breach';
-    if (dailyHit) dailyHits.push(date);
-    if (daily && (!drawdown || dailyFloor.gt(openFloor))) breach ??= { date, rule: 'daily' };
-    if (drawdown) breach ??= { date, rule: 'drawdown' };
-    if (intraday && equityPeak === null && !locked(openFloor)) doubts.push({ date, reason: 'noPeak' });
-    else if (intraday && equityLow && hit(new Decimal(equityLow), floor))
-      doubts.push({ date, reason: 'low' });
+
+    const lockedAtOpen = locked(floor);
+    const daily = dailyFigures(rules, balance, open);
+    const pnl = new Decimal(entry?.closedPnl ?? 0);
+    balance = balance.plus(pnl);
+    if (entry) open = entry.openPnl ?? '0';
+    const equity = balance.plus(open);
+    highWater = max(highWater, balance, ...(intraday ? [equity, entry?.equityPeak ?? 0] : []));
+    floor = floorOf(highWater);
+
+    const worst = min(equity, entry?.equityLow ?? equity);
+    const drawdown = hit(min(worst, balance), openFloor) || hit(min(equity, balance), floor);
+    const isDailyHit = hit(worst, daily.dailyFloor);
+    if (isDailyHit && daily.dailyFloor.gt(openFloor)) dailyHit(date);
+    if (drawdown) breaches.push({ date, rule: 'drawdown' });
+    if (isDailyHit) dailyHit(date);
+    if (entry && Number(open) !== 0 && hit(equity, dailyFigures(rules, balance, open).dailyFloor)) {
+      if (date < today) dailyHit(addDays(date, 1));
+      else hitAtReset = true;
+    }
+
+    const counts =
+      entry?.countsAsTradingDay ??
+      (rules.minDayProfit ? pnl.plus(min(0, open)).gte(rules.minDayProfit) : !pnl.isZero());
+    const firmsCount = point?.daysTraded ?? null;
+    daysTraded = (firmsCount ?? daysTraded) + Number(counts && (firmsCount === null || dayPnl.isZero()));
+
+    if (intraday && !(hasFloor && pnl.eq(dayPnl))) {
+      const needsPeak = !lockedAtOpen && (!pnl.isZero() || entry?.countsAsTradingDay);
+      if (needsPeak && balance.gt(entry.equityPeak ?? 0)) doubts.push({ date, reason: 'noPeak' });
+      else if (entry?.equityLow && hit(new Decimal(entry.equityLow), floor))
+        doubts.push({ date, reason: 'low' });
+    }
+    if (date >= today) buffers.push(withBuffer(daily, equity));
     days.push({ date, balance, floor });
   }
-  return { balance, highWater, floor, floorLocked: locked(floor), breach, days, doubts, dailyHits };
+
+  const equity = balance.plus(open);
+  const least = buffers.findLast(({ buffer }) => buffers.every((other) => !buffer?.gt(other.buffer)));
+  return {
+    ...(least ?? withBuffer(dailyFigures(rules, balance, open), equity)),
+    ...{ balance, equity, highWater, floor, daysTraded, hitAtReset, dailyHits, moved },
+    floorLocked: locked(floor),
+    breach: breaches[0] ?? null,
+    days,
+    doubts: [
+      ...doubts,
+      ...days.filter(({ date }) => date > today).map(({ date }) => ({ date, reason: 'future' })),
+    ],
+  };
 }
 
-function consistency(rules, pnls) {
-  const [net, target, best] = [sum(pnls), new Decimal(rules.profitTarget), max(0, ...pnls)];
+function consistency(rules, pnls, net, best) {
+  const target = new Decimal(rules.profitTarget);
   if (rules.consistencyPct === null) return { ok: null, limit: null, needed: target.minus(net), cap: null };
   const p = new Decimal(rules.consistencyPct).div(100);
-  const wins = sum(pnls.filter((pnl) => pnl.gt(0)));
-  const counted = sum(pnls.map((pnl) => min(pnl, p.times(target))));
+  const wins = max(net, sum(pnls.filter((pnl) => pnl.gt(0))));
+  const counted = net.minus(sum(pnls.map((pnl) => max(0, pnl.minus(p.times(target))))));
   return {
     netProfit: {
       ok: best.isZero() || best.lte(p.times(net)),
@@ -76,30 +151,44 @@ function consistency(rules, pnls) {
   }[rules.consistencyBasis];
 }
 
-const thoseThatHold = (conditions) => Object.keys(conditions).filter((name) => conditions[name]);
+function unlogged({ rules, entries, checkpoints, confirmedTo, today }, start, lastDay) {
+  const dates = [];
+  const from = sorted(start, confirmedTo && addDays(confirmedTo, 1), checkpoints.at(-1)?.date).at(-1);
+  for (let date = from; date < today && !(lastDay && date > lastDay); date = addDays(date, 1)) {
+    const isSession = rules.weekends || ![0, 6].includes(new Date(date).getUTCDay());
+    if (isSession && !entries.some((entry) => entry.date === date)) dates.push(date);
+  }
+  return { unloggedDays: dates.length, firstUnlogged: dates[0] ?? null };
+}
 
-/** Takes entries in date order. */
-export function literalStanding({ rules, startDate, entries, today: clockDate, warningPct }) {
-  const { dailyHits, ...walked } = walk(rules, entries);
-  const today = [clockDate, ...entries.map(({ date }) => date)].sort().at(-1);
+/** Takes entries and checkpoints in date order. */
+export function literalStanding(facts) {
+  const { rules, startDate, entries, checkpoints, today, warningPct } = facts;
+  const { dailyHits, moved, ...walked } = walk(facts);
+  const { balance, equity, floor, buffer, dailyLimit, dailyFloor, days } = walked;
+  const start = sorted(startDate, days[0]?.date)[0];
+  const net = min(balance, equity).minus(rules.accountSize);
+  const headroom = min(balance, equity).minus(floor);
+
   const pnls = entries.map(({ closedPnl }) => new Decimal(closedPnl));
-  const todayPnl = entries.find(({ date }) => date === today)?.closedPnl ?? 0;
-  const dailyLimit = limitFor(rules, walked.balance.minus(todayPnl));
-  const buffer = dailyLimit && dailyLimit.plus(min(0, todayPnl));
-  const headroom = walked.balance.minus(walked.floor);
-  const { ok, limit, needed, cap, counted = sum(pnls) } = consistency(rules, pnls);
-  const daysTraded = entries.filter(
-    (day, index) =>
-      day.countsAsTradingDay ??
-      (rules.minDayProfit ? pnls[index].gte(rules.minDayProfit) : !pnls[index].isZero()),
-  ).length;
-  const lastDay = rules.timeLimitDays && addDays(startDate, rules.timeLimitDays - 1);
-  const lastTrade = entries.findLast((_, index) => !pnls[index].isZero())?.date ?? startDate;
-  const late = lastDay !== null && today > lastDay;
+  const given = checkpoints.filter(({ bestDay }) => bestDay !== null);
+  const latestGiven = new Decimal(given.at(-1)?.bestDay ?? 0);
+  const bestDay = max(latestGiven, ...pnls);
+  const { ok, limit, needed, cap, counted = net } = consistency(rules, pnls, net, bestDay);
+  const overCap = (amount) => rules.consistencyBasis === 'targetCap' && cap.lt(amount);
+
+  const lastDay = rules.timeLimitDays && addDays(start, rules.timeLimitDays - 1);
+  const lastTrade = entries.findLast((_, index) => !pnls[index].isZero())?.date ?? start;
+  const tradeBy = rules.inactivityDays && addDays(lastTrade, rules.inactivityDays - 1);
+  const late = lastDay !== null && sorted(today, days.at(-1)?.date).at(-1) > lastDay;
   const unmet = {
-    target: sum(pnls).lt(rules.profitTarget),
-    days: daysTraded < rules.minDays,
+    target: net.lt(rules.profitTarget),
+    days: walked.daysTraded < rules.minDays,
     consistency: ok === false,
+    bestDay:
+      ok !== null &&
+      (moved.some((date) => !given.some((each) => each.date >= date && !overCap(each.bestDay))) ||
+        (overCap(latestGiven) && pnls.every((pnl) => latestGiven.gt(pnl)))),
   };
   const expired =
     late && (walked.breach || thoseThatHold(unmet).length > 0 || entries.at(-1)?.date > lastDay);
@@ -107,26 +196,25 @@ export function literalStanding({ rules, startDate, entries, today: clockDate, w
     daily: buffer?.times(100).lte(dailyLimit.times(warningPct)),
     drawdown: headroom.times(100).lte(new Decimal(rules.maxDrawdown).times(warningPct)),
   });
-  const paused = dailyHits.includes(today);
+  const paused = dailyHits.some((date) => date >= today);
 
   return {
     ...walked,
+    ...unlogged(facts, start, lastDay),
     headroom,
-    dailyLimit,
-    buffer,
+    stopLevel: max(floor, dailyFloor ?? floor),
     room: walked.breach || paused || late ? new Decimal(0) : max(0, min(headroom, buffer ?? Infinity)),
     limitedBy: buffer?.lt(headroom) ? 'daily' : 'drawdown',
     warnedBy,
     state: thoseThatHold({ breached: walked.breach, expired, paused, warning: warnedBy.length, ok: true })[0],
     targetProgress: max(0, min(1, counted.div(rules.profitTarget))),
-    daysTraded,
-    bestDay: max(0, ...pnls),
+    bestDay,
     bestDayLimit: limit,
     consistencyOk: ok,
     profitNeeded: max(0, needed).toDP(2, Decimal.ROUND_UP),
     dayCap: cap && cap.toDP(2, Decimal.ROUND_DOWN),
     blockers: thoseThatHold({ breach: walked.breach, expired, ...unmet }),
     lastDay,
-    tradeBy: rules.inactivityDays && addDays(lastTrade, rules.inactivityDays - 1),
+    tradeBy: tradeBy < checkpoints.at(-1)?.date ? null : tradeBy,
   };
 }

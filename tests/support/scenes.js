@@ -1,7 +1,7 @@
 // One challenge in each state of the Gauge, as of NOW.
 import { findFirm, findPlan } from '@/presets';
 
-import { challenge, entries, ledgerItem, plan, records } from './builders';
+import { challenge, checkpoint, entries, ledgerItem, plan, records } from './builders';
 
 /** Tuesday 12 January, 10:00 in New York. */
 export const NOW = '2027-01-12T15:00:00Z';
@@ -52,6 +52,26 @@ const SCENES = {
   ],
   expired: [presetChallenge('apex-eod-tradovate-100000-1', { startDate: '2026-12-01' }), ['900', '-300']],
   safe: [presetChallenge('hyrotrader-one-step-8-5000-1'), ['180', '150', '-40', '190', '60']],
+  unlogged: [presetChallenge('topstep-combine-daily-limit-50000-1', { nickname: 'Main' }), ['640', '-310']],
+  matched: [
+    presetChallenge('topstep-combine-50000-1', { nickname: 'Joined late' }),
+    ['300', '-120'],
+    [{ date: '2027-01-12', balance: '51240.5', floor: '49860' }],
+  ],
+  openLoss: [
+    presetChallenge('ftmo-2-step-80000-1', { startDate: '2027-01-11', currency: 'EUR', nickname: 'Euro' }),
+    ['900', { closedPnl: '3000', openPnl: '-4500' }],
+  ],
+  future: [presetChallenge('fundingpips-2-step-pro-10000-1', { startDate: '2027-01-12' }), ['-50', '120']],
+  bestDay: [presetChallenge('topstep-combine-50000-1', { startDate: '2027-01-11' }), ['900', '2200']],
+  earned: [
+    presetChallenge('apex-eod-tradovate-25000-1', { startDate: '2026-12-07', confirmedTo: '2027-01-05' }),
+    ['900', '700'],
+  ],
+  lastDays: [
+    presetChallenge('apex-eod-tradovate-150000-1', { startDate: '2026-12-15', confirmedTo: '2027-01-11' }),
+    ['900', '700'],
+  ],
   passed: [presetChallenge('ftmo-2-step-50000-1', { status: 'passed' }), ['1500', '1400', '-300', '2600']],
   archived: [
     presetChallenge('breakout-classic-25000-1', { status: 'archived', outcome: 'failed' }),
@@ -76,9 +96,12 @@ export const SCENE_NAMES = Object.keys(SCENES);
 /** Each challenge's id is its scene's name. */
 export function sceneRecords(names = SCENE_NAMES, settings = {}) {
   return records({
-    challenges: names.map((id) => ({ ...SCENES[id][0], id })),
+    challenges: names.map((id) => ({ ...SCENES[id][0], id, costItemId: id })),
     entries: names.flatMap((id) =>
       entries(SCENES[id][1], { challengeId: id, from: SCENES[id][0].startDate }),
+    ),
+    checkpoints: names.flatMap(
+      (id) => SCENES[id][2]?.map((each) => checkpoint({ challengeId: id, ...each })) ?? [],
     ),
     ledger: names.map((id) => ledgerItem({ id, challengeId: id, amount: '49' })),
     settings,

@@ -2,14 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DatePicker } from './DatePicker';
 import { Field, type FieldProps } from './Field';
-
-export interface DatePickerProps {
-  label: string;
-  /** `YYYY-MM-DD`. A browser's input also gives "" and odd years while it is being typed in. */
-  value: string;
-  latest: string;
-  onPick(date: string): void;
-}
+import type { DatePickerProps } from './pickerOptions';
 
 export function CalendarField({ hint, problem, ...picker }: FieldProps & DatePickerProps): ReactNode {
   return (

@@ -25,6 +25,11 @@ interface ChoiceFieldProps<Value> extends FieldProps {
   fills?: boolean;
 }
 
+export const YES_OR_NO: Option<boolean>[] = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No' },
+];
+
 export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
@@ -81,5 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.pill,
   },
-  filling: { flexGrow: 1, flexBasis: 100 },
+  filling: { flexGrow: 1, minWidth: '28%', paddingHorizontal: space.sm },
 });

@@ -6,9 +6,8 @@ import { calendarDate } from '@/format/dates';
 import { Touch } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import type { DatePickerProps } from './CalendarField';
 import { inputBox } from './inputBox';
-import { pickerOptions } from './pickerOptions';
+import { type DatePickerProps, pickerOptions } from './pickerOptions';
 
 export function DatePicker(props: DatePickerProps): ReactNode {
   return (

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { tones, TOUCH_TARGET } from '@/theme';
 
-import type { DatePickerProps } from './CalendarField';
-import { pickerOptions } from './pickerOptions';
+import { type DatePickerProps, pickerOptions } from './pickerOptions';
 
 /** iOS: the system's compact picker, which opens its own calendar. */
 export function DatePicker(props: DatePickerProps): ReactNode {

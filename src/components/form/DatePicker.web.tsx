@@ -2,8 +2,8 @@ import type { CSSProperties, ReactNode } from 'react';
 
 import { colours, fonts, space, typeScale } from '@/theme';
 
-import type { DatePickerProps } from './CalendarField';
 import { inputBox } from './inputBox';
+import type { DatePickerProps } from './pickerOptions';
 
 const STYLE: CSSProperties = {
   boxSizing: 'border-box',

@@ -1,5 +1,5 @@
 import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Caption, Text } from '../Text';
 import { FormContext } from './FormScreen';
@@ -7,38 +7,46 @@ import { FormContext } from './FormScreen';
 export interface FieldProps {
   label: string;
   hint?: string;
+  /** Why the value is refused. */
   problem?: string;
+  /** Why the value, though allowed, is unlikely. */
+  caution?: string;
+  /** A button under the problem. */
+  remedy?: ReactNode;
 }
 
 interface FrameProps extends FieldProps {
-  /** Shows the problem without waiting for Save to be refused. */
+  /** Shows the problem or the caution without waiting for Save to be refused. */
   isSettled?: boolean;
   children(isInvalid: boolean): ReactNode;
 }
 
-/** A control with its label above, and its problem or hint below. */
-export function Field({ label, hint, problem, isSettled, children }: FrameProps): ReactNode {
+/** A control with its label above, and its problem, caution or hint below. */
+export function Field({ label, hint, problem, caution, remedy, isSettled, children }: FrameProps): ReactNode {
   const { refusals, reveal } = use(FormContext);
   const frame = useRef<View>(null);
-  const shownProblem = isSettled || refusals > 0 ? problem : undefined;
+  const message = isSettled || refusals > 0 ? (problem ?? caution) : undefined;
 
   const revealIfInvalid = useEffectEvent(() => {
-    if (problem && frame.current) reveal(frame.current);
+    if (problem) reveal(frame.current, `${label}: ${problem}`);
   });
   useEffect(() => {
     if (refusals > 0) revealIfInvalid();
   }, [refusals]);
 
   return (
-    <View ref={frame} collapsable={false} style={{ gap: 6 }}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       <Text variant="label">{label}</Text>
-      {children(shownProblem !== undefined)}
-      {shownProblem ? (
-        <Text variant="label" tone="loss" role="alert" aria-live="polite">
-          {shownProblem}
+      {children(Boolean(message && problem))}
+      {message ? (
+        <Text variant="label" tone={problem ? 'loss' : 'warning'} role="alert">
+          {message}
         </Text>
       ) : null}
-      {hint && !shownProblem ? <Caption>{hint}</Caption> : null}
+      {message ? remedy : null}
+      {hint && !message ? <Caption>{hint}</Caption> : null}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { gap: 6 } });

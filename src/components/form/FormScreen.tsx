@@ -1,52 +1,57 @@
-import { createContext, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { createContext, memo, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { type HostInstance, View } from 'react-native';
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { space } from '@/theme';
 
+import { announce } from '../announce';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from '../keyboard';
 import { Screen, type ScreenProps, useContentStyle } from '../Screen';
 
 /** Room for the pinned footer and a line of error under the focused field. */
 const KEYBOARD_GAP = 128;
 
 interface Form {
+  /** How often Save has been refused. From the first time, every field shows its problem. */
   refusals: number;
-  /** Scrolls to a field, if it is the first to ask since Save was refused. */
-  reveal(field: HostInstance): void;
+  /** The unit of its amounts. */
+  symbol?: string;
+  /** Scrolls to a field and announces its problem, if it is the first to ask since Save was refused. */
+  reveal(field: HostInstance | null, problem: string): void;
 }
 
 export const FormContext = createContext<Form>({ refusals: 0, reveal: () => {} });
 
-interface FormScreenProps extends ScreenProps {
-  /** How often Save has been refused. From the first time, every field shows its problem. */
-  refusals: number;
+interface FormScreenProps extends ScreenProps, Omit<Form, 'reveal'> {
+  isSaving: boolean;
   /** The form scrolls back to its top when this changes. */
   page?: string;
 }
 
-export function FormScreen({ refusals, page, children, ...screen }: FormScreenProps): ReactNode {
+function LiveForm({ refusals, symbol, page, children, ...screen }: FormScreenProps): ReactNode {
   const contentStyle = useContentStyle(screen.kind);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
-  const hasRevealed = useRef(false);
+  const revealedFor = useRef(0);
 
   const form = useMemo<Form>(
     () => ({
       refusals,
-      reveal(field) {
-        if (hasRevealed.current || !content.current) return;
-        hasRevealed.current = true;
-        field.measureLayout(content.current, (_, top) =>
+      symbol,
+      reveal(field, problem) {
+        if (revealedFor.current === refusals) return;
+        revealedFor.current = refusals;
+        announce(`Not saved. ${problem}`);
+        if (!content.current) return;
+        field?.measureLayout(content.current, (_, top) =>
           scroll.current?.scrollTo({ y: Math.max(0, top - space.xl) }),
         );
       },
     }),
-    [refusals],
+    [refusals, symbol],
   );
 
-  // A parent's effect runs after its fields' effects, so this readies the next refusal.
   useEffect(() => {
-    hasRevealed.current = false;
+    if (refusals === 0) revealedFor.current = 0;
   }, [refusals]);
   useEffect(() => {
     scroll.current?.scrollTo({ y: 0, animated: false });
@@ -54,12 +59,7 @@ export function FormScreen({ refusals, page, children, ...screen }: FormScreenPr
 
   return (
     <Screen {...screen}>
-      <KeyboardAwareScrollView
-        ref={scroll}
-        bottomOffset={KEYBOARD_GAP}
-        keyboardShouldPersistTaps="handled"
-        nestedScrollEnabled
-      >
+      <KeyboardAwareScrollView ref={scroll} bottomOffset={KEYBOARD_GAP} keyboardShouldPersistTaps="handled">
         <View ref={content} collapsable={false} style={contentStyle}>
           <FormContext value={form}>{children}</FormContext>
         </View>
@@ -67,3 +67,6 @@ export function FormScreen({ refusals, page, children, ...screen }: FormScreenPr
     </Screen>
   );
 }
+
+/** It holds still from Save on, so that a closing sheet does not turn into an edit of what it just saved. */
+export const FormScreen = memo(LiveForm, (_, next) => next.isSaving);

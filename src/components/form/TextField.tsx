@@ -1,14 +1,21 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colours, fonts, space, tones, typeScale } from '@/theme';
 
 import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
+import { FormContext } from './FormScreen';
 import { focusedBox, inputBox, invalidBox } from './inputBox';
 
 interface TextFieldProps
-  extends FieldProps, Pick<TextInputProps, 'inputMode' | 'placeholder' | 'multiline' | 'onSubmitEditing'> {
+  extends
+    FieldProps,
+    Pick<
+      TextInputProps,
+      'inputMode' | 'placeholder' | 'multiline' | 'onSubmitEditing' | 'autoFocus' | 'selectTextOnFocus'
+    > {
+  ref?: Ref<TextInput>;
   value: string;
   onChangeText(text: string): void;
   unit?: string;
@@ -21,6 +28,8 @@ export function TextField({
   label,
   hint,
   problem,
+  caution,
+  remedy,
   unit,
   isLarge,
   isUrgent,
@@ -32,6 +41,8 @@ export function TextField({
       label={label}
       hint={hint}
       problem={problem}
+      caution={caution}
+      remedy={remedy}
       isSettled={isUrgent || (!isFocused && input.value !== '')}
     >
       {(isInvalid) => (
@@ -59,7 +70,8 @@ export function TextField({
 }
 
 export function AmountField(props: TextFieldProps): ReactNode {
-  return <TextField inputMode="decimal" unit="$" {...props} />;
+  const { symbol } = use(FormContext);
+  return <TextField inputMode="decimal" {...props} unit={props.unit ?? symbol} />;
 }
 
 export function DaysField(props: TextFieldProps): ReactNode {

@@ -1,148 +1,175 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
-import { Bullets } from '@/components/Bullets';
 import { Button } from '@/components/Button';
+import type { Question } from '@/components/Dialog';
+import { FoldedStep } from '@/components/form/FoldedStep';
 import { FormScreen } from '@/components/form/FormScreen';
-import { AmountField, TextField } from '@/components/form/TextField';
-import { Card, Section } from '@/components/layout';
+import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { phoneDecimalSign } from '@/format/device';
-import { planName } from '@/format/words';
+import type { Clock } from '@/domain/clock';
+import { dayName } from '@/format/dates';
+import { moneyIn } from '@/format/money';
+import { useDecimalSign } from '@/forms/decimalSign';
+import { questionAbout } from '@/forms/fieldReader';
+import type { Edit } from '@/forms/useDraft';
+import { useForm } from '@/forms/useForm';
 import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
-import type { ChallengeView } from '@/state/selectors';
+import { standingAfter } from '@/state/selectors';
+import type { ChallengeResult } from '@/state/sequels';
 import type { Change } from '@/state/store';
+import { useStore } from '@/state/StoreContext';
 
-import { useForm } from '../shared/useForm';
-import { Verification } from '../shared/Verification';
-import { type ChallengeDraft, type ChallengeResult, presetOrigin, readChallenge } from './challengeDraft';
-import { DetailsCard } from './DetailsCard';
+import type { PlanSelection } from '../plans/selection';
+import type { ChallengeProps } from '../shared/forChallenge';
+import { type ChallengeDraft, currenciesFor, readChallenge } from './challengeDraft';
+import type { Purpose } from './DetailsCard';
 import { FirmStep } from './FirmStep';
-import { FoldedStep } from './FoldedStep';
-import { PlanPreview } from './PlanPreview';
+import { customOrigin, type Origin, presetOrigin } from './origin';
 import { PlanStep } from './PlanStep';
-import { bindRule, MainRules, MoreRules, type RuleFieldsProps } from './RuleFields';
-import { rulesDraftOf } from './rulesDraft';
+import type { RulesDraft } from './rulesDraft';
+import { RulesStep } from './RulesStep';
+
+/** Step 2 only looks at a firm: the draft changes once a plan is picked. */
+export type Step = 'firm' | { firm: FirmPreset; selection: PlanSelection } | 'rules';
+
+const BOUGHT_TODAY: Question = {
+  title: 'Did you buy it today?',
+  message: 'The time limit counts from the purchase date, which is set to today.',
+  yes: 'Yes, today',
+  no: 'Change the date',
+};
 
 interface ChallengeFormProps {
+  id: string;
   title: string;
-  initial: ChallengeDraft;
-  editing?: ChallengeView;
-  now: Date;
-  /** Shown above the rules. */
-  notice?: ReactNode;
+  subtitle?: string;
+  purpose: Purpose;
+  initial: { draft: ChallengeDraft; step: Step };
+  editing?: ChallengeProps;
+  clock: Clock;
   changeFor(result: ChallengeResult): Change;
-  /** Where to go once it is saved; back by default. */
-  onSaved?(): void;
+  onSaved(draft: ChallengeDraft): void;
 }
 
 export function ChallengeForm({
+  id,
   title,
+  subtitle,
+  purpose,
   initial,
   editing,
-  now,
-  notice,
+  clock,
   changeFor,
   onSaved,
 }: ChallengeFormProps): ReactNode {
-  const [draft, setDraft] = useState(initial);
-  const [step, setStep] = useState<'firm' | 'plan' | 'rules'>(
-    initial.rules ? 'rules' : initial.presetId ? 'plan' : 'firm',
+  const { records } = useStore();
+  const decimalSign = useDecimalSign();
+  const [draft, setDraft] = useState(initial.draft);
+  const [step, setStep] = useState(initial.step);
+  // The Custom rules while a preset is picked, and the other way round.
+  const [putAside, setPutAside] = useState<Origin>(() => customOrigin(editing?.challenge, decimalSign));
+  const { refusals, isSaving, submit } = useForm({ ...draft, carried: null });
+
+  const edit = useCallback<Edit<ChallengeDraft>>(
+    (changes) => setDraft((last) => ({ ...last, ...changes })),
+    [],
   );
-  const [hasInput, setHasInput] = useState(false);
-  const form = useForm(hasInput);
+  const editRules = useCallback<Edit<RulesDraft>>(
+    (changes) => setDraft((last) => ({ ...last, rules: { ...last.rules, ...changes } })),
+    [],
+  );
 
-  const decimalSign = phoneDecimalSign();
-  const firm = findFirm(draft.presetId);
-  const rules = step === 'rules' ? draft.rules : null;
-  const reading = rules && readChallenge(draft, rules, { now, decimalSign, editing });
+  const { presetId, planId, currency } = draft;
+  const money = moneyIn(currency);
+  const reading = readChallenge(draft, clock, decimalSign, editing?.challenge.startDate);
+  const change = reading.result && changeFor(reading.result);
+  const after = change && standingAfter(change, records, id, clock);
 
-  function edit(changes: Partial<ChallengeDraft>): void {
-    setDraft((earlier) => ({ ...earlier, ...changes }));
-    setHasInput(true);
-  }
-
-  function pickFirm(picked?: FirmPreset): void {
-    // Picking the same again keeps what was typed.
-    if (draft.rules && picked === firm) return setStep('rules');
-    const own = editing?.challenge;
-    const custom = {
-      presetId: null,
-      planId: null,
-      firmName: own?.firmName ?? '',
-      rules: rulesDraftOf(own?.rules, decimalSign),
-    };
-    setDraft({ ...draft, ...(picked ? presetOrigin(picked, undefined, decimalSign) : custom) });
-    setStep(picked ? 'plan' : 'rules');
-  }
-
-  function pickPlan(plan: PresetPlan): void {
-    if (firm && plan.id !== draft.planId) setDraft({ ...draft, ...presetOrigin(firm, plan, decimalSign) });
+  function adopt(origin: Origin): void {
+    const { firmName, rules, carried } = draft;
+    if (!origin.presetId !== !presetId) setPutAside({ presetId, planId, firmName, rules, carried });
+    edit({ ...origin, currency: currenciesFor(origin.presetId).includes(currency) ? currency : 'USD' });
     setStep('rules');
   }
 
-  async function save(): Promise<void> {
-    if (await form.submit(reading?.result ? changeFor(reading.result) : null)) form.leave(onSaved);
+  function pickFirm(firm?: FirmPreset): void {
+    if (firm === findFirm(presetId)) setStep('rules');
+    else if (firm) setStep({ firm, selection: {} });
+    else adopt(putAside);
   }
 
-  const fields: RuleFieldsProps | null = rules &&
-    reading && {
-      rules,
-      problems: reading.problems,
-      onEdit: (changes) => edit({ rules: { ...rules, ...changes } }),
-    };
+  function pickPlan(firm: FirmPreset, plan: PresetPlan): void {
+    adopt(presetOrigin(firm, plan, presetId ? draft : putAside, decimalSign, money));
+  }
 
+  const changeFirm = useCallback(() => setStep('firm'), []);
+  const changePlan = useCallback(() => {
+    const firm = findFirm(presetId);
+    if (firm) setStep({ firm, selection: { programme: findPlan(planId)?.programme } });
+  }, [presetId, planId]);
+
+  function save(): void {
+    const mayBeOlder = draft.isTrading && draft.startDate === null && after?.lastDay;
+    const areRulesNew = !editing || draft.rules !== initial.draft.rules;
+    const questions = [
+      mayBeOlder ? BOUGHT_TODAY : null,
+      areRulesNew ? questionAbout(reading.cautions) : null,
+    ];
+    void submit(change && { change, questions }, () => onSaved(draft));
+  }
+
+  const newBreach = editing && !editing.standing.breach && after?.breach;
   return (
     <FormScreen
       title={title}
-      refusals={form.refusals}
-      page={step}
-      footer={reading && <Button label="Save" onPress={save} />}
-    >
-      {step === 'firm' ? (
-        <FirmStep onPick={pickFirm} />
-      ) : (
-        <FoldedStep name="Firm" choice={firm?.name ?? 'Custom'} onChange={() => setStep('firm')} />
-      )}
-      {step === 'plan' && firm && <PlanStep firm={firm} current={findPlan(draft.planId)} onPick={pickPlan} />}
-      {reading && fields && (
-        <>
-          {firm ? (
-            <FoldedStep
-              name="Plan"
-              choice={planName(reading.parts.accountSize ?? '0', findPlan(draft.planId))}
-              onChange={() => setStep('plan')}
-            />
-          ) : (
-            <Section title="2. Your account">
-              <Card gap="lg">
-                <TextField
-                  label="Firm name"
-                  value={draft.firmName}
-                  onChangeText={(firmName) => edit({ firmName })}
-                  problem={reading.problems.firmName}
-                />
-                <AmountField label="Account size" {...bindRule(fields, 'accountSize')} />
-              </Card>
-            </Section>
-          )}
-          <Section title="3. Check the rules">
-            {notice}
-            {firm && (
-              <Card>
-                <Notice
-                  icon="eye"
-                  text="Compare these numbers with your dashboard. Firms change their rules often."
-                />
-                <Bullets lines={firm.notes} />
-                <Verification firm={firm} now={now} />
-              </Card>
+      subtitle={subtitle}
+      refusals={refusals}
+      isSaving={isSaving}
+      symbol={money.symbol}
+      page={typeof step === 'string' ? step : 'plan'}
+      footer={
+        step === 'rules' && (
+          <>
+            {newBreach && (
+              <Notice
+                isNews
+                tone="loss"
+                icon="x-octagon"
+                text={`These rules make ${dayName(newBreach.date, clock)} a breach.`}
+              />
             )}
-            <MainRules {...fields} />
-            <MoreRules {...fields} />
-            <DetailsCard draft={draft} reading={reading} now={now} onEdit={edit} />
-            <PlanPreview plan={reading.plan} />
-          </Section>
+            <Button label="Save" onPress={save} />
+          </>
+        )
+      }
+    >
+      {step === 'firm' && <FirmStep onPick={pickFirm} />}
+      {typeof step === 'object' && (
+        <>
+          <Card>
+            <FoldedStep name="Firm" choice={step.firm.name} onChange={changeFirm} />
+          </Card>
+          <PlanStep
+            firm={step.firm}
+            money={money}
+            initial={step.selection}
+            onPick={(plan) => pickPlan(step.firm, plan)}
+          />
         </>
+      )}
+      {step === 'rules' && (
+        <RulesStep
+          purpose={purpose}
+          draft={draft}
+          reading={reading}
+          after={after}
+          editing={editing}
+          clock={clock}
+          edit={edit}
+          editRules={editRules}
+          onChangeFirm={changeFirm}
+          onChangePlan={changePlan}
+        />
       )}
     </FormScreen>
   );

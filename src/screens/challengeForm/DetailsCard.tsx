@@ -1,53 +1,112 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CalendarField } from '@/components/form/CalendarField';
+import { ChoiceField, optionsOf, YES_OR_NO } from '@/components/form/ChoiceField';
 import { AmountField, TextField } from '@/components/form/TextField';
-import { Card } from '@/components/layout';
-import { lastDayOf } from '@/engine';
+import { Card, Column, Row } from '@/components/layout';
+import type { Clock } from '@/domain/clock';
 import { dayName } from '@/format/dates';
+import type { Edit } from '@/forms/useDraft';
 
-import type { ChallengeDraft, ChallengeReading } from './challengeDraft';
+import { type ChallengeDraft, type ChallengeReading, currenciesFor } from './challengeDraft';
+
+export type Purpose = 'new' | 'again' | 'edit';
+
+const COST_TYPES = optionsOf({ reset: 'A reset', fee: 'A new fee' });
+
+type CurrencyFieldProps = Pick<ChallengeDraft, 'presetId' | 'currency'> & { onEdit: Edit<ChallengeDraft> };
+
+const CurrencyField = memo(function CurrencyField({
+  presetId,
+  currency,
+  onEdit,
+}: CurrencyFieldProps): ReactNode {
+  const options = currenciesFor(presetId).map((code) => ({ value: code, label: code }));
+  if (options.length === 1) return null;
+  return (
+    <ChoiceField
+      label="Currency"
+      options={options}
+      value={currency}
+      onChoose={(chosen) => onEdit({ currency: chosen })}
+    />
+  );
+});
 
 interface DetailsCardProps {
+  purpose: Purpose;
   draft: ChallengeDraft;
   reading: ChallengeReading;
-  now: Date;
-  onEdit(changes: Partial<ChallengeDraft>): void;
+  lastDay: string | null | undefined;
+  clock: Clock;
+  onEdit: Edit<ChallengeDraft>;
 }
 
-export function DetailsCard({ draft, reading, now, onEdit }: DetailsCardProps): ReactNode {
-  const {
-    problems,
-    start,
-    parts: { timeLimitDays },
-  } = reading;
-  const lastDay = timeLimitDays && !problems.startDate ? lastDayOf(start.text, timeLimitDays) : null;
+export function DetailsCard({
+  purpose,
+  draft,
+  reading,
+  lastDay,
+  clock,
+  onEdit,
+}: DetailsCardProps): ReactNode {
+  const { problems, startText, latestStart, parts } = reading;
   return (
-    <Card gap="lg">
+    <Card>
       <CalendarField
-        label={timeLimitDays ? 'Purchase date' : 'Start date'}
-        hint={lastDay ? `Last day: ${dayName(lastDay, now)}` : undefined}
-        value={start.text}
-        latest={start.latest}
+        label={parts.timeLimitDays ? 'Purchase date' : 'Start date'}
+        hint={lastDay ? `Last day: ${dayName(lastDay, clock)}` : undefined}
+        value={startText}
+        latest={latestStart}
+        zone={clock.zone}
         onPick={(startDate) => onEdit({ startDate })}
         problem={problems.startDate}
       />
-      <AmountField
-        label="Cost"
-        hint="In US dollars. It is this challenge's first fee under Payouts and costs."
-        placeholder="Optional"
-        value={draft.cost}
-        onChangeText={(cost) => onEdit({ cost })}
-        problem={problems.cost}
-      />
-      <TextField
-        label="Nickname"
-        hint="Tells two like accounts apart."
-        placeholder="Optional"
-        value={draft.nickname}
-        onChangeText={(nickname) => onEdit({ nickname })}
-        problem={problems.nickname}
-      />
+      <Row wrap gap="md" style={styles.pair}>
+        <Column style={styles.half}>
+          <TextField
+            label="Nickname"
+            placeholder="Optional"
+            value={draft.nickname}
+            onChangeText={(nickname) => onEdit({ nickname })}
+            problem={problems.nickname}
+          />
+        </Column>
+        <Column style={styles.half}>
+          <AmountField
+            label="Cost"
+            placeholder="Optional"
+            value={draft.cost}
+            onChangeText={(cost) => onEdit({ cost })}
+            problem={problems.cost}
+          />
+        </Column>
+      </Row>
+      {purpose === 'again' && (
+        <ChoiceField
+          fills
+          label="The cost is"
+          options={COST_TYPES}
+          value={draft.costType}
+          onChoose={(costType) => onEdit({ costType })}
+        />
+      )}
+      {purpose !== 'edit' && (
+        <ChoiceField
+          fills
+          label="Already trading it?"
+          options={YES_OR_NO}
+          value={draft.isTrading}
+          onChoose={(isTrading) => onEdit({ isTrading })}
+        />
+      )}
+      <CurrencyField presetId={draft.presetId} currency={draft.currency} onEdit={onEdit} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+});

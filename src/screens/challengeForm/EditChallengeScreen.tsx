@@ -1,33 +1,45 @@
 import { randomUUID } from 'expo-crypto';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { goBack } from '@/components/Screen';
 import { costItemOf } from '@/domain/ledger';
 import { amountText } from '@/format/amount';
-import { phoneDecimalSign } from '@/format/device';
-import { inOrder, putChallenge, setCost } from '@/state/changes';
+import { useDecimalSign } from '@/forms/decimalSign';
+import { putChallengeAndCost } from '@/state/changes';
+import type { ChallengeResult } from '@/state/sequels';
+import type { Change } from '@/state/store';
 import { useStore } from '@/state/StoreContext';
 
 import type { ChallengeProps } from '../shared/forChallenge';
+import { challengeDraftOf } from './challengeDraft';
 import { ChallengeForm } from './ChallengeForm';
-import { rulesDraftOf } from './rulesDraft';
 
-export function EditChallengeScreen({ now, ...view }: ChallengeProps): ReactNode {
-  const { challenge } = view;
-  const fee = costItemOf(useStore().records.ledger, challenge.id);
-  const decimalSign = phoneDecimalSign();
+export function EditChallengeScreen(view: ChallengeProps): ReactNode {
+  const { challenge, clock, name } = view;
+  const { ledger } = useStore().records;
+  const decimalSign = useDecimalSign();
+  const [costId] = useState(() => randomUUID());
+  const [draft] = useState(() => ({
+    ...challengeDraftOf(challenge, decimalSign),
+    startDate: challenge.startDate,
+    cost: amountText(costItemOf(ledger, challenge)?.amount, decimalSign),
+  }));
+
+  function changeFor({ details, cost }: ChallengeResult): Change {
+    return putChallengeAndCost({ ...challenge, ...details }, cost && { ...cost, id: costId });
+  }
+
   return (
     <ChallengeForm
+      id={challenge.id}
       title="Edit rules"
-      initial={{
-        ...challenge,
-        rules: rulesDraftOf(challenge.rules, decimalSign),
-        cost: amountText(fee?.amount ?? null, decimalSign),
-      }}
+      subtitle={name.whole}
+      purpose="edit"
+      initial={{ draft, step: 'rules' }}
       editing={view}
-      now={now}
-      changeFor={({ cost, ...details }) =>
-        inOrder(putChallenge({ ...challenge, ...details }), setCost(challenge.id, cost, randomUUID()))
-      }
+      clock={clock}
+      changeFor={changeFor}
+      onSaved={goBack}
     />
   );
 }

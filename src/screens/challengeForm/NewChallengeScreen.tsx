@@ -2,95 +2,89 @@ import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Bullets } from '@/components/Bullets';
-import { Notice } from '@/components/Notice';
 import { hasFreeSlot } from '@/domain/freeLimit';
-import type { Challenge } from '@/domain/records';
-import { phoneDecimalSign } from '@/format/device';
+import { moneyIn } from '@/format/money';
+import { nameOf } from '@/format/names';
+import { useDecimalSign } from '@/forms/decimalSign';
 import { findFirm, findPlan } from '@/presets';
-import { inOrder, putChallenge, setCost, setStatus } from '@/state/changes';
-import { nextPlanOf } from '@/state/selectors';
-import type { Change } from '@/state/store';
+import { createChallenge, replacedBy, type Sequel, sequelOf, templateOf } from '@/state/sequels';
 import { useStore } from '@/state/StoreContext';
-import { useNow } from '@/state/useNow';
+import { useClock } from '@/state/useClock';
 
 import { Paywall } from '../paywall/Paywall';
-import { gaugeHref } from '../shared/navigation';
-import { BLANK_DRAFT, type ChallengeDraft, type ChallengeResult, presetOrigin } from './challengeDraft';
-import { ChallengeForm } from './ChallengeForm';
-import { carryEdits, editedSentences } from './nextPhase';
+import { type PlanSelection, selectedPlan } from '../plans/selection';
+import { gaugeHref, openPage } from '../shared/navigation';
+import { type ChallengeDraft, challengeDraftOf } from './challengeDraft';
+import { ChallengeForm, type Step } from './ChallengeForm';
+import { carriedEditsOf, presetOrigin } from './origin';
 
-function openingDraft(firmId: string | undefined, passed: Challenge | undefined): ChallengeDraft {
-  const firm = findFirm(passed?.presetId ?? firmId);
-  if (!firm) return BLANK_DRAFT;
-  const [preset, next] = [findPlan(passed?.planId), passed && nextPlanOf(passed)];
-  const plan = passed &&
-    preset &&
-    next && { ...next, rules: carryEdits(passed.rules, preset.rules, next.rules) };
+type Params = PlanSelection & { firm?: string; from?: string; sequel?: string };
+type Opening = { draft: ChallengeDraft; step: Step };
+
+const WORDS: Record<Sequel['kind'], { title: string; subtitle(source: string): string }> = {
+  nextPhase: { title: 'Next phase', subtitle: (source) => `Saving archives ${source} as passed` },
+  again: { title: 'Start again', subtitle: (source) => `Saving archives ${source} as failed` },
+  duplicate: { title: 'Duplicate', subtitle: (source) => `The same rules as ${source}` },
+};
+
+function openingAfter(sequel: Sequel, decimalSign: string): Opening {
+  const { source } = sequel;
+  const template = templateOf(sequel);
+  const [from, to] = [source, template].map(({ planId }) => findPlan(planId)?.rules);
+  const carried = from && to ? carriedEditsOf(source.rules, from, to, moneyIn(source.currency)) : null;
+  return { draft: { ...challengeDraftOf(template, decimalSign), carried }, step: 'rules' };
+}
+
+/** With as much as was chosen on the firm's page. */
+function openingWith({ firm: firmId, programme, size, phase }: Params, decimalSign: string): Opening {
+  const draft = challengeDraftOf(undefined, decimalSign);
+  const firm = findFirm(firmId);
+  if (!firm) return { draft, step: 'firm' };
+  const plan = selectedPlan(firm, { programme, size, phase });
+  if (plan)
+    return {
+      draft: { ...draft, ...presetOrigin(firm, plan, draft, decimalSign, moneyIn('USD')) },
+      step: 'rules',
+    };
   return {
-    ...BLANK_DRAFT,
-    ...presetOrigin(firm, plan, phoneDecimalSign()),
-    nickname: passed?.nickname ?? '',
+    draft,
+    step: { firm, selection: { programme, size: selectedPlan(firm, { programme, size, phase: '1' })?.size } },
   };
 }
 
-function PassedPhaseNotice({ passed }: { passed: Challenge }): ReactNode {
-  const edited = editedSentences(passed.rules, findPlan(passed.planId)?.rules ?? passed.rules);
-  return (
-    <>
-      {passed.status === 'passed' && (
-        <Notice tone="gain" icon="archive" text="Saving archives the phase that you passed." />
-      )}
-      {edited.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="edit-2"
-          text="You edited the last phase to the rules below. They carry over, except where this phase has a figure of its own."
-        >
-          <Bullets lines={edited} />
-        </Notice>
-      )}
-    </>
-  );
-}
-
-/** Every way of creating a challenge comes through here, and so through the free limit. */
+/** Every way of creating a challenge comes through here. */
 export function NewChallengeScreen(): ReactNode {
-  const params = useLocalSearchParams<{ firm?: string; after?: string }>();
+  const params = useLocalSearchParams<Params>();
   const { records } = useStore();
-  const now = useNow();
+  const [clock] = useClock();
+  const decimalSign = useDecimalSign();
   const [id] = useState(() => randomUUID());
-  const [passed] = useState(() =>
-    records.challenges.find((each) => each.id === params.after && nextPlanOf(each)),
+  const [sequel] = useState(() => sequelOf(records, params.from, params.sequel, clock));
+  const [initial] = useState(() =>
+    sequel ? openingAfter(sequel, decimalSign) : openingWith(params, decimalSign),
   );
 
-  // Judged on opening: once saved, the new challenge itself fills the slot.
-  const [hadSlot] = useState(() => hasFreeSlot(records, passed?.id));
+  // This only spares the trader a form that could not be saved: the store checks again when it is.
+  const [hadSlot] = useState(() => hasFreeSlot(records, replacedBy(sequel)));
   if (!hadSlot && !records.settings.unlocked) return <Paywall />;
 
-  function changeFor({ cost, ...details }: ChallengeResult): Change {
-    const challenge: Challenge = {
-      id,
-      ...details,
-      status: 'active',
-      outcome: null,
-      createdAt: new Date().toISOString(),
-    };
-    return inOrder(
-      putChallenge(challenge),
-      setCost(id, cost, randomUUID()),
-      ...(passed ? [setStatus(passed.id, 'archived')] : []),
-    );
+  function showGauge({ isTrading }: ChallengeDraft): void {
+    // A sequel takes the place of the Gauge that it came from.
+    if (sequel) router.dismissTo('/');
+    router[sequel ? 'push' : 'replace'](gaugeHref(id));
+    if (isTrading) openPage(id, 'match');
   }
 
   return (
     <ChallengeForm
-      title={passed ? 'Next phase' : 'New challenge'}
-      initial={openingDraft(params.firm, passed)}
-      notice={passed && <PassedPhaseNotice passed={passed} />}
-      now={now}
-      changeFor={changeFor}
-      onSaved={() => router.replace(gaugeHref(id))}
+      id={id}
+      title={sequel ? WORDS[sequel.kind].title : 'New challenge'}
+      subtitle={sequel && WORDS[sequel.kind].subtitle(nameOf(records.challenges, sequel.source).title)}
+      purpose={sequel?.kind === 'again' ? 'again' : 'new'}
+      initial={initial}
+      clock={clock}
+      changeFor={(result) => createChallenge({ ...result, id, sequel }, clock)}
+      onSaved={showGauge}
     />
   );
 }

@@ -1,37 +1,31 @@
 import { type ReactNode, useState } from 'react';
 
-import { ChoiceField } from '@/components/form/ChoiceField';
-import { Card, Section } from '@/components/layout';
+import { Section } from '@/components/layout';
+import type { Money } from '@/format/money';
 import type { FirmPreset, PresetPlan } from '@/presets';
 
-import { distinct, type PlanSelection, selectedPlan, SizeAndPhase } from '../shared/SizeAndPhase';
+import { ProgrammeList } from '../plans/ProgrammeList';
+import { type PlanSelection, selectedPlan } from '../plans/selection';
 
 interface PlanStepProps {
   firm: FirmPreset;
-  current: PresetPlan | undefined;
+  money: Money;
+  initial: PlanSelection;
   onPick(plan: PresetPlan): void;
 }
 
-export function PlanStep({ firm: { plans }, current, onPick }: PlanStepProps): ReactNode {
-  const [selection, setSelection] = useState<PlanSelection>({ programme: current?.programme });
+export function PlanStep({ firm, money, initial, onPick }: PlanStepProps): ReactNode {
+  const [selection, setSelection] = useState(initial);
 
   function narrow(next: PlanSelection): void {
-    const plan = selectedPlan(plans, next);
+    const plan = selectedPlan(firm, next);
     if (plan) onPick(plan);
     else setSelection(next);
   }
 
   return (
     <Section title="2. Pick your plan">
-      <Card gap="lg">
-        <ChoiceField
-          label="Programme"
-          options={distinct(plans, 'programme').map((programme) => ({ value: programme, label: programme }))}
-          value={selection.programme}
-          onChoose={(programme) => narrow({ programme })}
-        />
-        <SizeAndPhase plans={plans} selection={selection} onChange={narrow} />
-      </Card>
+      <ProgrammeList firm={firm} money={money} selection={selection} onChange={narrow} />
     </Section>
   );
 }

@@ -1,94 +1,83 @@
-import { earlierOf, laterOf, phoneDateOf } from '@/domain/dates';
-import { amountField, firmNameField, nicknameField } from '@/domain/fields';
-import type { Challenge } from '@/domain/records';
-import { tradingDate } from '@/engine';
-import { dayName } from '@/format/dates';
-import { createFieldReader, type Problems } from '@/format/fieldReader';
-import type { FirmPreset, PresetPlan } from '@/presets';
-import type { ChallengeView } from '@/state/selectors';
+import type { Clock } from '@/domain/clock';
+import { earlierOf, laterOf } from '@/domain/dates';
+import { amountField, currencyField, firmNameField, nicknameField } from '@/domain/fields';
+import type { Challenge, Currency } from '@/domain/records';
+import { withoutSign } from '@/format/amount';
+import { moneyIn } from '@/format/money';
+import { createFieldReader, type Problems } from '@/forms/fieldReader';
+import { findFirm } from '@/presets';
+import { firmDateOf } from '@/state/firmClock';
+import type { ChallengeResult } from '@/state/sequels';
 
-import { readRules, type RuleProblems, type RulesDraft, rulesDraftOf, type RulesReading } from './rulesDraft';
+import { customOrigin, type Origin } from './origin';
+import { readRules, type RuleProblems, type RulesReading } from './rulesDraft';
 
-/** What steps 1 and 2 decide. */
-export interface Origin extends Pick<Challenge, 'presetId' | 'planId' | 'firmName'> {
-  /** Null until a preset's plan is picked. */
-  rules: RulesDraft | null;
-}
-
-export interface ChallengeDraft extends Origin {
-  nickname: string;
+export interface ChallengeDraft extends Origin, Pick<Challenge, 'nickname' | 'currency'> {
   cost: string;
+  costType: 'fee' | 'reset';
   /** Null follows the default. */
   startDate: string | null;
+  /** The account has been traded already, so it must be matched. */
+  isTrading: boolean;
 }
 
-export const BLANK_DRAFT: ChallengeDraft = {
-  presetId: null,
-  planId: null,
-  firmName: '',
-  rules: null,
-  nickname: '',
-  cost: '',
-  startDate: null,
-};
-
-export function presetOrigin(firm: FirmPreset, plan: PresetPlan | undefined, decimalSign: string): Origin {
+/** A blank form, or one with a challenge's plan, rules and names. */
+export function challengeDraftOf(template: Challenge | undefined, decimalSign: string): ChallengeDraft {
   return {
-    presetId: firm.id,
-    firmName: firm.name,
-    planId: plan?.id ?? null,
-    rules: plan ? rulesDraftOf(plan.rules, decimalSign) : null,
+    ...customOrigin(template, decimalSign),
+    presetId: template?.presetId ?? null,
+    planId: template?.planId ?? null,
+    nickname: template?.nickname ?? '',
+    currency: template?.currency ?? 'USD',
+    cost: '',
+    costType: 'fee',
+    startDate: null,
+    isTrading: false,
   };
 }
 
-export type DetailProblems = Problems<'firmName' | 'nickname' | 'cost' | 'startDate'>;
+export function currenciesFor(presetId: string | null): Currency[] {
+  const firm = findFirm(presetId);
+  return firm ? (firm.currencies ?? ['USD']) : currencyField.options;
+}
 
-export type ChallengeResult = Pick<
-  Challenge,
-  'presetId' | 'planId' | 'firmName' | 'nickname' | 'rules' | 'startDate'
-> & { cost: string | null };
+type DetailProblems = Problems<'firmName' | 'nickname' | 'cost' | 'startDate'>;
 
 export interface ChallengeReading extends RulesReading {
   problems: RuleProblems & DetailProblems;
   /** The start date as the picker holds it, and the latest that it offers. */
-  start: { text: string; latest: string };
+  startText: string;
+  latestStart: string;
   /** Null while there is any problem. */
   result: ChallengeResult | null;
 }
 
-interface Context {
-  now: Date;
-  decimalSign: string;
-  editing?: ChallengeView;
-}
-
-export function readChallenge(draft: ChallengeDraft, rules: RulesDraft, context: Context): ChallengeReading {
-  const { now, decimalSign, editing } = context;
-  const firstEntryDate = editing?.entries[0]?.date;
-  const { plan, parts, problems: ruleProblems } = readRules(rules, decimalSign);
+export function readChallenge(
+  draft: ChallengeDraft,
+  clock: Clock,
+  decimalSign: string,
+  storedStart = '',
+): ChallengeReading {
+  const { presetId, planId, currency } = draft;
+  const rules = readRules(draft.rules, decimalSign, moneyIn(currency));
   const read = createFieldReader<keyof DetailProblems>(decimalSign);
 
-  const dates = [phoneDateOf(now), tradingDate(now, parts.rollover ?? null)] as const;
-  const start = {
-    text: draft.startDate ?? earlierOf(...dates),
-    latest: laterOf(laterOf(...dates), editing?.challenge.startDate ?? ''),
-  };
-  const startDate = read.date('startDate', start.text, start.latest);
-  if (startDate && firstEntryDate && startDate > firstEntryDate) {
-    read.refuse('startDate', `Cannot be after the first logged day, ${dayName(firstEntryDate, now)}`);
-  }
+  const todays = [clock.date, firmDateOf({ rollover: rules.parts.rollover ?? null }, clock)] as const;
+  const startText = draft.startDate ?? earlierOf(...todays);
+  const latestStart = laterOf(laterOf(...todays), storedStart);
+  const startDate = read.date('startDate', startText, latestStart);
   const firmName = read.value('firmName', firmNameField, draft.firmName.trim());
   const nickname = read.value('nickname', nicknameField, draft.nickname.trim());
-  const cost = read.optionalAmount('cost', amountField, draft.cost);
+  const amount = read.isNone(draft.cost) ? null : read.amount('cost', amountField, withoutSign(draft.cost));
 
-  const isWhole =
-    plan && startDate && !read.problems.startDate && firmName && nickname !== undefined && cost !== undefined;
-  const { presetId, planId } = draft;
-  return {
-    problems: { ...ruleProblems, ...read.problems },
-    plan,
-    parts,
-    start,
-    result: isWhole ? { presetId, planId, firmName, nickname, rules: plan, startDate, cost } : null,
+  const reading = { ...rules, problems: { ...rules.problems, ...read.problems }, startText, latestStart };
+  if (!rules.plan || !startDate || !firmName || nickname === undefined || amount === undefined) {
+    return { ...reading, result: null };
+  }
+  const result = {
+    details: { presetId, planId, firmName, nickname, rules: rules.plan, startDate, currency },
+    cost: amount === null ? null : { type: draft.costType, amount },
+    isUntraded: !draft.isTrading && startDate >= earlierOf(...todays),
   };
+  return { ...reading, result };
 }

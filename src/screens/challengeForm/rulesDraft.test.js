@@ -1,16 +1,19 @@
-import { findPlan, firmPresets } from '@/presets';
+import { moneyIn } from '@/format/money';
+import { findPlan, firmPresets, plansOf } from '@/presets';
+import { carriedRules } from '@/state/carryEdits';
 import { plan } from '@tests/support/builders';
 
-import { carryEdits, editedSentences } from './nextPhase';
+import { carriedEditsOf } from './origin';
 import { readRules, rulesDraftOf } from './rulesDraft';
 
-const read = (changes) => readRules({ ...rulesDraftOf(plan(), '.'), ...changes }, '.');
+const money = moneyIn('USD');
+const read = (changes) => readRules({ ...rulesDraftOf(plan(), '.'), ...changes }, '.', money);
 
 test.each(['.', ','])(
   'every preset passes through the form unchanged where the decimal sign is "%s"',
   (sign) => {
-    for (const { rules } of firmPresets.flatMap(({ plans }) => plans)) {
-      expect(readRules(rulesDraftOf(rules, sign), sign).plan).toEqual(rules);
+    for (const { rules } of firmPresets.flatMap(plansOf)) {
+      expect(readRules(rulesDraftOf(rules, sign), sign, money).plan).toEqual(rules);
     }
   },
 );
@@ -25,6 +28,9 @@ test.each([
   [{ drawdownType: undefined }, 'drawdownType', /Choose/],
   [{ drawdownType: 'locking' }, 'lockLevel', /needs a lock level/],
   [{ drawdownType: 'locking', lockLevel: '48000' }, 'lockLevel', /above the starting floor/],
+  [{ rolloverZone: undefined }, 'rolloverZone', /Choose when/],
+  [{ dailyLoss: '50000' }, 'dailyLoss', /smaller than the account/],
+  [{ consistencyPct: 'forty' }, 'consistencyPct', /^Enter a percentage/],
   [{ minDays: '1.5' }, 'minDays', /whole number/],
   [{ timeLimitDays: 'soon' }, 'timeLimitDays', /whole number/],
   [{ rolloverZone: 'UTC', rollover: '25:00' }, 'rollover', /24-hour/],
@@ -48,9 +54,40 @@ test('a percent sign is welcome, and a hidden lock level is dropped', () => {
 test('the next phase keeps edits to shared rules, and its own target', () => {
   const [first, second] = [1, 2].map((phase) => findPlan(`ftmo-2-step-100000-${phase}`).rules);
   const own = { ...first, dailyLoss: '4000', profitTarget: '9000' };
-  expect(carryEdits(own, first, second)).toEqual({ ...second, dailyLoss: '4000' });
-  expect(editedSentences(own, first)).toEqual([
-    expect.stringContaining('$4,000'),
-    expect.stringContaining('$9,000'),
-  ]);
+  expect({ ...second, ...carriedRules(own, first, second) }).toEqual({ ...second, dailyLoss: '4000' });
+  expect(carriedEditsOf(own, first, second, money)).toEqual({
+    kept: [expect.stringContaining('$4,000')],
+    dropped: [expect.stringContaining('$9,000')],
+  });
+});
+
+test('a percentage limit is not carried to a plan with a fixed one of its own', () => {
+  const [from, to] = [100000, 50000].map((size) => findPlan(`ftmo-1-step-${size}-1`).rules);
+  const own = { ...from, dailyLoss: '2', dailyBasis: 'startOfDayBalance' };
+  expect({ ...to, ...carriedRules(own, from, to) }).toEqual(to);
+});
+
+test('a percentage of the account size is an amount, and a daily limit of 0 is none', () => {
+  expect(read({ maxDrawdown: '10%', profitTarget: '8 %', dailyLoss: '2,5％' }).plan).toEqual(
+    plan({ maxDrawdown: '5000', profitTarget: '4000', dailyLoss: '1250' }),
+  );
+  expect(read({ dailyLoss: '0' }).plan).toEqual(plan());
+});
+
+test.each([
+  [{ dailyLoss: '2500' }, /above the max drawdown/],
+  [{ dailyLoss: '3' }, /\$3, not 3%, which would be \$1,500/],
+  [{ maxDrawdown: '48000' }, /looks like the floor. Did you mean \$2,000/],
+  [{ profitTarget: '53000' }, /Did you mean \$3,000/],
+])('%j is allowed, with a caution', (changes, caution) => {
+  const reading = read(changes);
+  expect(reading.plan).toEqual(plan(changes));
+  expect(reading.cautions).toEqual({ [Object.keys(changes)[0]]: expect.stringMatching(caution) });
+});
+
+test('no preset draws a caution', () => {
+  const cautions = firmPresets
+    .flatMap(plansOf)
+    .flatMap(({ rules }) => Object.values(read(rulesDraftOf(rules, '.')).cautions));
+  expect(cautions).toEqual([]);
 });

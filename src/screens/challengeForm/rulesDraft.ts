@@ -1,20 +1,27 @@
-import { amountField, percentField, timeField } from '@/domain/fields';
-import { canLock, type DrawdownType, type Plan, planConflicts, planFields, planSchema } from '@/domain/plan';
-import { amountText } from '@/format/amount';
-import { createFieldReader, type Problems, withoutPercentSign } from '@/format/fieldReader';
+import { amountField, timeField } from '@/domain/fields';
+import { Decimal, percentOf } from '@/domain/money';
+import { canLock, type DrawdownType, type Plan, planConflicts, planFields } from '@/domain/plan';
+import { unlikelyRules } from '@/engine';
+import { amountText, tidy } from '@/format/amount';
+import { type Money, percent } from '@/format/money';
+import { createFieldReader, hasPercentSign, type Problems } from '@/forms/fieldReader';
 
-type Chosen = 'dailyBasis' | 'touchBreaches' | 'dailyAction' | 'consistencyBasis';
-export type TypedRule = Exclude<keyof Plan, Chosen | 'drawdownType'>;
+export type ChosenRule =
+  'dailyBasis' | 'touchBreaches' | 'dailyAction' | 'consistencyBasis' | 'dailyStart' | 'weekends';
+export type TypedRule = Exclude<keyof Plan, ChosenRule | 'drawdownType'>;
 
-/** A plan as the form holds it. `rollover` is the typed time of day. */
+/** A plan as the form holds it. `rollover` is the typed time of day, and a null zone is the phone's midnight. */
 export type RulesDraft = Record<TypedRule, string> &
-  Pick<Plan, Chosen> & { drawdownType: DrawdownType | undefined; rolloverZone: string | null };
+  Pick<Plan, ChosenRule> & {
+    drawdownType: DrawdownType | undefined;
+    rolloverZone: string | null | undefined;
+  };
 
-export type RuleProblems = Problems<keyof Plan>;
+export type RuleProblems = Problems<keyof RulesDraft>;
 
-/** No drawdown type is assumed: the wrong one would show room that is not there. */
+/** Neither the drawdown type nor the reset is assumed: the wrong one would show room that is not there. */
 export function rulesDraftOf(plan: Plan | undefined, decimalSign: string): RulesDraft {
-  const amount = (value: string | null = null): string => amountText(value, decimalSign);
+  const amount = (value?: string | null): string => amountText(value, decimalSign);
   return {
     accountSize: amount(plan?.accountSize),
     dailyLoss: amount(plan?.dailyLoss),
@@ -28,18 +35,35 @@ export function rulesDraftOf(plan: Plan | undefined, decimalSign: string): Rules
     touchBreaches: planFields.touchBreaches.parse(plan?.touchBreaches),
     dailyAction: planFields.dailyAction.parse(plan?.dailyAction),
     consistencyBasis: planFields.consistencyBasis.parse(plan?.consistencyBasis),
+    dailyStart: planFields.dailyStart.parse(plan?.dailyStart),
+    weekends: planFields.weekends.parse(plan?.weekends),
     minDayProfit: amount(plan?.minDayProfit),
     timeLimitDays: String(plan?.timeLimitDays ?? ''),
     inactivityDays: String(plan?.inactivityDays ?? ''),
-    rollover: plan?.rollover?.time ?? '00:00',
-    rolloverZone: plan?.rollover?.zone ?? null,
+    rollover: plan?.rollover?.time ?? '',
+    rolloverZone: plan && (plan.rollover?.zone ?? null),
   };
 }
 
 /** A number pad has no colon, so "1800", "18.00" and "18" all mean 18:00. */
 function clockText(text: string): string {
-  const [, hours, minutes = '00'] = /^(\d{1,2}?)(?:[:.,]?(\d\d))?$/.exec(text.trim()) ?? [];
+  const [, hours, minutes = '00'] = /^(\d{1,2}?)(?:[:.,]?(\d\d))?$/.exec(tidy(text)) ?? [];
   return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
+}
+
+function cautionsAbout(parts: Partial<Plan>, money: Money): RuleProblems {
+  const names = { maxDrawdown: 'max drawdown', dailyLoss: 'daily limit', profitTarget: 'profit target' };
+  const cautions = unlikelyRules(parts).map(({ rule, kind, meant }) => {
+    const figure = parts[rule] ?? '0';
+    const typed = `The ${names[rule]} is ${money.plain(figure)}`;
+    const caution = {
+      percentage: `${typed}, not ${percent(figure)}, which would be ${money.plain(meant)}.`,
+      level: `${typed}, which looks like ${rule === 'maxDrawdown' ? 'the floor' : 'a balance'}. Did you mean ${money.plain(meant)}?`,
+      aboveDrawdown: `The daily limit is above the max drawdown of ${money.plain(meant)}.`,
+    }[kind];
+    return [rule, caution];
+  });
+  return Object.fromEntries(cautions);
 }
 
 export interface RulesReading {
@@ -48,39 +72,73 @@ export interface RulesReading {
   /** The rules that could be read so far. */
   parts: Partial<Plan>;
   problems: RuleProblems;
+  cautions: RuleProblems;
 }
 
-export function readRules(draft: RulesDraft, decimalSign: string): RulesReading {
-  const read = createFieldReader<keyof Plan>(decimalSign);
-  const { dailyBasis, touchBreaches, dailyAction, consistencyBasis, rolloverZone: zone } = draft;
-  const dailyLoss = dailyBasis === 'fixed' ? draft.dailyLoss : withoutPercentSign(draft.dailyLoss);
-  const time = zone === null ? undefined : read.value('rollover', timeField, clockText(draft.rollover));
-
-  const parts: Partial<Plan> = {
-    accountSize: read.amount('accountSize', amountField, draft.accountSize),
-    dailyLoss: read.optionalAmount('dailyLoss', amountField, dailyLoss),
+export function readRules(draft: RulesDraft, decimalSign: string, money: Money): RulesReading {
+  const read = createFieldReader<keyof RulesDraft>(decimalSign);
+  const {
     dailyBasis,
-    maxDrawdown: read.amount('maxDrawdown', amountField, draft.maxDrawdown),
+    touchBreaches,
+    dailyAction,
+    consistencyBasis,
+    dailyStart,
+    weekends,
+    rolloverZone: zone,
+  } = draft;
+  const accountSize = read.amount('accountSize', amountField, draft.accountSize);
+
+  /** An amount, or a percentage of the account size. */
+  function sum(rule: TypedRule, kind: 'limit' | 'goal'): string | undefined {
+    if (!hasPercentSign(draft[rule])) return read.amount(rule, amountField, draft[rule]);
+    const share = read.percent(rule, draft[rule]);
+    return share && accountSize && read.value(rule, amountField, percentOf(accountSize, share, kind));
+  }
+
+  function dailyLoss(): string | null | undefined {
+    if (read.isNone(draft.dailyLoss)) return null;
+    if (dailyBasis !== 'fixed') return read.percent('dailyLoss', draft.dailyLoss);
+    const limit = sum('dailyLoss', 'limit');
+    const isWholeAccount = limit && accountSize && new Decimal(limit).gte(accountSize);
+    return isWholeAccount ? read.refuse('dailyLoss', 'Must be smaller than the account size') : limit;
+  }
+
+  function rollover(): Plan['rollover'] | undefined {
+    if (zone === undefined) return read.refuse('rolloverZone', "Choose when the firm's day resets");
+    if (zone === null) return null;
+    const time = read.value('rollover', timeField, clockText(draft.rollover));
+    return time === undefined ? undefined : { time, zone };
+  }
+
+  const all: { [Rule in keyof Plan]: Plan[Rule] | undefined } = {
+    accountSize,
+    dailyLoss: dailyLoss(),
+    dailyBasis,
+    maxDrawdown: sum('maxDrawdown', 'limit'),
     drawdownType: read.value('drawdownType', planFields.drawdownType, draft.drawdownType),
     lockLevel: canLock(draft.drawdownType)
       ? read.optionalAmount('lockLevel', amountField, draft.lockLevel)
       : null,
-    profitTarget: read.amount('profitTarget', amountField, draft.profitTarget),
+    profitTarget: sum('profitTarget', 'goal'),
     minDays: read.count('minDays', planFields.minDays, draft.minDays.trim() || '0'),
-    consistencyPct: read.optionalAmount(
-      'consistencyPct',
-      percentField,
-      withoutPercentSign(draft.consistencyPct),
-    ),
+    consistencyPct:
+      draft.consistencyPct.trim() === '' ? null : read.percent('consistencyPct', draft.consistencyPct),
     touchBreaches,
     dailyAction,
     consistencyBasis,
     minDayProfit: read.optionalAmount('minDayProfit', amountField, draft.minDayProfit),
     timeLimitDays: read.count('timeLimitDays', planFields.timeLimitDays, draft.timeLimitDays),
     inactivityDays: read.count('inactivityDays', planFields.inactivityDays, draft.inactivityDays),
-    rollover: zone && time ? { time, zone } : null,
+    rollover: rollover(),
+    dailyStart,
+    weekends,
   };
 
+  const parts: Partial<Plan> = Object.fromEntries(
+    Object.entries(all).filter(([, value]) => value !== undefined),
+  );
   const problems = { ...planConflicts(parts), ...read.problems };
-  return { plan: Object.keys(problems).length === 0 ? planSchema.parse(parts) : null, parts, problems };
+  // Each part is undefined only where a problem has been noted.
+  const plan = Object.keys(problems).length === 0 ? (parts as Plan) : null;
+  return { plan, parts, problems, cautions: cautionsAbout(parts, money) };
 }

@@ -5,71 +5,106 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touch } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Card, Column, Row } from '@/components/layout';
-import { Pill } from '@/components/Pill';
+import { Meter } from '@/components/Meter';
 import { Caption, Text } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
-import type { Standing } from '@/engine';
-import { money } from '@/format/money';
-import { challengeSubtitle, statusName } from '@/format/words';
+import type { Clock } from '@/domain/clock';
+import type { Challenge } from '@/domain/records';
+import { dayName } from '@/format/dates';
+import { moneyIn } from '@/format/money';
+import { nameOf } from '@/format/names';
+import { concernWords, STATUS_WORDS } from '@/format/statusWords';
+import { statusName } from '@/format/words';
 import type { ChallengeView } from '@/state/selectors';
-import { space, tones } from '@/theme';
+import { isPassEarned, statusOf } from '@/state/status';
+import { fonts, space, type Tone, tones } from '@/theme';
 
 import { gaugeHref } from '../shared/navigation';
-import { outcomeTone, STATE_LOOKS } from '../shared/stateLook';
+import { FIGURE_TONES, outcomeTone, STATUS_TONES } from '../shared/tones';
 
-/** The big figure is always the room. While trading is open and the floor is nearer, the buffer stands beside it. */
-function liveFigures({ room, buffer, limitedBy, mayTrade }: Standing): {
+interface Summary {
   label: string;
   amount: string;
-  aside?: string;
-} {
-  if (!mayTrade) return { label: 'Room today', amount: money(room) };
-  if (limitedBy === 'daily') return { label: "Today's buffer", amount: money(room) };
+  amountTone?: Tone;
+  words: string;
+  tone: Tone;
+  aside: string;
+}
+
+function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summary {
+  const money = moneyIn(challenge.currency);
+  if (challenge.status !== 'active') {
+    return {
+      label: 'Final balance',
+      amount: money.amount(standing.balance),
+      words: statusName(challenge),
+      tone: outcomeTone(challenge),
+      aside: `From ${dayName(standing.start, clock)}`,
+    };
+  }
+
+  const { status, concern } = statusOf(standing);
+  const { room, buffer, breach, mayTrade } = standing;
+  const words = status === 'check' && concern ? concernWords(concern, clock) : STATUS_WORDS[status];
   return {
     label: 'Room today',
-    amount: money(room),
-    aside: buffer ? `Buffer ${money(buffer)}` : 'No daily limit',
+    amount: money.amount(room),
+    amountTone: FIGURE_TONES[status],
+    words: isPassEarned(standing)
+      ? 'Pass earned'
+      : breach
+        ? `${words} ${dayName(breach.date, clock)}`
+        : words,
+    tone: STATUS_TONES[status],
+    // Once trading has stopped, a leftover buffer would read as room.
+    aside: !mayTrade ? '' : buffer ? `Buffer ${money.amount(buffer)}` : 'No daily limit',
   };
 }
 
-export const ChallengeCard = memo(function ChallengeCard({ view }: { view: ChallengeView }): ReactNode {
+interface ChallengeCardProps {
+  view: ChallengeView;
+  challenges: Challenge[];
+  clock: Clock;
+}
+
+export const ChallengeCard = memo(function ChallengeCard({
+  view,
+  challenges,
+  clock,
+}: ChallengeCardProps): ReactNode {
   const { challenge, standing } = view;
   // With large text the figure no longer fits beside the names, and drops below them.
   const { fontScale } = useWindowDimensions();
-  const isLive = challenge.status === 'active';
-  const { word, tone } = isLive
-    ? STATE_LOOKS[standing.state]
-    : { word: statusName(challenge), tone: outcomeTone(challenge) };
-  const { label, amount, aside } = isLive
-    ? liveFigures(standing)
-    : { label: 'Final balance', amount: money(standing.balance), aside: undefined };
+  const { label, amount, amountTone, words, tone, aside } = summaryOf(view, clock);
+  const { title, brief } = nameOf(challenges, challenge);
 
   return (
-    <Touch onPress={() => router.navigate(gaugeHref(challenge.id))}>
-      <Card>
+    <Touch testID="challenge-card" onPress={() => router.navigate(gaugeHref(challenge.id))}>
+      <Card gap="sm" style={styles.card}>
         <View style={[styles.band, { backgroundColor: tones[tone].fill }]} />
-        <Row wrap gap="md">
+        <Row wrap>
           <FirmTile name={challenge.firmName} />
-          <Column style={[styles.names, { flexBasis: 105 * fontScale }]}>
-            <Text variant="strong">{challenge.firmName}</Text>
-            <Caption>{challengeSubtitle(challenge)}</Caption>
+          <Column style={[styles.names, { flexBasis: 115 * fontScale }]}>
+            <Text variant="strong" numberOfLines={2}>
+              {title}
+            </Text>
+            {brief ? <Caption numberOfLines={2}>{brief}</Caption> : null}
           </Column>
-          <Column style={[styles.figure, { flexBasis: 85 * fontScale }]}>
-            <Figure
-              variant="section"
-              tone={isLive && tone !== 'gain' ? tone : undefined}
-              style={styles.right}
-            >
+          <Column style={[styles.figure, { flexBasis: 80 * fontScale }]}>
+            <Figure variant="heading" tone={amountTone} style={styles.right}>
               {amount}
             </Figure>
             <Caption style={styles.right}>{label}</Caption>
           </Column>
         </Row>
-        <Row wrap gap="xs">
-          <Pill label={word} tone={tone} />
-          {isLive && standing.floorIsBestCase && <Pill label="Best case" tone="warning" />}
-          {isLive && <Pill label={statusName(challenge)} />}
-          {aside ? <Pill label={aside} /> : null}
+        {amountTone && (
+          <Meter isThin label="Room as a share of its limit" share={standing.roomShare} tone={amountTone} />
+        )}
+        <Row wrap spread>
+          <Text variant="label" tone={tone} style={styles.status}>
+            {words}
+          </Text>
+          <Caption>{aside}</Caption>
         </Row>
       </Card>
     </Touch>
@@ -77,6 +112,7 @@ export const ChallengeCard = memo(function ChallengeCard({ view }: { view: Chall
 });
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: space.md },
   band: {
     position: 'absolute',
     left: 0,
@@ -86,7 +122,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 4,
     borderBottomRightRadius: 4,
   },
-  names: { flexGrow: 4, flexShrink: 1, minWidth: 0 },
-  figure: { flexGrow: 3, flexShrink: 1, minWidth: 0, marginLeft: -space.sm },
+  names: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   right: { textAlign: 'right' },
+  status: { fontFamily: fonts.semibold },
 });

@@ -2,48 +2,45 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FoldHeader } from '@/components/Fold';
 import { Column } from '@/components/layout';
-import { Notice } from '@/components/Notice';
 import { Screen, useContentStyle } from '@/components/Screen';
 import { placeholderAds } from '@/services/ads';
-import { shelvesOf, viewOf } from '@/state/selectors';
+import { viewOf } from '@/state/selectors';
+import { shelvesOf } from '@/state/status';
 import { useStore } from '@/state/StoreContext';
-import { useNow } from '@/state/useNow';
+import { useClock } from '@/state/useClock';
 import { space } from '@/theme';
 
 import { NetRow } from '../shared/NetRow';
 import { AdBox } from './AdBox';
 import { ChallengeCard } from './ChallengeCard';
+import { ReadProblem } from './ReadProblem';
 
 const ARCHIVE_HEADER = 'archive';
 
 const newChallenge = (): void => router.navigate('/new');
 
 export function ChallengesScreen(): ReactNode {
-  const { records, readProblem, store } = useStore();
-  const now = useNow();
+  const { records, readProblem } = useStore();
+  const [clock] = useClock();
   const contentStyle = useContentStyle('tab');
   const [showsArchive, setShowsArchive] = useState(false);
 
-  const { active, finished, archived } = shelvesOf(records);
+  const { open, archived } = shelvesOf(records, clock);
   const archive = archived.length > 0 ? [ARCHIVE_HEADER, ...(showsArchive ? archived : [])] : [];
 
   const header = (
     <Column gap="md">
-      {readProblem !== null && (
-        <Notice
-          tone="loss"
-          icon="alert-circle"
-          text={`Your saved data could not be read. ${readProblem} Nothing has been overwritten.`}
-        >
-          <Button small kind="white" label="Retry" onPress={store.load} />
-        </Notice>
-      )}
-      <NetRow label="Net across all challenges" ledger={records.ledger} testID="net-total" />
-      {active.length + finished.length === 0 && (
+      <NetRow
+        label="Net across all challenges"
+        challenges={records.challenges}
+        ledger={records.ledger}
+        testID="net-total"
+      />
+      {open.length === 0 && (
         <EmptyState
           icon="activity"
           title={archived.length > 0 ? 'No open challenges' : 'No challenges yet'}
@@ -62,7 +59,7 @@ export function ChallengesScreen(): ReactNode {
       action={<IconButton kind="primary" icon="plus" label="New challenge" onPress={newChallenge} />}
     >
       <FlatList
-        data={[...active, ...finished, ...archive]}
+        data={[...open, ...archive]}
         keyExtractor={(item) => (typeof item === 'string' ? item : `challenge:${item.id}`)}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
@@ -74,12 +71,16 @@ export function ChallengesScreen(): ReactNode {
               />
             </View>
           ) : (
-            <ChallengeCard view={viewOf(records, item, now)} />
+            <ChallengeCard
+              view={viewOf(records, item, clock)}
+              challenges={records.challenges}
+              clock={clock}
+            />
           )
         }
         initialNumToRender={4}
         windowSize={5}
-        ListHeaderComponent={header}
+        ListHeaderComponent={readProblem === null ? header : <ReadProblem cause={readProblem} />}
         ListFooterComponent={<AdBox slot={placeholderAds} />}
         contentContainerStyle={contentStyle}
       />

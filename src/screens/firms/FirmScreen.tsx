@@ -6,42 +6,31 @@ import { ActionRow } from '@/components/ActionRow';
 import { Bullets } from '@/components/Bullets';
 import { Button } from '@/components/Button';
 import { useAsk } from '@/components/Dialog';
-import { Fold } from '@/components/Fold';
 import { Card, Row, Section } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { ScrollScreen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { plainMoney } from '@/format/money';
+import { moneyIn } from '@/format/money';
 import { describePlan } from '@/format/planSentences';
 import { MARKET_NAMES } from '@/format/words';
-import { findFirm, type PresetPlan } from '@/presets';
-import { useNow } from '@/state/useNow';
+import { findFirm } from '@/presets';
+import { useClock } from '@/state/useClock';
 
+import { ProgrammeList } from '../plans/ProgrammeList';
+import { type PlanSelection, selectedPlan } from '../plans/selection';
+import { Verification } from '../plans/Verification';
 import { MissingScreen } from '../shared/MissingScreen';
-import { distinct, type PlanSelection, selectedPlan, SizeAndPhase } from '../shared/SizeAndPhase';
-import { Verification } from '../shared/Verification';
 
-function ProgrammeRules({ plans, programme }: { plans: PresetPlan[]; programme: string }): ReactNode {
-  const [selection, setSelection] = useState<PlanSelection>(
-    plans.find((plan) => plan.programme === programme) ?? {},
-  );
-  const rules = selectedPlan(plans, selection)?.rules;
-  return (
-    <>
-      <SizeAndPhase plans={plans} selection={selection} onChange={setSelection} />
-      {rules && (
-        <Bullets lines={[`You start with ${plainMoney(rules.accountSize)}.`, ...describePlan(rules)]} />
-      )}
-    </>
-  );
-}
+const money = moneyIn('USD');
 
 export function FirmScreen(): ReactNode {
   const firm = findFirm(useLocalSearchParams<{ id: string }>().id);
-  const now = useNow();
+  const [clock] = useClock();
+  const [selection, setSelection] = useState<PlanSelection>({});
   const ask = useAsk();
   if (!firm) return <MissingScreen what="firm" />;
 
+  const rules = selectedPlan(firm, selection)?.rules;
   const openSite = (): unknown =>
     openURL(firm.site).catch(() =>
       ask({ title: 'No browser could be opened', message: `The address is ${firm.site}`, yes: 'OK' }),
@@ -53,7 +42,7 @@ export function FirmScreen(): ReactNode {
       footer={
         <Button
           label="Start challenge with this firm"
-          onPress={() => router.navigate({ pathname: '/new', params: { firm: firm.id } })}
+          onPress={() => router.navigate({ pathname: '/new', params: { firm: firm.id, ...selection } })}
         />
       }
     >
@@ -62,7 +51,7 @@ export function FirmScreen(): ReactNode {
           <Pill label={MARKET_NAMES[firm.market]} tone="accent" />
         </Row>
         <Text>{firm.summary}</Text>
-        <Verification firm={firm} now={now} />
+        <Verification firm={firm} clock={clock} />
         <ActionRow
           icon="external-link"
           label="Open the firm's site"
@@ -71,11 +60,13 @@ export function FirmScreen(): ReactNode {
         />
       </Card>
       <Section title="Programmes">
-        {distinct(firm.plans, 'programme').map((programme, index) => (
-          <Fold key={programme} title={programme} startsOpen={index === 0}>
-            <ProgrammeRules plans={firm.plans} programme={programme} />
-          </Fold>
-        ))}
+        <ProgrammeList firm={firm} money={money} selection={selection} onChange={setSelection}>
+          {rules && (
+            <Bullets
+              lines={[`You start with ${money.plain(rules.accountSize)}.`, ...describePlan(rules, money)]}
+            />
+          )}
+        </ProgrammeList>
       </Section>
       <Section title="Notes">
         <Card>

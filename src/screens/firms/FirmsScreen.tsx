@@ -11,10 +11,10 @@ import { ScrollScreen } from '@/components/Screen';
 import { Caption, Text } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
 import { calendarDate } from '@/format/dates';
+import { searchFirms } from '@/format/firmSearch';
+import { firmFigures } from '@/format/planFigures';
 import { MARKET_NAMES } from '@/format/words';
-import { type FirmPreset, searchFirms } from '@/presets';
-
-import { comparisonOf } from './comparison';
+import type { FirmPreset } from '@/presets';
 
 const FirmCard = memo(function FirmCard({ firm }: { firm: FirmPreset }): ReactNode {
   return (
@@ -29,7 +29,7 @@ const FirmCard = memo(function FirmCard({ firm }: { firm: FirmPreset }): ReactNo
           <Pill label={MARKET_NAMES[firm.market]} tone="accent" />
         </Row>
         <Column gap="xs">
-          {comparisonOf(firm).map((fact) => (
+          {firmFigures(firm).map((fact) => (
             <Fact key={fact.label} {...fact} />
           ))}
         </Column>
@@ -45,7 +45,7 @@ export function FirmsScreen(): ReactNode {
     <ScrollScreen kind="tab" title="Firms">
       <TextField
         label="Search firms"
-        placeholder="Name or market"
+        placeholder="Name, market, plan or size"
         inputMode="search"
         value={query}
         onChangeText={setQuery}

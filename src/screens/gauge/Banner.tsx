@@ -1,17 +1,20 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { useAnnouncement } from '@/components/announce';
+import { Button, Touch } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
-import type { Standing } from '@/engine';
 import { dayName } from '@/format/dates';
-import { money } from '@/format/money';
+import { hitSentence } from '@/format/statusWords';
 import { LIMIT_NAMES } from '@/format/words';
+import { hasEnded } from '@/state/status';
 import { colours, space, tones } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
+import { hitHref, openPage } from '../shared/navigation';
 
 interface Message {
   testID: string;
@@ -20,31 +23,45 @@ interface Message {
   detail: string;
   colour: string;
   isLight?: boolean;
-  /** The challenge cannot go on. */
-  isFinal?: boolean;
+  /** Opens its cause. */
+  trace?(): void;
 }
 
-function warningFor({ warnedBy, buffer, headroom }: Standing): Pick<Message, 'title' | 'detail'> {
+function warningFor({ standing, money }: ChallengeProps): Pick<Message, 'title' | 'detail'> {
+  const { warnedBy, buffer, headroom } = standing;
   const left = warnedBy.map((limit) =>
-    limit === 'daily' && buffer ? `${money(buffer)} of buffer` : `${money(headroom)} of headroom`,
+    limit === 'daily' && buffer
+      ? `${money.amount(buffer)} of buffer`
+      : `${money.amount(headroom)} of headroom`,
   );
   const limits = warnedBy.map((limit) => `the ${LIMIT_NAMES[limit]}`);
   return { title: `Close to ${limits.join(' and ')}`, detail: `Only ${left.join(' and ')} left.` };
 }
 
-function messageFor(standing: Standing, now: Date): Message | null {
-  const { state, breach, lastDay } = standing;
-  if (breach) {
-    const words = {
-      title: `Breached ${dayName(breach.date, now)}`,
-      detail: `You hit the ${LIMIT_NAMES[breach.rule]}.`,
+function messageFor(view: ChallengeProps): Message | null {
+  const { challenge, standing, money, clock } = view;
+  const { state, breachHit, start, lastDay } = standing;
+  if (breachHit) {
+    return {
+      title: `Breached ${dayName(breachHit.date, clock)}`,
+      detail: hitSentence(breachHit, money),
+      trace: () => router.navigate(hitHref(challenge.id, breachHit, standing)),
+      testID: 'breach-banner',
+      icon: 'x-octagon',
+      colour: colours.breach,
     };
-    return { ...words, testID: 'breach-banner', icon: 'x-octagon', colour: colours.breach, isFinal: true };
   }
   if (state === 'expired' && lastDay) {
-    const words = { title: 'Time has run out', detail: `It ended ${dayName(lastDay, now)}.` };
-    return { ...words, testID: 'expired-banner', icon: 'clock', colour: colours.breach, isFinal: true };
+    return {
+      title: 'Time has run out',
+      detail: `It ran from ${dayName(start, clock)} to ${dayName(lastDay, clock)}.`,
+      trace: () => openPage(challenge.id, 'history'),
+      testID: 'expired-banner',
+      icon: 'clock',
+      colour: colours.breach,
+    };
   }
+  if (challenge.status !== 'active') return null;
   if (state === 'paused') {
     const words = { title: 'Done for today', detail: 'You hit the daily loss limit.' };
     return {
@@ -56,34 +73,17 @@ function messageFor(standing: Standing, now: Date): Message | null {
     };
   }
   if (state !== 'warning') return null;
-  return {
-    ...warningFor(standing),
-    testID: 'warning-banner',
-    icon: 'alert-triangle',
-    colour: tones.loss.text,
-  };
+  return { ...warningFor(view), testID: 'warning-banner', icon: 'alert-triangle', colour: tones.loss.text };
 }
 
-export function Banner({
-  challenge,
-  standing,
-  now,
-  onMarkFailed,
-}: ChallengeProps & { onMarkFailed(): void }): ReactNode {
-  const isLive = challenge.status === 'active';
-  const message = messageFor(standing, now);
-  if (!message || !(isLive || message.isFinal)) return null;
+export function Banner({ view, onMarkFailed }: { view: ChallengeProps; onMarkFailed(): void }): ReactNode {
+  const message = messageFor(view);
+  useAnnouncement(message && `${message.title}. ${message.detail}`);
+  if (!message) return null;
 
   const ink = message.isLight ? undefined : 'inverse';
-  const offersFailing = isLive && message.isFinal;
-  return (
-    <Row
-      gap="md"
-      testID={message.testID}
-      role="alert"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: message.colour }]}
-    >
+  const words = (
+    <Row gap="md">
       <Icon name={message.icon} tone={ink} size={22} />
       <Column grow>
         <Text variant="strong" tone={ink}>
@@ -93,10 +93,21 @@ export function Banner({
           {message.detail}
         </Text>
       </Column>
-      {offersFailing && (
+      {message.trace && <Icon name="chevron-right" tone={ink} />}
+    </Row>
+  );
+  return (
+    <Column
+      gap="sm"
+      testID={message.testID}
+      role="alert"
+      style={[styles.banner, { backgroundColor: message.colour }]}
+    >
+      {message.trace ? <Touch onPress={message.trace}>{words}</Touch> : words}
+      {view.challenge.status === 'active' && hasEnded(view.standing) && (
         <Button small kind="white" label="Mark failed" onPress={onMarkFailed} style={styles.button} />
       )}
-    </Row>
+    </Column>
   );
 }
 
@@ -107,5 +118,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  button: { maxWidth: '40%', paddingHorizontal: space.md },
+  button: { alignSelf: 'flex-start', marginLeft: 34, marginBottom: space.xs },
 });

@@ -1,10 +1,9 @@
 import { Fragment, type ReactNode, useId } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop, Text as SvgText } from 'react-native-svg';
 
-import type { DayClose } from '@/engine';
 import { colours, fonts, tones } from '@/theme';
 
-import { CHART_HEIGHT, type Curve } from './curveLayout';
+import { type Chart, CHART_HEIGHT, type Curve, type MarkKind } from './curveLayout';
 
 const STROKES = {
   balance: { stroke: tones.accent.fill, strokeWidth: 2.5 },
@@ -41,37 +40,54 @@ function BreachMark({ x, y }: { x: number; y: number }): ReactNode {
   );
 }
 
-export type CurveSymbol = keyof typeof STROKES | 'lock' | 'breach';
+function MatchMark({ x, y }: { x: number; y: number }): ReactNode {
+  return (
+    <Path
+      d={`M${x},${y - 6}l6,6l-6,6l-6,-6Z`}
+      fill={colours.white}
+      stroke={tones.accent.text}
+      strokeWidth={2}
+      strokeLinejoin="round"
+    />
+  );
+}
+
+const MARKS: Record<MarkKind, typeof LockMark> = { match: MatchMark, lock: LockMark, breach: BreachMark };
+
+function Mark({ kind, ...place }: { kind: MarkKind; x: number; y: number }): ReactNode {
+  const Shape = MARKS[kind];
+  return <Shape {...place} />;
+}
+
+export type CurveSymbol = keyof typeof STROKES | MarkKind;
+
+const isMark = (symbol: CurveSymbol): symbol is MarkKind => symbol in MARKS;
 
 /** A line or a mark as the chart draws it, for the legend. */
 export function Swatch({ symbol }: { symbol: CurveSymbol }): ReactNode {
   return (
     <Svg width={16} height={16}>
-      {symbol === 'lock' && <LockMark x={8} y={8} />}
-      {symbol === 'breach' && <BreachMark x={8} y={8} />}
-      {symbol !== 'lock' && symbol !== 'breach' && <Line x1={0} x2={16} y1={8} y2={8} {...STROKES[symbol]} />}
+      {isMark(symbol) ? (
+        <Mark kind={symbol} x={8} y={8} />
+      ) : (
+        <Line x1={0} x2={16} y1={8} y2={8} {...STROKES[symbol]} />
+      )}
     </Svg>
   );
 }
 
 interface CurveDrawingProps {
+  chart: Chart;
   curve: Curve;
   width: number;
-  points: DayClose[];
-  target: number;
-  /** Indices into `points`; -1 for none. */
-  lockAt: number;
-  breachAt: number;
+  /** The point that is being read. */
   readAt: number;
 }
 
 export function CurveDrawing({
+  chart: { points, target },
   curve,
   width,
-  points,
-  target,
-  lockAt,
-  breachAt,
   readAt,
 }: CurveDrawingProps): ReactNode {
   const fade = useId().replace(/\W/g, '');
@@ -126,8 +142,9 @@ export function CurveDrawing({
         stroke={colours.white}
         strokeWidth={2}
       />
-      {lockAt >= 0 && <LockMark {...place(lockAt, 'floor')} />}
-      {breachAt >= 0 && <BreachMark {...place(breachAt, 'balance')} />}
+      {curve.marks.map(({ kind, index }) => (
+        <Mark key={kind + index} kind={kind} {...place(index, kind === 'lock' ? 'floor' : 'balance')} />
+      ))}
     </Svg>
   );
 }

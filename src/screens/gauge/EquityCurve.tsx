@@ -1,133 +1,122 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { ActionRow } from '@/components/ActionRow';
+import { Touch } from '@/components/Button';
 import { Figure } from '@/components/Figure';
-import { Card, Column, Divider, Row, Section } from '@/components/layout';
+import { Icon } from '@/components/Icon';
+import { Card, Column, Row } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
-import { Decimal } from '@/domain/money';
-import type { DayClose } from '@/engine';
+import type { Day } from '@/engine';
 import { dayName } from '@/format/dates';
-import { money, plainMoney } from '@/format/money';
 import { counted } from '@/format/words';
-import { space } from '@/theme';
+import { fonts, space } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
 import { CurveDrawing, type CurveSymbol, Swatch } from './CurveDrawing';
-import { CHART_HEIGHT, layOutCurve } from './curveLayout';
+import { CHART_HEIGHT, chartOf, layOutCurve, type MarkKind } from './curveLayout';
 
-function Reading({ label, value, symbol }: { label: string; value: string; symbol: CurveSymbol }): ReactNode {
-  return (
-    <Column grow>
-      <Key symbol={symbol} text={label} />
-      <Figure variant="strong">{value}</Figure>
-    </Column>
-  );
-}
+const MARK_NAMES: Record<MarkKind, string> = { match: 'Matched', lock: 'Floor locked', breach: 'Breach' };
 
 function Key({ symbol, text }: { symbol: CurveSymbol; text: string }): ReactNode {
   return (
     <Row gap="xs">
       <Swatch symbol={symbol} />
-      <Caption>{text}</Caption>
+      <Caption maxFontSizeMultiplier={1.6}>{text}</Caption>
     </Row>
   );
 }
 
+function Reading({ label, value, symbol }: { label: string; value: string; symbol: CurveSymbol }): ReactNode {
+  return (
+    <Column grow>
+      <Key symbol={symbol} text={label} />
+      <Figure variant="label" style={styles.reading}>
+        {value}
+      </Figure>
+    </Column>
+  );
+}
+
 export function EquityCurve({
-  challenge: { id, rules, startDate },
-  standing,
-  now,
-}: ChallengeProps): ReactNode {
-  const { days, startingFloor, targetBalance, lockedOn, breach } = standing;
+  view: { challenge, standing, money, clock },
+}: {
+  view: ChallengeProps;
+}): ReactNode {
+  const { days, start, startingBalance, startingFloor, targetBalance } = standing;
   const [width, setWidth] = useState(0);
   // Tied to the days that it was made on, so that a change brings the reading back to the latest day.
-  const [touch, setTouch] = useState<{ days: DayClose[]; index: number } | null>(null);
+  const [touch, setTouch] = useState<{ days: Day[]; index: number } | null>(null);
 
-  const chart = useMemo(() => {
-    const start = { date: startDate, balance: new Decimal(rules.accountSize), floor: startingFloor };
-    const indexOf = (date: string | null | undefined): number =>
-      date ? days.findIndex((day) => day.date === date) + 1 : -1;
-    return {
-      start,
-      points: [start, ...days],
-      target: targetBalance.toNumber(),
-      lockAt: indexOf(lockedOn),
-      breachAt: indexOf(breach?.date),
-    };
-  }, [days, startDate, rules.accountSize, startingFloor, targetBalance, lockedOn, breach]);
-
-  const curve = useMemo(() => {
-    const marked = [chart.lockAt, chart.breachAt].filter((index) => index >= 0);
-    return width > 0 ? layOutCurve(chart.points, chart.target, marked, width) : null;
-  }, [chart, width]);
+  const chart = useMemo(() => chartOf(standing), [standing]);
+  const curve = useMemo(() => (width > 0 ? layOutCurve(chart, width, money) : null), [chart, width, money]);
+  const kinds = [...new Set(chart.marks.map(({ kind }) => kind))];
 
   const readAt = touch?.days === days ? touch.index : days.length;
-  const read = chart.points[readAt] ?? chart.start;
-  const nameOf = (index: number): string =>
-    index === 0 ? 'Start' : dayName(days[index - 1]?.date ?? startDate, now);
+  const read = days[readAt - 1];
   const follow = ({ nativeEvent }: GestureResponderEvent): void => {
     if (curve) setTouch({ days, index: curve.indexAt(nativeEvent.locationX) });
   };
 
   const description =
-    `Equity curve over ${counted(days.length, 'logged day')}: the balance goes from ${money(chart.start.balance)} to ` +
-    `${money(standing.balance)} and the floor from ${money(startingFloor)} to ${money(standing.floor)}, with the target at ` +
-    `${money(targetBalance)}. Day history lists every day.`;
+    `Equity curve over ${counted(days.length, 'logged day')}: the balance goes from ${money.amount(startingBalance)} to ` +
+    `${money.amount(standing.balance)} and the floor from ${money.level(startingFloor)} to ${money.level(standing.floor)}, with the target at ` +
+    `${money.amount(targetBalance)}. Day history lists every day.`;
 
   return (
-    <Section title="Equity curve">
-      <Card>
-        <Column accessible gap="xs" testID="curve-reading">
-          <Row wrap spread>
-            <Text variant="label">{nameOf(readAt)}</Text>
-            <Caption>{days.length > 0 ? 'Touch a day to read it' : 'Log a day to start the curve'}</Caption>
+    <Card gap="xs" style={styles.card}>
+      <Row wrap spread>
+        <Text variant="strong" role="heading">
+          Equity curve
+        </Text>
+        <Touch aria-label="Day history" onPress={() => openPage(challenge.id, 'history')}>
+          <Row gap="xs">
+            <Text variant="label" tone="accent">
+              Day history
+            </Text>
+            <Icon name="chevron-right" tone="accent" size={16} />
           </Row>
-          <Row>
-            <Reading symbol="balance" label="Balance" value={money(read.balance)} />
-            <Reading symbol="floor" label="Floor" value={money(read.floor)} />
-          </Row>
-        </Column>
-        <View
-          accessible
-          role="img"
-          aria-label={description}
-          // A browser reports no width for a screen that is covered; the last width still holds.
-          onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={follow}
-          onResponderMove={follow}
-          style={styles.chart}
-        >
-          <View style={styles.untouchable}>
-            {curve && <CurveDrawing {...chart} curve={curve} width={width} readAt={readAt} />}
-          </View>
+        </Touch>
+      </Row>
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        // A browser reports no width for a screen that is covered; the last width still holds.
+        onLayout={({ nativeEvent: { layout } }) => setWidth((last) => layout.width || last)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={follow}
+        onResponderMove={follow}
+        style={styles.chart}
+      >
+        <View style={styles.untouchable}>
+          {curve && <CurveDrawing chart={chart} curve={curve} width={width} readAt={readAt} />}
         </View>
-        <Row spread aria-hidden style={[styles.dates, { width: curve?.right }]}>
-          <Caption>{days.length > 1 ? dayName(startDate, now) : 'Start'}</Caption>
-          {days.length > 0 && <Caption>{nameOf(days.length)}</Caption>}
-        </Row>
+      </View>
+      <Column accessible gap="xs" testID="curve-reading">
         <Row wrap style={styles.legend}>
-          <Key symbol="target" text={`Target ${plainMoney(targetBalance)}`} />
-          {lockedOn !== null && <Key symbol="lock" text={`Floor locked ${dayName(lockedOn, now)}`} />}
-          {breach && <Key symbol="breach" text={`Breach ${dayName(breach.date, now)}`} />}
+          <Text variant="label" style={styles.date}>
+            {read ? dayName(read.date, clock) : `Start, ${dayName(start, clock)}`}
+          </Text>
+          {kinds.map((kind) => (
+            <Key key={kind} symbol={kind} text={MARK_NAMES[kind]} />
+          ))}
         </Row>
-        <Divider />
-        <ActionRow
-          icon="list"
-          label="Day history"
-          detail={counted(days.length, 'logged day')}
-          onPress={() => openPage(id, 'history')}
-        />
-      </Card>
-    </Section>
+        <Row>
+          <Reading symbol="balance" label="Balance" value={money.amount(read?.balance ?? startingBalance)} />
+          <Reading symbol="floor" label="Floor" value={money.level(read?.floor ?? startingFloor)} />
+          <Reading symbol="target" label="Target" value={money.amount(targetBalance)} />
+        </Row>
+      </Column>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, paddingBottom: space.md },
   chart: { height: CHART_HEIGHT },
-  dates: { marginTop: -space.sm },
   untouchable: { pointerEvents: 'none' },
-  legend: { columnGap: space.lg, rowGap: space.xs },
+  legend: { columnGap: space.md, rowGap: 0 },
+  date: { marginRight: 'auto' },
+  reading: { fontFamily: fonts.semibold },
 });

@@ -1,39 +1,67 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
-import { challengeSubtitle } from '@/format/words';
+import { useStore } from '@/state/StoreContext';
 
 import type { ChallengeProps } from '../shared/forChallenge';
-
 import { ActionList } from './ActionList';
 import { Banner } from './Banner';
-import { StatusLines } from './StatusLines';
 import { EquityCurve } from './EquityCurve';
 import { FinalHero, LiveHero } from './Hero';
 import { PassCard } from './PassCard';
 import { useActions } from './useActions';
 import { Workings } from './Workings';
 
-export function GaugeScreen(props: ChallengeProps): ReactNode {
-  const { challenge } = props;
-  const { main, others, markFailed } = useActions(challenge);
-  const isLive = challenge.status === 'active';
+/** Confirms a payout, which may change no figure here, until the next change. */
+function PayoutNotice({ view: { challenge, money } }: { view: ChallengeProps }): ReactNode {
+  const { records } = useStore();
+  const [[before, latest], setSeen] = useState([records, records] as const);
+  if (latest !== records) setSeen([latest, records]);
+  const added = records.ledger.length === before.ledger.length + 1 ? records.ledger.at(-1) : undefined;
+  if (added?.type !== 'payout' || added.challengeId !== challenge.id) return null;
+  return <Notice isNews tone="gain" icon="check" text={`Payout of ${money.amount(added.amount)} recorded`} />;
+}
+
+export function GaugeScreen(view: ChallengeProps): ReactNode {
+  const { challenge, name } = view;
+  const { main, beside, others, markFailed } = useActions(view);
+
+  // Every save brings back the top, where a new warning or breach is. A covered screen cannot scroll, so it waits.
+  const { records } = useStore();
+  const scroll = useRef<ScrollView>(null);
+  const shown = useRef(records);
+  useFocusEffect(
+    useCallback(() => {
+      if (shown.current !== records) scroll.current?.scrollTo({ y: 0, animated: false });
+      shown.current = records;
+    }, [records]),
+  );
 
   return (
     <ScrollScreen
-      // A new status starts the screen from the top, where the outcome is.
-      key={challenge.status}
-      title={challenge.firmName}
-      subtitle={challengeSubtitle(challenge)}
-      footer={main && <Button label={main.label} icon={main.icon} onPress={main.onPress} />}
+      ref={scroll}
+      title={name.title}
+      subtitle={name.detail}
+      footer={
+        main && (
+          <Row style={{ alignItems: 'stretch' }}>
+            {beside && <Button grow={6} kind="soft" label={beside.label} onPress={beside.onPress} />}
+            <Button grow={5} label={main.label} onPress={main.onPress} />
+          </Row>
+        )
+      }
     >
-      <Banner {...props} onMarkFailed={markFailed} />
-      {isLive ? <LiveHero {...props} /> : <FinalHero {...props} />}
-      {isLive && <StatusLines {...props} />}
-      <EquityCurve {...props} />
-      <PassCard {...props} />
-      <Workings {...props} />
+      <Banner view={view} onMarkFailed={markFailed} />
+      <PayoutNotice view={view} />
+      {challenge.status === 'active' ? <LiveHero view={view} /> : <FinalHero view={view} />}
+      <EquityCurve view={view} />
+      <PassCard view={view} />
+      <Workings view={view} />
       <ActionList actions={others} />
     </ScrollScreen>
   );

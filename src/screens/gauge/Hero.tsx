@@ -3,95 +3,110 @@ import { StyleSheet } from 'react-native';
 
 import { Touch } from '@/components/Button';
 import { Figure } from '@/components/Figure';
-import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Pill } from '@/components/Pill';
-import { Caption, Text } from '@/components/Text';
-import type { Plan } from '@/domain/plan';
-import type { Standing } from '@/engine';
-import { dayName } from '@/format/dates';
-import { money, plainMoney, signedMoney } from '@/format/money';
-import { counted, LIMIT_NAMES, statusName } from '@/format/words';
-import { radii, space, tones } from '@/theme';
+import { Text } from '@/components/Text';
+import { STATUS_WORDS } from '@/format/statusWords';
+import { statusName } from '@/format/words';
+import { isPassEarned, statusOf } from '@/state/status';
+import { fonts, space, type Tone } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
-import { openPage } from '../shared/navigation';
-import { outcomeTone, STATE_LOOKS } from '../shared/stateLook';
+import { amountTone, FIGURE_TONES, outcomeTone, STATUS_TONES } from '../shared/tones';
+import { Prompt } from './Prompt';
 import { BufferTile, HeadroomTile, StatTile, Tiles } from './Tiles';
+import { useExplain } from './useExplain';
 
-function roomReason({ state, timeIsUp, limitedBy }: Standing, { touchBreaches }: Plan): string {
-  if (state === 'breached') return 'A breach is permanent, so there is no room.';
-  if (timeIsUp) return 'The time limit has ended, so there is no room.';
-  if (state === 'paused') return 'Set by the daily loss limit, until the day resets.';
-  return `Set by the ${LIMIT_NAMES[limitedBy]}.${touchBreaches ? ' Touching it counts as a hit.' : ''}`;
-}
-
-function loggedTo({ days }: Standing, now: Date): string {
-  const last = days.at(-1);
-  return last ? `logged to ${dayName(last.date, now)}` : 'nothing logged yet';
-}
-
-function BestCaseLink({ challenge, standing }: ChallengeProps): ReactNode {
-  const missing = standing.doubts.filter(({ reason }) => reason === 'noPeak').length;
+function Pair({
+  label,
+  value,
+  tone,
+  testID,
+}: {
+  label: string;
+  value: string;
+  tone?: Tone;
+  testID?: string;
+}): ReactNode {
   return (
-    <Touch
-      role="link"
-      onPress={() => openPage(challenge.id, 'history', { only: 'noPeak' })}
-      style={styles.bestCase}
-    >
-      <Row>
-        <Column grow>
-          <Caption tone="warning">
-            Best case: the equity peak is missing on {counted(missing, 'day')}, so your real floor may be
-            higher.
-          </Caption>
-        </Column>
-        <Icon name="chevron-right" tone="warning" size={18} />
+    <Text variant="label" tone="quiet">
+      {label}{' '}
+      <Text variant="label" tone={tone} testID={testID} style={{ fontFamily: fonts.semibold }}>
+        {value}
+      </Text>
+    </Text>
+  );
+}
+
+function BalanceLine({ view }: { view: ChallengeProps }): ReactNode {
+  const { standing, money } = view;
+  const { balance, todayPnl, openPnl } = standing;
+  return (
+    <Touch {...useExplain(view, 'balance')} style={styles.balance}>
+      <Row wrap spread>
+        <Pair label="Balance" value={money.amount(balance)} testID="balance" />
+        {todayPnl && <Pair label="Today" value={money.signed(todayPnl)} tone={amountTone(todayPnl)} />}
+        {openPnl && <Pair label="Open" value={money.signed(openPnl)} tone={amountTone(openPnl)} />}
       </Row>
     </Touch>
   );
 }
 
-export function LiveHero(props: ChallengeProps): ReactNode {
-  const { challenge, standing, now } = props;
-  const { word, tone } = STATE_LOOKS[standing.state];
-  const followsPeak = challenge.rules.drawdownType === 'intradayTrailing' && !standing.floorLocked;
+function StopLevel({ view }: { view: ChallengeProps }): ReactNode {
+  return (
+    <Touch {...useExplain(view, 'stopLevel')}>
+      <Text>
+        Keep equity above{' '}
+        <Text variant="strong" testID="stop-level">
+          {view.money.level(view.standing.stopLevel)}
+        </Text>
+      </Text>
+    </Touch>
+  );
+}
+
+export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
+  const { standing, money } = view;
+  const { status, concern } = statusOf(standing);
+  const isEarned = isPassEarned(standing);
 
   return (
-    <Column gap="sm">
-      <Column>
-        <Row wrap>
-          <Text variant="label" tone="quiet" style={styles.label}>
-            Room left today
+    <Column>
+      <Touch {...useExplain(view, 'room')} style={styles.room}>
+        <Row wrap spread>
+          <Text variant="label" tone="quiet">
+            {isEarned ? 'Time is up' : 'Room left today'}
           </Text>
-          {standing.floorIsBestCase && <Pill label="Best case" tone="warning" />}
-          <Pill label={word} tone={tone} />
+          <Pill label={STATUS_WORDS[status]} tone={STATUS_TONES[status]} testID="status" />
         </Row>
-        <Figure variant="hero" tone={tone} testID="room-today">
-          {money(standing.room)}
-        </Figure>
-      </Column>
-      <Meter label="Room as a share of its limit" share={standing.roomShare} tone={tone} />
-      <Text variant="label">{roomReason(standing, challenge.rules)}</Text>
+        {isEarned ? (
+          <Figure variant="hero" tone="accent" testID="outcome">
+            Pass earned
+          </Figure>
+        ) : (
+          <Figure variant="hero" tone={FIGURE_TONES[status]} testID="room-today">
+            {money.amount(standing.room)}
+          </Figure>
+        )}
+      </Touch>
+      {!isEarned && (
+        <Meter label="Room as a share of its limit" share={standing.roomShare} tone={FIGURE_TONES[status]} />
+      )}
+      {concern && <Prompt key={concern.kind} view={view} concern={concern} />}
+      {standing.mayTrade ? <StopLevel view={view} /> : <Column style={styles.gap} />}
       <Tiles>
-        <BufferTile standing={standing} />
-        <HeadroomTile standing={standing} />
+        <BufferTile view={view} />
+        <HeadroomTile view={view} />
       </Tiles>
-      <Caption>
-        Balance {money(standing.balance)}, {loggedTo(standing, now)}. Closed trades only: subtract any open
-        loss.
-        {standing.floorLocked && ' The floor has locked.'}
-        {followsPeak &&
-          " The floor follows the day's highest equity, so open profit that you give back uses room too."}
-      </Caption>
-      {standing.floorIsBestCase && <BestCaseLink {...props} />}
+      <BalanceLine view={view} />
     </Column>
   );
 }
 
 /** A finished challenge has an outcome and final figures, and no room. */
-export function FinalHero({ challenge, standing, now }: ChallengeProps): ReactNode {
+export function FinalHero({ view }: { view: ChallengeProps }): ReactNode {
+  const { challenge, standing, money } = view;
   return (
     <Column gap="sm">
       <Column>
@@ -103,22 +118,18 @@ export function FinalHero({ challenge, standing, now }: ChallengeProps): ReactNo
         </Figure>
       </Column>
       <Tiles>
-        <StatTile label="Final balance" value={money(standing.balance)}>
-          {signedMoney(standing.net)} on {plainMoney(challenge.rules.accountSize)}
+        <StatTile view={view} figure="balance" label="Final balance" value={money.amount(standing.balance)}>
+          {money.signed(standing.profit)} on {money.plain(standing.startingBalance)}
         </StatTile>
-        <HeadroomTile standing={standing} />
+        <HeadroomTile view={view} />
       </Tiles>
-      <Caption>Final figures, {loggedTo(standing, now)}.</Caption>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { marginRight: 'auto' },
-  bestCase: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radii.tile,
-    backgroundColor: tones.warning.wash,
-  },
+  room: { marginBottom: space.xs },
+  gap: { height: space.md },
+  // Its target for a thumb already holds the gap to the curve.
+  balance: { paddingHorizontal: space.xs, paddingVertical: space.sm, marginBottom: -space.md },
 });

@@ -1,107 +1,142 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { Fact } from '@/components/Fact';
 import { Icon } from '@/components/Icon';
-import { Card, Column, Divider, Row, Section } from '@/components/layout';
+import { Card, Column, Divider, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Notice } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
-import { IconTile } from '@/components/Tile';
-import type { Standing } from '@/engine';
-import { money, plainMoney, wholePercent } from '@/format/money';
+import { lastDayThat } from '@/engine';
+import { dayName } from '@/format/dates';
+import { percent, sharePercent, wholePercent } from '@/format/money';
 import { counted, verdictOf } from '@/format/words';
+import { hasEnded, isPassInDoubt } from '@/state/status';
 
 import type { ChallengeProps } from '../shared/forChallenge';
+import { openPage } from '../shared/navigation';
 
-/** What the logged figures cannot rule out. */
-function cautionsFor({ doubts, daysLeftToTrade }: Standing): string[] {
-  const days = (reason: string): number => doubts.filter((doubt) => doubt.reason === reason).length;
-  return [
-    days('noPeak') > 0 &&
-      `with no equity peak on ${counted(days('noPeak'), 'day')}, the floor may have been hit unseen`,
-    days('low') > 0 &&
-      `on ${counted(days('low'), 'day')} your low hit the raised floor, a breach if it came after the peak`,
-    daysLeftToTrade !== null && daysLeftToTrade <= 0 && 'the account may have been closed for inactivity',
-  ].filter((caution) => caution !== false);
+const BASE_NAMES = { netProfit: 'profit', winningDays: 'wins', targetCap: 'target' };
+
+function Condition({ label, value, isMet }: { label: string; value: string; isMet: boolean }): ReactNode {
+  return (
+    <Row accessible role="group" aria-label={`${label}: ${value}, ${isMet ? 'met' : 'not met'}`}>
+      <Icon name={isMet ? 'check-circle' : 'circle'} tone={isMet ? 'gain' : 'quiet'} size={18} />
+      <Column grow>
+        <Fact label={label} value={value} />
+      </Column>
+    </Row>
+  );
 }
 
-function Condition({
-  label,
-  value,
-  isMet,
-  children,
-}: {
-  label: string;
-  value: string;
-  isMet: boolean;
-  children?: ReactNode;
-}): ReactNode {
+function Deadline({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column gap="sm">
-      <Row accessible role="group" aria-label={`${label}: ${value}, ${isMet ? 'met' : 'not met'}`}>
-        <Icon name={isMet ? 'check-circle' : 'circle'} tone={isMet ? 'gain' : 'quiet'} size={18} />
-        <Column grow>
-          <Fact label={label} value={value} />
-        </Column>
-      </Row>
-      {children}
+    <Row>
+      <Icon name="calendar" tone="quiet" size={18} />
+      <Column grow>
+        <Fact label={label} value={value} />
+      </Column>
+    </Row>
+  );
+}
+
+/** The one number to act on. */
+function NextStep({ view: { standing, money } }: { view: ChallengeProps }): ReactNode {
+  const { profitNeeded, daysNeeded, dayCap, neededIfMadeToday } = standing;
+  if (profitNeeded.isZero())
+    return daysNeeded > 0 && <Text variant="label">{counted(daysNeeded, 'trading day')} to go</Text>;
+
+  const pace = dayCap?.lt(profitNeeded) ? `, at most ${money.plain(dayCap)} a day` : '';
+  return (
+    <Column testID="next-step">
+      <Text variant="label">
+        {money.amount(profitNeeded)} to go{neededIfMadeToday ? ', on another day' : pace}
+      </Text>
+      {neededIfMadeToday && (
+        <Caption>
+          {neededIfMadeToday.gt(profitNeeded)
+            ? `Today is your best day: making it today raises the need to ${money.amount(neededIfMadeToday)}.`
+            : 'Today has made all that one day should.'}
+        </Caption>
+      )}
     </Column>
   );
 }
 
-export function PassCard({ challenge: { rules, status }, standing }: ChallengeProps): ReactNode {
-  const { blockers, targetProgress, countedProfit, daysTraded, bestDay, bestDayLimit, profitNeeded, dayCap } =
-    standing;
+function bestDayWords({ challenge: { rules }, standing, money }: ChallengeProps): string {
+  const { bestDay, bestDayShare, blockers } = standing;
+  if (blockers.includes('bestDay')) return 'Unknown';
+  if (bestDayShare) return `${sharePercent(bestDayShare)} of ${BASE_NAMES[rules.consistencyBasis]}`;
+  return bestDay.isZero() ? 'None yet' : money.plain(bestDay);
+}
+
+/** Where one unseen day is above a cap, others may be too, so only the log itself can settle it. */
+function BestDayLink({ view: { challenge, standing } }: { view: ChallengeProps }): ReactNode {
+  const matched = lastDayThat(standing.days, ({ checkpoint }) => checkpoint)?.checkpoint;
+  return matched?.bestDay === null ? (
+    <Button
+      small
+      kind="soft"
+      label="Enter best day"
+      onPress={() => openPage(challenge.id, 'match', { date: matched.date })}
+    />
+  ) : (
+    <Button
+      small
+      kind="soft"
+      label="Log the earlier days"
+      onPress={() => openPage(challenge.id, 'log', { date: standing.start })}
+    />
+  );
+}
+
+export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
+  const { challenge, standing, clock } = view;
+  const { rules } = challenge;
+  const { blockers, targetProgress, daysTraded, lastDay, tradeBy } = standing;
   const isSafe = blockers.length === 0;
-  const isLost = standing.state === 'breached' || standing.state === 'expired';
-  const tone = isSafe ? 'gain' : isLost ? 'loss' : 'accent';
-  const cautions = isLost ? [] : cautionsFor(standing);
+  const isLive = challenge.status === 'active' && !hasEnded(standing);
 
   return (
-    <Section title="Passing">
-      <Card>
-        <Row gap="md">
-          <IconTile icon={isSafe ? 'check' : isLost ? 'x' : 'flag'} tone={tone} />
-          <Text variant="strong" tone={tone === 'accent' ? undefined : tone} testID="verdict">
-            {verdictOf(standing, rules)}
-          </Text>
-        </Row>
-        {cautions.length > 0 && (
-          <Notice tone="warning" text={`Check the firm's dashboard: ${cautions.join('; ')}.`} />
-        )}
-        <Divider />
-        <Condition label="Profit target" value={wholePercent(targetProgress)} isMet={targetProgress.eq(1)}>
-          <Meter
-            label="Progress to the profit target"
-            share={targetProgress}
-            tone={targetProgress.eq(1) ? 'gain' : 'accent'}
-          />
-          <Caption>
-            {money(countedProfit)} of {plainMoney(rules.profitTarget)}
-            {!countedProfit.eq(standing.net) &&
-              `. Your net is ${money(standing.net)}, but profit over the daily cap does not count.`}
-          </Caption>
-        </Condition>
+    <Card gap="sm">
+      <Row spread>
+        <Text
+          variant="strong"
+          tone={isSafe ? 'gain' : hasEnded(standing) ? 'loss' : undefined}
+          testID="verdict"
+        >
+          {verdictOf(standing, rules)}
+        </Text>
+        <Text variant="strong" style={{ flexShrink: 0 }}>
+          {wholePercent(targetProgress)}
+        </Text>
+      </Row>
+      <Meter
+        isThin
+        label="Progress to the profit target"
+        share={targetProgress}
+        tone={isSafe ? 'gain' : 'accent'}
+      />
+      {isLive && <NextStep view={view} />}
+      {isLive && isPassInDoubt(standing) && (
+        <Notice tone="warning" text="Your log leaves a doubt: check the firm's dashboard." />
+      )}
+      <Divider />
+      <Condition
+        label="Trading days"
+        value={rules.minDays > 0 ? `${daysTraded} of ${rules.minDays}` : `${daysTraded}, no minimum`}
+        isMet={!blockers.includes('days')}
+      />
+      {rules.consistencyPct ? (
         <Condition
-          label="Trading days"
-          value={rules.minDays > 0 ? `${daysTraded} of ${rules.minDays}` : `${daysTraded}, no minimum`}
-          isMet={!blockers.includes('days')}
+          label={`Best day, at most ${percent(rules.consistencyPct)}`}
+          value={bestDayWords(view)}
+          isMet={!blockers.includes('consistency') && !blockers.includes('bestDay')}
         />
-        {bestDayLimit && (
-          <Condition
-            label="Best day"
-            value={`${money(bestDay)}, limit ${money(bestDayLimit)}`}
-            isMet={!blockers.includes('consistency')}
-          />
-        )}
-        {status === 'active' && !isLost && (
-          <>
-            <Divider />
-            <Fact label="Profit still needed" value={money(profitNeeded)} />
-            {dayCap && <Notice icon="sliders" text={`Keep any one day under ${money(dayCap)}`} />}
-          </>
-        )}
-      </Card>
-    </Section>
+      ) : null}
+      {blockers.includes('bestDay') && !standing.breach && <BestDayLink view={view} />}
+      {isLive && lastDay ? <Deadline label="Last day" value={dayName(lastDay, clock)} /> : null}
+      {isLive && tradeBy ? <Deadline label="Trade by" value={dayName(tradeBy, clock)} /> : null}
+    </Card>
   );
 }

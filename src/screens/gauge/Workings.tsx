@@ -4,34 +4,13 @@ import { Bullets } from '@/components/Bullets';
 import { Fold } from '@/components/Fold';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/Text';
-import type { Plan } from '@/domain/plan';
-import type { Standing } from '@/engine';
-import { money, percent } from '@/format/money';
+import { type Explained, EXPLAINERS } from '@/format/explanations';
 import { describePlan } from '@/format/planSentences';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 
-function floorSum({ floor, floorLocked, highWater }: Standing, plan: Plan): string {
-  if (floorLocked) return `Floor: locked at ${money(floor)}.`;
-  const top =
-    plan.drawdownType === 'static' ? `${money(plan.accountSize)} account size` : `${money(highWater)} high`;
-  return `Floor: ${top} − ${money(plan.maxDrawdown)} max drawdown = ${money(floor)}.`;
-}
-
-function bufferSums({ dailyLimit, buffer, lostToday, openingBalance }: Standing, plan: Plan): string[] {
-  if (!dailyLimit || !buffer || !plan.dailyLoss) return [];
-  const share = `Daily limit: ${percent(plan.dailyLoss)} of the ${money(openingBalance)} opening balance = ${money(dailyLimit)}.`;
-  return [
-    ...(plan.dailyBasis === 'startOfDayBalance' ? [share] : []),
-    `Buffer: ${money(dailyLimit)} daily limit − ${money(lostToday)} lost today = ${money(buffer)}. ` +
-      "Today's profit is not added to the buffer: firms add it, so this errs on the safe side.",
-  ];
-}
-
-function roomSum({ room, buffer, mayTrade }: Standing): string {
-  if (!mayTrade) return `Room: ${money(room)}, because trading has stopped.`;
-  return `Room: ${buffer ? 'the lower of buffer and headroom' : 'the headroom, as there is no daily limit'}, ${money(room)}.`;
-}
+const FINAL_SUMS: Explained[] = ['balance', 'headroom'];
+const TODAYS_SUMS: Explained[] = [...FINAL_SUMS, 'buffer', 'room'];
 
 function Part({ title, lines }: { title: string; lines: string[] }): ReactNode {
   return (
@@ -44,20 +23,21 @@ function Part({ title, lines }: { title: string; lines: string[] }): ReactNode {
   );
 }
 
-export function Workings({ challenge: { rules, status }, standing }: ChallengeProps): ReactNode {
-  const { balance, floor, headroom } = standing;
-  const sums = [
-    floorSum(standing, rules),
-    `Headroom: ${money(balance)} balance − ${money(floor)} floor = ${money(headroom)}.`,
-  ];
+function SumsAndRules({ view }: { view: ChallengeProps }): ReactNode {
+  const { rules, status } = view.challenge;
+  const [title, figures] = status === 'active' ? ["Today's sums", TODAYS_SUMS] : ['Final sums', FINAL_SUMS];
+  return (
+    <>
+      <Part title={title} lines={figures.flatMap((figure) => EXPLAINERS[figure]({ ...view, rules }).sums)} />
+      <Part title="Your rules" lines={describePlan(rules, view.money)} />
+    </>
+  );
+}
+
+export function Workings({ view }: { view: ChallengeProps }): ReactNode {
   return (
     <Fold title="How this is worked out">
-      {status === 'active' ? (
-        <Part title="Today's sums" lines={[...sums, ...bufferSums(standing, rules), roomSum(standing)]} />
-      ) : (
-        <Part title="Final sums" lines={sums} />
-      )}
-      <Part title="Your rules" lines={describePlan(rules)} />
+      <SumsAndRules view={view} />
     </Fold>
   );
 }

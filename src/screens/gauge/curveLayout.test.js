@@ -1,4 +1,5 @@
 import { evaluateChallenge } from '@/engine';
+import { moneyIn } from '@/format/money';
 import { SEEDED } from '@tests/support/arbitraries';
 import { entries, plan, START } from '@tests/support/builders';
 import * as fc from 'fast-check';
@@ -29,7 +30,7 @@ test.each([1, 2, 31, 2500])('%i points stay inside the chart, with a grid', (cou
     today: START,
     warningPct: 25,
   });
-  const curve = layOutCurve(days, 53000, [], 320);
+  const curve = layOutCurve({ points: days, target: 53000, marks: [] }, 320, moneyIn('USD'));
   const heights = days
     .flatMap(({ balance, floor }) => [balance, floor])
     .map((level) => curve.y(level.toNumber()));

@@ -1,12 +1,38 @@
 // Chart coordinates: the one place where money becomes floating point.
-import type { DayClose } from '@/engine';
-import { plainMoney } from '@/format/money';
+import type { Day, Standing } from '@/engine';
+import type { Money } from '@/format/money';
 
-export const CHART_HEIGHT = 190;
+export const CHART_HEIGHT = 150;
 const MARGIN = 10;
 const MOST_GRID_STEPS = 5;
 const LABEL_GLYPH_WIDTH = 6.6;
 const PIXELS_PER_BUCKET = 3;
+const MARK_WIDTH = 10;
+
+export type MarkKind = 'match' | 'lock' | 'breach';
+
+export interface Chart {
+  /** The start, then each walked date. */
+  points: Pick<Day, 'balance' | 'floor'>[];
+  target: number;
+  marks: { kind: MarkKind; index: number }[];
+}
+
+export function chartOf(standing: Standing): Chart {
+  const { days, startingBalance, startingFloor, targetBalance, floorLocked, floorRaisedOn, breachHit } =
+    standing;
+  const marks: Chart['marks'] = [];
+  days.forEach(({ date, checkpoint }, at) => {
+    if (checkpoint) marks.push({ kind: 'match', index: at + 1 });
+    if (floorLocked && date === floorRaisedOn) marks.push({ kind: 'lock', index: at + 1 });
+    if (date === breachHit?.loggedOn) marks.push({ kind: 'breach', index: at + 1 });
+  });
+  return {
+    points: [{ balance: startingBalance, floor: startingFloor }, ...days],
+    target: targetBalance.toNumber(),
+    marks,
+  };
+}
 
 export interface Curve {
   left: number;
@@ -15,6 +41,7 @@ export interface Curve {
   y(amount: number): number;
   indexAt(x: number): number;
   grid: { y: number; label: string }[];
+  marks: Chart['marks'];
   balancePath: string;
   fillPath: string;
   floorPath: string;
@@ -32,7 +59,7 @@ export function thin(values: number[], buckets: number, marked: number[]): numbe
   return [...kept].sort((first, second) => first - second);
 }
 
-/** Whole-dollar levels, a round step apart. */
+/** Whole levels, a round step apart. */
 function gridLevels(low: number, high: number): number[] {
   let step = 1;
   for (let turn = 0; (high - low) / step > MOST_GRID_STEPS; turn += 1) step *= turn % 3 === 1 ? 2.5 : 2;
@@ -41,7 +68,12 @@ function gridLevels(low: number, high: number): number[] {
 }
 
 /** The scale always spans the floor and the target, so that a quiet week looks quiet. */
-export function layOutCurve(points: DayClose[], target: number, marked: number[], width: number): Curve {
+export function layOutCurve({ points, target, marks }: Chart, width: number, money: Money): Curve {
+  // Marks of one kind that would cover each other are drawn once.
+  const spotOf = ({ kind, index }: Chart['marks'][number]): string =>
+    kind + Math.round(((index / points.length) * width) / MARK_WIDTH);
+  const shown = [...new Map(marks.map((mark) => [spotOf(mark), mark])).values()];
+  const marked = shown.map(({ index }) => index);
   const balances = points.map(({ balance }) => balance.toNumber());
   const drawn = thin(balances, Math.max(1, Math.floor(width / PIXELS_PER_BUCKET)), marked).map((index) => ({
     index,
@@ -53,7 +85,7 @@ export function layOutCurve(points: DayClose[], target: number, marked: number[]
   const [low, high] = [Math.min(...levels), Math.max(...levels)];
   const y = (amount: number): number =>
     MARGIN + ((high - amount) / (high - low)) * (CHART_HEIGHT - 2 * MARGIN);
-  const grid = gridLevels(low, high).map((level) => ({ y: y(level), label: plainMoney(String(level)) }));
+  const grid = gridLevels(low, high).map((level) => ({ y: y(level), label: money.plain(String(level)) }));
 
   // Labels have a gutter of their own, so they cover nothing.
   const left = MARGIN;
@@ -75,6 +107,7 @@ export function layOutCurve(points: DayClose[], target: number, marked: number[]
     indexAt: (at) =>
       Math.min(points.length - 1, Math.max(0, Math.round(((at - left) / (right - left)) * steps))),
     grid,
+    marks: shown,
     balancePath: `M${balanceLine}H${right}`,
     fillPath: `M${balanceLine}H${right}V${CHART_HEIGHT}H${left}Z`,
     floorPath: `M${left},${y(drawn[0]?.floor ?? low)}${floorSteps}H${right}`,

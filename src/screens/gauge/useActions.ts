@@ -3,13 +3,17 @@ import { router } from 'expo-router';
 import type { IconName } from '@/components/Icon';
 import { hasFreeSlot } from '@/domain/freeLimit';
 import type { Challenge } from '@/domain/records';
-import { removeChallenge, setStatus } from '@/state/changes';
-import { awaitsNextPhase } from '@/state/selectors';
+import { verdictOf } from '@/format/words';
+import { challengeDeletion } from '@/forms/deletions';
+import { useAskAndSave } from '@/forms/useSave';
+import { setStatus } from '@/state/changes';
+import type { ChallengeView } from '@/state/selectors';
+import { type Sequel, successionOf } from '@/state/sequels';
+import { isPassEarned } from '@/state/status';
 import { useStore } from '@/state/StoreContext';
 import type { Tone } from '@/theme';
 
 import { openPage } from '../shared/navigation';
-import { useConfirmedDelete, useSave } from '../shared/useSave';
 
 export interface Action {
   label: string;
@@ -19,48 +23,53 @@ export interface Action {
 }
 
 interface Actions {
-  /** The likeliest next step, which is pinned. */
+  /** The likeliest next step, which is pinned, and Match dashboard beside it on a live challenge. */
   main: Action | null;
+  beside: Action | null;
   others: Action[];
   markFailed(): void;
 }
 
-export function useActions(challenge: Challenge): Actions {
+export function useActions(view: ChallengeView): Actions {
+  const { challenge, standing } = view;
   const { id, status } = challenge;
   const { records } = useStore();
-  const save = useSave();
-  const confirmDelete = useConfirmedDelete();
+  const askAndSave = useAskAndSave();
 
-  const become = (next: Challenge['status']) => (): void => void save(setStatus(id, next));
+  const become = (next: Challenge['status']) => (): void => void askAndSave({ change: setStatus(id, next) });
+  const start = (sequel: Sequel['kind']) => (): void =>
+    router.navigate({ pathname: '/new', params: { from: id, sequel } });
+
+  function markPassed(): void {
+    const message = `By your log: “${verdictOf(standing, challenge.rules)}”.`;
+    const question = { title: 'Mark it passed?', message, yes: 'Mark passed', no: 'Cancel' };
+    void askAndSave({
+      change: setStatus(id, 'passed'),
+      questions: standing.blockers.length > 0 ? [question] : [],
+    });
+  }
 
   async function remove(): Promise<void> {
-    const message =
-      'Its logged days go with it, and its costs and payouts leave your net too. To keep them, archive it instead.';
-    if (await confirmDelete('Delete this challenge?', message, removeChallenge(id))) router.dismissTo('/');
+    if (await askAndSave(challengeDeletion(id))) router.dismissTo('/');
+  }
+
+  function reopen(): void {
+    if (status !== 'archived' || hasFreeSlot(records)) become('active')();
+    else router.navigate({ pathname: '/paywall', params: { reopen: id } });
   }
 
   const log: Action = { label: 'Log day', icon: 'plus', onPress: () => openPage(id, 'log') };
+  const match: Action = { label: 'Match dashboard', icon: 'monitor', onPress: () => openPage(id, 'match') };
   const archive: Action = { label: 'Archive', icon: 'archive', onPress: become('archived') };
-  const needsSlot = status === 'archived' && !hasFreeSlot(records);
-  const reopen: Action = {
-    label: 'Reopen',
-    icon: 'rotate-ccw',
-    onPress: needsSlot ? () => router.navigate('/paywall') : become('active'),
-  };
-  const startNextPhase: Action = {
-    label: 'Start next phase',
-    icon: 'arrow-right',
-    onPress: () => router.replace({ pathname: '/new', params: { after: id } }),
+  const pass: Action = { label: 'Mark passed', icon: 'check-circle', tone: 'gain', onPress: markPassed };
+  const fail: Action = { label: 'Mark failed', icon: 'x-circle', tone: 'loss', onPress: become('failed') };
+  const sequels: Record<Sequel['kind'], Action> = {
+    nextPhase: { label: 'Start next phase', icon: 'arrow-right', onPress: start('nextPhase') },
+    again: { label: 'Start again', icon: 'repeat', onPress: start('again') },
+    duplicate: { label: 'Duplicate', icon: 'copy', onPress: start('duplicate') },
   };
 
-  const statusActions: Action[] =
-    status === 'active'
-      ? [
-          { label: 'Mark passed', icon: 'check-circle', tone: 'gain', onPress: become('passed') },
-          { label: 'Mark failed', icon: 'x-circle', tone: 'loss', onPress: become('failed') },
-        ]
-      : [reopen];
-
+  const isLive = status === 'active';
   const all: Action[] = [
     log,
     { label: 'Edit rules', icon: 'edit-2', onPress: () => openPage(id, 'edit') },
@@ -70,12 +79,24 @@ export function useActions(challenge: Challenge): Actions {
       onPress: () => openPage(id, 'ledger-item', { type: 'payout' }),
     },
     { label: 'Payouts and costs', icon: 'credit-card', onPress: () => openPage(id, 'ledger') },
-    ...statusActions,
+    ...(isLive ? [pass, fail] : [{ label: 'Reopen', icon: 'rotate-ccw', onPress: reopen } as const]),
+    sequels.duplicate,
     ...(status === 'archived' ? [] : [archive]),
     { label: 'Delete', icon: 'trash-2', tone: 'loss', onPress: remove },
   ];
 
-  const usual = { active: log, passed: archive, failed: archive, archived: null }[status];
-  const main = awaitsNextPhase(records, challenge) ? startNextPhase : usual;
-  return { main, others: all.filter((action) => action !== main), markFailed: become('failed') };
+  const succession = successionOf(records, view);
+  const usual = {
+    active: isPassEarned(standing) ? pass : log,
+    passed: archive,
+    failed: archive,
+    archived: null,
+  }[status];
+  const main = succession ? sequels[succession] : usual;
+  return {
+    main,
+    beside: isLive ? match : null,
+    others: all.filter((action) => action !== main),
+    markFailed: fail.onPress,
+  };
 }

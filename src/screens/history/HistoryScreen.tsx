@@ -1,64 +1,81 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Screen, useContentStyle } from '@/components/Screen';
 import { SwipeRow } from '@/components/SwipeRow';
 import { Caption } from '@/components/Text';
-import { counted } from '@/format/words';
+import type { Day } from '@/engine';
+import { checkpointDeletion, entryDeletion } from '@/forms/deletions';
+import { useAskAndSave } from '@/forms/useSave';
 import { space } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
-import { useDeleteEntry } from '../shared/useDeleteEntry';
-import { DayLine } from './DayLine';
+import { CheckpointLine, EntryLine } from './DayLine';
 
-export function HistoryScreen({ challenge, entries, standing, now }: ChallengeProps): ReactNode {
+/** A date's entry, above the checkpoint that was walked before it. */
+const DayRows = memo(function DayRows({ view, day }: { view: ChallengeProps; day: Day }): ReactNode {
+  const { challenge, money } = view;
+  const { date, entry, checkpoint } = day;
+  const askAndSave = useAskAndSave();
+  return (
+    <Column gap="sm">
+      {entry && (
+        <SwipeRow
+          onEdit={() => openPage(challenge.id, 'log', { date })}
+          onDelete={() => askAndSave(entryDeletion(entry, money))}
+        >
+          <EntryLine view={view} day={day} entry={entry} />
+        </SwipeRow>
+      )}
+      {checkpoint && (
+        <SwipeRow
+          onEdit={() => openPage(challenge.id, 'match', { date })}
+          onDelete={() => askAndSave(checkpointDeletion(checkpoint))}
+        >
+          <CheckpointLine view={view} day={day} checkpoint={checkpoint} />
+        </SwipeRow>
+      )}
+    </Column>
+  );
+});
+
+export function HistoryScreen(view: ChallengeProps): ReactNode {
+  const { challenge, standing, name } = view;
   const { only } = useLocalSearchParams<{ only?: string }>();
   const contentStyle = useContentStyle();
-  const deleteEntry = useDeleteEntry();
 
-  const { rows, isFiltered } = useMemo(() => {
-    const doubts = new Map(standing.doubts.map(({ date, reason }) => [date, reason]));
-    const all = entries
-      .map((entry, index) => ({ entry, close: standing.days[index], doubt: doubts.get(entry.date) }))
-      .reverse();
-    const peakless = only === 'noPeak' ? all.filter(({ doubt }) => doubt === 'noPeak') : [];
-    return peakless.length > 0 ? { rows: peakless, isFiltered: true } : { rows: all, isFiltered: false };
-  }, [entries, standing, only]);
+  const peakless = only === 'noPeak' ? standing.days.filter(({ doubt }) => doubt === 'noPeak') : [];
+  const days = [...(peakless.length > 0 ? peakless : standing.days)].reverse();
 
-  const header = isFiltered ? (
-    <Notice tone="warning" text="These days have no equity peak. Tap one to add it.">
-      <Button
-        small
-        kind="white"
-        label="Show all days"
-        onPress={() => router.setParams({ only: undefined })}
-      />
-    </Notice>
-  ) : (
-    <Caption>Tap or swipe a day to edit or delete it.</Caption>
-  );
+  const header =
+    peakless.length > 0 ? (
+      <Notice tone="warning" text="These days have no equity peak. Tap one to add it.">
+        <Button
+          small
+          kind="white"
+          label="Show all days"
+          onPress={() => router.setParams({ only: undefined })}
+        />
+      </Notice>
+    ) : (
+      <Caption>Tap or swipe a day to edit or delete it.</Caption>
+    );
 
   return (
-    <Screen title="Day history" subtitle={`${challenge.firmName} · ${counted(entries.length, 'day')}`}>
+    <Screen title="Day history" subtitle={name.whole}>
       <FlatList
-        data={rows}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item }) => (
-          <SwipeRow
-            onEdit={() => openPage(challenge.id, 'log', { date: item.entry.date })}
-            onDelete={() => deleteEntry(item.entry)}
-          >
-            <DayLine {...item} breach={standing.breach} now={now} />
-          </SwipeRow>
-        )}
+        data={days}
+        keyExtractor={({ date }) => date}
+        renderItem={({ item }) => <DayRows view={view} day={item} />}
         initialNumToRender={10}
-        windowSize={5}
-        ListHeaderComponent={rows.length > 0 ? header : null}
+        windowSize={3}
+        ListHeaderComponent={days.length > 0 ? header : null}
         ListEmptyComponent={
           <EmptyState
             icon="calendar"

@@ -3,112 +3,153 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
-import { ChoiceField, optionsOf } from '@/components/form/ChoiceField';
 import { CalendarField } from '@/components/form/CalendarField';
+import { ChoiceField, optionsOf, YES_OR_NO } from '@/components/form/ChoiceField';
+import { FoldedStep } from '@/components/form/FoldedStep';
 import { FormScreen } from '@/components/form/FormScreen';
 import { AmountField, TextField } from '@/components/form/TextField';
-import { Card } from '@/components/layout';
-import { Notice } from '@/components/Notice';
-import { laterOf, phoneDateOf } from '@/domain/dates';
+import { Card, Section } from '@/components/layout';
+import { laterOf } from '@/domain/dates';
 import { amountField, noteField } from '@/domain/fields';
+import { isCost } from '@/domain/ledger';
 import type { LedgerItem } from '@/domain/records';
-import { amountText } from '@/format/amount';
-import { phoneDecimalSign } from '@/format/device';
-import { createFieldReader } from '@/format/fieldReader';
+import { amountText, withoutSign } from '@/format/amount';
 import { LEDGER_NAMES } from '@/format/words';
-import { putLedgerItem } from '@/state/changes';
+import { useDecimalSign } from '@/forms/decimalSign';
+import { itemDeletion } from '@/forms/deletions';
+import { createFieldReader } from '@/forms/fieldReader';
+import { useDraft } from '@/forms/useDraft';
+import { useForm } from '@/forms/useForm';
+import { inOrder, putLedgerItem } from '@/state/changes';
 import { useStore } from '@/state/StoreContext';
 
+import { MatchFields } from '../match/MatchFields';
+import { useMatch } from '../match/useMatch';
 import type { ChallengeProps } from '../shared/forChallenge';
-import { useForm } from '../shared/useForm';
-import { useDeleteItem } from './useDeleteItem';
 
-type ItemDraft = Pick<LedgerItem, 'type' | 'amount' | 'date' | 'note'>;
+type ItemDraft = LedgerItem & { hasLeft: boolean | undefined };
 
-const RESET_HINT = 'A reset starts the account afresh: archive this challenge, then create a new one.';
+const TYPES = optionsOf(LEDGER_NAMES);
+const RESET_HINT =
+  'This records only its cost. For a fresh account, mark this one failed and tap Start again.';
 
-export function LedgerItemScreen({ challenge, now }: ChallengeProps): ReactNode {
+export function LedgerItemScreen(view: ChallengeProps): ReactNode {
+  const { challenge, money, clock, name } = view;
   const params = useLocalSearchParams<{ item?: string; type?: string }>();
   const stored = useStore().records.ledger.find(
     ({ id, challengeId }) => id === params.item && challengeId === challenge.id,
   );
-  const deleteItem = useDeleteItem();
-  const [typed, setTyped] = useState<Partial<ItemDraft>>({});
-  const form = useForm(Boolean(typed.amount || typed.note));
-  const edit = (changes: Partial<ItemDraft>): void => setTyped({ ...typed, ...changes });
+  const decimalSign = useDecimalSign();
+  const [step, setStep] = useState<'item' | 'account'>('item');
+  const [draft, edit] = useDraft<ItemDraft>(() => ({
+    id: randomUUID(),
+    challengeId: challenge.id,
+    type: params.type === 'payout' ? 'payout' : 'fee',
+    date: clock.date,
+    note: '',
+    ...stored,
+    amount: amountText(stored?.amount, decimalSign),
+    hasLeft: undefined,
+  }));
 
-  const decimalSign = phoneDecimalSign();
-  const draft: ItemDraft = {
-    type: stored?.type ?? (params.type === 'payout' ? 'payout' : 'fee'),
-    amount: amountText(stored?.amount ?? null, decimalSign),
-    date: stored?.date ?? phoneDateOf(now),
-    note: stored?.note ?? '',
-    ...typed,
-  };
-
-  const latest = laterOf(phoneDateOf(now), stored?.date ?? '');
+  const { id, challengeId, type, hasLeft } = draft;
+  const latest = laterOf(clock.date, stored?.date ?? '');
   const read = createFieldReader<keyof ItemDraft>(decimalSign);
-  const amount = read.amount('amount', amountField, draft.amount);
+  // The ledger prints a cost with a minus.
+  const amount = read.amount('amount', amountField, isCost(draft) ? withoutSign(draft.amount) : draft.amount);
   const date = read.date('date', draft.date, latest);
   const note = read.value('note', noteField, draft.note.trim());
+  const asksIfItLeft = !stored && type === 'payout' && challenge.status === 'active';
+  const isUnanswered = asksIfItLeft && hasLeft === undefined;
+  const needsAccount = asksIfItLeft && hasLeft;
 
-  async function save(): Promise<void> {
-    const identity = { id: stored?.id ?? randomUUID(), challengeId: challenge.id };
-    const change =
-      amount && date && note !== undefined
-        ? putLedgerItem({ ...identity, type: draft.type, amount, date, note })
-        : null;
-    if (await form.submit(change)) form.leave();
+  const match = useMatch(view, { payout: amount });
+  const { refusals, isSaving, showProblems, submit } = useForm([draft, match.draft]);
+
+  function proceed(): void {
+    if (!amount || !date || note === undefined || isUnanswered) return showProblems(true);
+    const change = putLedgerItem({ id, challengeId, type, amount, date, note });
+    if (!needsAccount) return void submit({ change });
+    if (step === 'item') {
+      showProblems(false);
+      return setStep('account');
+    }
+    const proposal = view.hasDayTurned() ? null : match.proposal;
+    void submit(proposal && { ...proposal, change: inOrder(change, proposal.change) });
   }
 
   return (
     <FormScreen
       kind="sheet"
-      title={`${stored ? 'Edit' : 'Record'} ${draft.type}`}
-      subtitle={challenge.firmName}
+      title={`${stored ? 'Edit' : 'Record'} ${type}`}
+      subtitle={name.whole}
       action={
         stored && (
           <IconButton
             label="Delete item"
             icon="trash-2"
-            onPress={async () => (await deleteItem(stored)) && form.leave()}
+            onPress={() => submit(itemDeletion(stored, money))}
           />
         )
       }
-      refusals={form.refusals}
-      footer={<Button label="Save" onPress={save} />}
+      refusals={refusals}
+      isSaving={isSaving}
+      symbol={money.symbol}
+      page={step}
+      footer={<Button label={needsAccount && step === 'item' ? 'Next' : 'Save'} onPress={proceed} />}
     >
-      <Card gap="lg">
-        <ChoiceField
-          label="Type"
-          hint={draft.type === 'reset' ? RESET_HINT : undefined}
-          options={optionsOf(LEDGER_NAMES)}
-          value={draft.type}
-          onChoose={(type) => edit({ type })}
-        />
-        <AmountField
-          isLarge
-          label="Amount"
-          value={draft.amount}
-          onChangeText={(text) => edit({ amount: text })}
-          problem={read.problems.amount}
-        />
-        <CalendarField
-          label="Date"
-          value={draft.date}
-          latest={latest}
-          onPick={(text) => edit({ date: text })}
-          problem={read.problems.date}
-        />
-        <TextField
-          multiline
-          label="Note"
-          value={draft.note}
-          onChangeText={(text) => edit({ note: text })}
-          problem={read.problems.note}
-        />
-        <Notice text="This changes your net, not the account's balance." />
-      </Card>
+      {step === 'account' && amount ? (
+        <>
+          <Card>
+            <FoldedStep name="Payout" choice={money.amount(amount)} onChange={() => setStep('item')} />
+          </Card>
+          <Section title="The account after it">
+            <MatchFields view={view} match={match} />
+          </Section>
+        </>
+      ) : (
+        <Card gap="lg">
+          <ChoiceField
+            label="Type"
+            hint={type === 'reset' ? RESET_HINT : undefined}
+            options={TYPES}
+            value={type}
+            onChoose={(chosen) => edit({ type: chosen })}
+          />
+          <AmountField
+            isLarge
+            label="Amount"
+            value={draft.amount}
+            onChangeText={(text) => edit({ amount: text })}
+            problem={read.problems.amount}
+          />
+          {asksIfItLeft && (
+            <ChoiceField
+              fills
+              label="Did the money leave this account?"
+              options={YES_OR_NO}
+              value={hasLeft}
+              onChoose={(chosen) => edit({ hasLeft: chosen })}
+              problem={isUnanswered ? 'Choose Yes or No' : undefined}
+            />
+          )}
+          <CalendarField
+            label="Date"
+            value={draft.date}
+            latest={latest}
+            zone={clock.zone}
+            onPick={(text) => edit({ date: text })}
+            problem={read.problems.date}
+          />
+          <TextField
+            multiline
+            label="Note"
+            value={draft.note}
+            onChangeText={(text) => edit({ note: text })}
+            problem={read.problems.note}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

@@ -10,21 +10,21 @@ import { Caption, Text } from '@/components/Text';
 import { byDate } from '@/domain/dates';
 import { cashFlowOf } from '@/domain/ledger';
 import { dayName } from '@/format/dates';
-import { signedMoney } from '@/format/money';
 import { LEDGER_NAMES } from '@/format/words';
+import { itemDeletion } from '@/forms/deletions';
+import { useAskAndSave } from '@/forms/useSave';
 import { useStore } from '@/state/StoreContext';
 import { space } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
 import { NetRow } from '../shared/NetRow';
-import { amountTone } from '../shared/stateLook';
-import { useDeleteItem } from './useDeleteItem';
+import { amountTone } from '../shared/tones';
 
-export function LedgerScreen({ challenge, now }: ChallengeProps): ReactNode {
+export function LedgerScreen({ challenge, money, clock, name }: ChallengeProps): ReactNode {
   const { ledger } = useStore().records;
   const contentStyle = useContentStyle();
-  const deleteItem = useDeleteItem();
+  const askAndSave = useAskAndSave();
   const items = ledger
     .filter(({ challengeId }) => challengeId === challenge.id)
     .sort(byDate)
@@ -34,7 +34,7 @@ export function LedgerScreen({ challenge, now }: ChallengeProps): ReactNode {
   return (
     <Screen
       title="Payouts and costs"
-      subtitle={challenge.firmName}
+      subtitle={name.whole}
       footer={items.length > 0 && <Button icon="plus" label="Add item" onPress={add} />}
     >
       <FlatList
@@ -42,18 +42,20 @@ export function LedgerScreen({ challenge, now }: ChallengeProps): ReactNode {
         renderItem={({ item }) => (
           <SwipeRow
             onEdit={() => openPage(challenge.id, 'ledger-item', { item: item.id })}
-            onDelete={() => deleteItem(item)}
+            onDelete={() => askAndSave(itemDeletion(item, money))}
           >
             <Row wrap spread>
               <Text variant="strong">{LEDGER_NAMES[item.type]}</Text>
               <Text variant="strong" tone={amountTone(cashFlowOf(item))}>
-                {signedMoney(cashFlowOf(item))}
+                {money.signed(cashFlowOf(item))}
               </Text>
             </Row>
-            <Caption>{[dayName(item.date, now), item.note].filter(Boolean).join(' · ')}</Caption>
+            <Caption>{[dayName(item.date, clock), item.note].filter(Boolean).join(' · ')}</Caption>
           </SwipeRow>
         )}
-        ListHeaderComponent={<NetRow label="Net for this challenge" ledger={items} />}
+        ListHeaderComponent={
+          <NetRow label="Net for this challenge" challenges={[challenge]} ledger={items} />
+        }
         ListEmptyComponent={
           <EmptyState
             icon="credit-card"

@@ -1,51 +1,53 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { ChoiceField } from '@/components/form/ChoiceField';
 import { CalendarField } from '@/components/form/CalendarField';
+import { ChoiceField } from '@/components/form/ChoiceField';
 import { Card, Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Caption } from '@/components/Text';
 import { addDays } from '@/domain/dates';
-import type { Challenge } from '@/domain/records';
-import { dayOpensAt } from '@/engine';
+import { stepSession } from '@/engine';
 import { dayName, weekdayAndTime } from '@/format/dates';
-import { phoneUses24Hours } from '@/format/device';
-import { signedMoney } from '@/format/money';
+import { opensAt } from '@/state/firmClock';
 
-import type { DayForm } from './useDayForm';
+import type { ChallengeProps } from '../shared/forChallenge';
+import type { DayTarget } from './dayTarget';
 
-function hoursOf(date: string, { rules }: Challenge, now: Date): string {
+const MOVES = [
+  { value: true, label: 'Move it here' },
+  { value: false, label: 'Log another day' },
+];
+
+function hoursOf(date: string, { challenge, clock }: ChallengeProps): string {
   const [opens, closes] = [date, addDays(date, 1)].map((day) =>
-    weekdayAndTime(dayOpensAt(day, rules.rollover), phoneUses24Hours()),
+    weekdayAndTime(opensAt(challenge.rules, clock, day), clock).join('\u00a0'),
   );
-  return `${dayName(date, now)} runs ${opens} to ${closes}, your time.`;
+  return `${dayName(date, clock)} runs ${opens} to ${closes}, your time.`;
 }
 
-export function DateCard({
-  form,
-  challenge,
-  now,
-}: {
-  form: DayForm;
-  challenge: Challenge;
-  now: Date;
-}): ReactNode {
-  const { shortcuts, dateText, date, setDate, stored, problems } = form;
-  const { todays } = shortcuts;
-  const offersBothTodays = dateText === null || (todays.length === 2 && todays.includes(dateText));
+interface DateCardProps {
+  view: ChallengeProps;
+  target: DayTarget;
+  onPick(date: string): void;
+  onMove(isMove: boolean): void;
+}
+
+export function DateCard({ view, target, onPick, onMove }: DateCardProps): ReactNode {
+  const { challenge, firmDate, money, clock } = view;
+  const { choices, date, dateText, dateProblem, left, isMove } = target;
 
   return (
     <Card>
-      {offersBothTodays && (
+      {choices.length > 0 && (
         <ChoiceField
           fills
-          label="The firm's next day has begun. Which are you logging?"
-          options={todays.map((day) => ({ value: day, label: dayName(day, now) }))}
+          label="Which day are you logging?"
+          options={choices.map((day) => ({ value: day, label: dayName(day, clock) }))}
           value={date}
-          onChoose={setDate}
-          problem={problems.date}
-          hint={date ? undefined : todays.map((day) => hoursOf(day, challenge, now)).join('\n')}
+          onChoose={onPick}
+          problem={dateProblem}
+          hint={date ? undefined : choices.map((day) => hoursOf(day, view)).join('\n')}
         />
       )}
       {dateText !== null && (
@@ -55,9 +57,10 @@ export function DateCard({
               <CalendarField
                 label="Date"
                 value={dateText}
-                latest={shortcuts.latest}
-                onPick={setDate}
-                problem={problems.date}
+                latest={firmDate}
+                zone={clock.zone}
+                onPick={onPick}
+                problem={dateProblem}
               />
             </Column>
             <Button
@@ -65,26 +68,26 @@ export function DateCard({
               kind="soft"
               label="Previous day"
               disabled={!date}
-              onPress={() => date && setDate(shortcuts.previous(date))}
+              onPress={() => date && onPick(stepSession(challenge.rules, date, -1))}
             />
           </Row>
-          {date ? <Caption>{hoursOf(date, challenge, now)}</Caption> : null}
+          {date ? <Caption>{hoursOf(date, view)}</Caption> : null}
         </Column>
       )}
-      {date && stored ? (
-        <Notice
-          tone="warning"
-          icon="edit-2"
-          text={
-            stored.date === date
-              ? `Replaces ${signedMoney(stored.closedPnl)}`
-              : `Moves this entry from ${dayName(stored.date, now)}`
-          }
+      {left && (
+        <ChoiceField
+          fills
+          label={`${dayName(left.date, clock)} has ${money.signed(left.closedPnl)}`}
+          options={MOVES}
+          value={isMove}
+          onChoose={onMove}
+          problem={isMove === undefined ? 'Choose whether it moves' : undefined}
         />
-      ) : null}
+      )}
       {date && date < challenge.startDate ? (
         <Notice
-          text={`Saving moves the start back from ${dayName(challenge.startDate, now)} to ${dayName(date, now)}.`}
+          tone="warning"
+          text={`This is before your start date, ${dayName(challenge.startDate, clock)}.`}
         />
       ) : null}
     </Card>

@@ -1,134 +1,130 @@
+import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
-import { Fold } from '@/components/Fold';
-import { ChoiceField, type Option } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { AmountField, TextField } from '@/components/form/TextField';
-import { Card, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { type Sign, statedSign, withoutSign } from '@/format/amount';
+import { goBack } from '@/components/Screen';
+import { Caption } from '@/components/Text';
+import type { DayEntry } from '@/domain/records';
+import { lastDayThat } from '@/engine';
 import { dayName } from '@/format/dates';
-import { plainMoney, signedMoney } from '@/format/money';
-import { findFirm } from '@/presets';
+import { useDecimalSign } from '@/forms/decimalSign';
+import { entryDeletion } from '@/forms/deletions';
+import { useForm } from '@/forms/useForm';
+import { offerReview } from '@/state/reviewPrompt';
+import { nextFreeSession } from '@/state/sessions';
+import { useStore } from '@/state/StoreContext';
 
 import type { ChallengeProps } from '../shared/forChallenge';
+import { Outlook } from '../shared/Outlook';
 import { DateCard } from './DateCard';
-import { OutlookCard } from './OutlookCard';
-import { useDayForm } from './useDayForm';
+import { DayFields, MoreFields } from './DayFields';
+import { readDay } from './readDay';
+import { useDaySheet } from './useDaySheet';
 
-const SIGNS: Option<Sign>[] = [
-  { value: 'profit', label: 'Profit', tone: 'gain' },
-  { value: 'loss', label: 'Loss', tone: 'loss' },
-];
+interface Turn {
+  date: string | undefined;
+  lastSaved?: DayEntry;
+}
 
-const OVERRIDES: Option<boolean | null>[] = [
-  { value: null, label: 'Automatic' },
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+interface DaySheetProps extends Turn {
+  view: ChallengeProps;
+  /** Going through the sessions that were never logged. */
+  isCatchingUp: boolean;
+  onContinue(next: Turn): void;
+}
 
-export function LogDayScreen(props: ChallengeProps): ReactNode {
-  const { challenge, standing, now } = props;
-  const { rules } = challenge;
-  const form = useDayForm(props, useLocalSearchParams<{ date?: string }>().date);
-  const { draft, edit, problems, stored, lastSaved, saveAndContinue } = form;
+function DaySheet({ view, date: openedDate, lastSaved, isCatchingUp, onContinue }: DaySheetProps): ReactNode {
+  const { challenge, standing, money, clock, name } = view;
+  const { records, store } = useStore();
+  const decimalSign = useDecimalSign();
+  const [newId] = useState(() => randomUUID());
+  const { placing, typed, target, edit, pickDate, chooseMove } = useDaySheet(view, openedDate);
+  const reading = readDay(typed, { view, target, records, decimalSign, newId });
+  const { draft, problems, entry, proposal } = reading;
+  const { refusals, isSaving, submit } = useForm({ date: placing.dateText, ...draft });
 
-  const firmsDefinition = findFirm(challenge.presetId)?.tradingDayDefinition;
-  const automaticRule = rules.minDayProfit
-    ? `that makes ${plainMoney(rules.minDayProfit)} or more`
-    : 'with a profit or a loss';
-  const overrideField = (
-    <ChoiceField
-      label="Counts as a trading day"
-      hint={`${firmsDefinition ?? ''} Automatic counts any day ${automaticRule}.`.trim()}
-      options={OVERRIDES}
-      value={draft.countsAsTradingDay}
-      onChoose={(countsAsTradingDay) => edit({ countsAsTradingDay })}
-    />
-  );
+  const { date, shown } = target;
+  const next = date && nextFreeSession(view, date);
+  const hasMoreToCatchUp =
+    isCatchingUp && Boolean(next && standing.lastUnlogged && next <= standing.lastUnlogged);
+  const laterMatch = date && lastDayThat(standing.days, (day) => day.checkpoint && day.date > date);
+
+  function save(continues: boolean): void {
+    void submit(view.hasDayTurned() ? null : proposal, () => {
+      if (continues && next && entry) return onContinue({ date: next, lastSaved: entry });
+      goBack();
+      if (entry && !shown) offerReview(store, entry, clock);
+    });
+  }
 
   return (
     <FormScreen
       kind="sheet"
-      title={stored ? 'Edit day' : 'Log day'}
-      subtitle={[challenge.firmName, challenge.nickname].filter(Boolean).join(' · ')}
-      action={stored && <IconButton label="Delete day" icon="trash-2" onPress={form.remove} />}
-      refusals={form.refusals}
-      page={lastSaved?.id}
+      title={target.isMove ? 'Move day' : shown ? 'Edit day' : 'Log day'}
+      subtitle={name.whole}
+      action={
+        shown && (
+          <IconButton label="Delete day" icon="trash-2" onPress={() => submit(entryDeletion(shown, money))} />
+        )
+      }
+      refusals={refusals}
+      isSaving={isSaving}
+      symbol={money.symbol}
       footer={
         <Row>
-          {saveAndContinue && (
-            <Button kind="soft" label="Save and add another" onPress={saveAndContinue} style={{ flex: 2 }} />
-          )}
-          <Button label="Save" onPress={form.save} style={{ flex: 1 }} />
+          {next && !shown && !isCatchingUp ? (
+            <Button grow={2} kind="soft" label="Save and add another" onPress={() => save(true)} />
+          ) : null}
+          <Button
+            grow={1}
+            label={hasMoreToCatchUp ? 'Save and next' : 'Save'}
+            onPress={() => save(hasMoreToCatchUp)}
+          />
         </Row>
       }
     >
       {lastSaved && (
         <Notice
+          isNews
           tone="gain"
           icon="check"
-          text={`Saved ${signedMoney(lastSaved.closedPnl)} for ${dayName(lastSaved.date, now)}.`}
+          text={`Saved ${money.signed(lastSaved.closedPnl)} for ${dayName(lastSaved.date, clock)}.`}
         />
       )}
-      <DateCard form={form} challenge={challenge} now={now} />
-      <Card gap="lg">
-        <ChoiceField
-          fills
-          label="Result"
-          options={SIGNS}
-          value={draft.sign}
-          onChoose={(sign) =>
-            edit(statedSign(draft.amount) ? { sign, amount: withoutSign(draft.amount) } : { sign })
-          }
-          problem={problems.sign}
-        />
-        <AmountField
-          isLarge
-          label="Whole day's total, after fees"
-          value={draft.amount}
-          onChangeText={(amount) => {
-            const sign = statedSign(amount);
-            edit(sign ? { amount, sign } : { amount });
-          }}
-          problem={problems.amount}
-        />
-        {rules.drawdownType === 'intradayTrailing' && (
-          <AmountField
-            label="Equity peak"
-            hint={`The account's highest value that day, open trades included.${standing.floorLocked ? '' : ' Without it your floor is a best case.'}`}
-            value={draft.peak}
-            onChangeText={(peak) => edit({ peak })}
-            problem={problems.peak}
-          />
-        )}
-        {firmsDefinition ? overrideField : null}
-      </Card>
-      <OutlookCard outlook={form.outlook} isLive={challenge.status === 'active'} now={now} />
-      <Fold
-        title="More"
-        mustShow={
-          draft.low !== '' || draft.note !== '' || (!firmsDefinition && draft.countsAsTradingDay !== null)
-        }
-      >
-        <AmountField
-          label="Lowest equity"
-          hint="The account's lowest value that day. Firms hold open losses against their limits too."
-          value={draft.low}
-          onChangeText={(low) => edit({ low })}
-          problem={problems.low}
-        />
-        {firmsDefinition ? null : overrideField}
-        <TextField
-          multiline
-          label="Note"
-          value={draft.note}
-          onChangeText={(note) => edit({ note })}
-          problem={problems.note}
-        />
-      </Fold>
+      <DateCard view={view} target={target} onPick={pickDate} onMove={chooseMove} />
+      <DayFields view={view} target={target} reading={reading} offersNoTrades={isCatchingUp} edit={edit} />
+      <Outlook view={view} after={reading.after}>
+        {laterMatch ? (
+          <Caption>The balance matched on {dayName(laterMatch.date, clock)} already has this day.</Caption>
+        ) : null}
+      </Outlook>
+      <MoreFields
+        challenge={challenge}
+        low={draft.low}
+        note={draft.note}
+        countsAsTradingDay={draft.countsAsTradingDay}
+        lowProblem={problems.low}
+        noteProblem={problems.note}
+        edit={edit}
+      />
     </FormScreen>
+  );
+}
+
+export function LogDayScreen(view: ChallengeProps): ReactNode {
+  const { date, catchUp } = useLocalSearchParams<{ date?: string; catchUp?: string }>();
+  const [turn, setTurn] = useState<Turn>({ date });
+  return (
+    <DaySheet
+      key={turn.lastSaved?.id}
+      {...turn}
+      view={view}
+      isCatchingUp={Boolean(catchUp)}
+      onContinue={setTurn}
+    />
   );
 }

@@ -1,99 +1,57 @@
-import { earlierOf } from '@/domain/dates';
-import { amountField, noteField, signedAmountField } from '@/domain/fields';
-import { Decimal } from '@/domain/money';
-import type { Challenge, DayEntry } from '@/domain/records';
-import { type DayFigures, evaluateChallenge, type Standing } from '@/engine';
-import { amountText, type Sign } from '@/format/amount';
-import { createFieldReader, type Problems } from '@/format/fieldReader';
-import { money } from '@/format/money';
+import type { SignChoice } from '@/components/form/SignedField';
+import { nonZero } from '@/domain/money';
+import { openingOn, type Standing } from '@/engine';
+import { amountText } from '@/format/amount';
+import { signOf } from '@/forms/fieldReader';
+
+import type { DayTarget } from './dayTarget';
 
 export interface DayDraft {
-  sign: Sign | undefined;
+  /** The amount is one more trade, not the day's total. */
+  isTrade: boolean | undefined;
+  sign: SignChoice | undefined;
   amount: string;
+  openSign: SignChoice | undefined;
+  open: string;
   peak: string;
   low: string;
   countsAsTradingDay: boolean | null;
   note: string;
+  /** A matched balance already had this change. */
+  wasMatched: boolean | undefined;
 }
 
-export type DayProblems = Problems<keyof DayDraft | 'date'>;
-
-function dayDraftOf(entry: DayEntry | undefined, decimalSign: string): DayDraft {
-  const pnl = entry && new Decimal(entry.closedPnl);
-  return {
-    sign: !pnl || pnl.isZero() ? undefined : pnl.isPositive() ? 'profit' : 'loss',
-    amount: amountText(pnl?.abs().toFixed() ?? null, decimalSign),
-    peak: amountText(entry?.equityPeak ?? null, decimalSign),
-    low: amountText(entry?.equityLow ?? null, decimalSign),
-    countsAsTradingDay: entry?.countsAsTradingDay ?? null,
-    note: entry?.note ?? '',
+/** What was typed, over the entry that the sheet shows. */
+export function dayDraftOf(
+  typed: Partial<DayDraft>,
+  { shown, date }: DayTarget,
+  standing: Standing,
+  decimalSign: string,
+): DayDraft {
+  const sign = signOf(shown?.closedPnl);
+  const openPnl = nonZero(shown?.openPnl);
+  const carriesOpenTrades = Boolean(date ? openingOn(standing, date).carriedPnl : standing.openPnl);
+  const stored: DayDraft = {
+    isTrade: undefined,
+    sign,
+    amount: amountText(shown?.closedPnl.replace('-', ''), decimalSign),
+    // A blank never closes an open trade.
+    openSign: signOf(openPnl) ?? (!shown && carriesOpenTrades ? undefined : 'none'),
+    open: amountText(openPnl?.abs(), decimalSign),
+    peak: amountText(shown?.equityPeak, decimalSign),
+    low: amountText(shown?.equityLow, decimalSign),
+    countsAsTradingDay: shown?.countsAsTradingDay ?? null,
+    note: shown?.note ?? '',
+    wasMatched: undefined,
   };
-}
-
-export interface DayContext {
-  challenge: Challenge;
-  entries: DayEntry[];
-  /** The entry being replaced or moved. */
-  stored: DayEntry | undefined;
-  date: string | undefined;
-  today: string;
-  warningPct: number;
-  decimalSign: string;
-}
-
-export interface DayReading {
-  /** What was typed, over the stored entry. */
-  draft: DayDraft;
-  problems: DayProblems;
-  /** Null while there is any problem. */
-  day: (DayFigures & { note: string }) | null;
-  /** As it would be after saving. Null until the figures are sound. */
-  outlook: { standing: Standing; close: Decimal } | null;
-}
-
-export function readDay(typed: Partial<DayDraft>, context: DayContext): DayReading {
-  const { challenge, entries, stored, date, today, warningPct, decimalSign } = context;
-  const draft = { ...dayDraftOf(stored, decimalSign), ...typed };
-  const { rules } = challenge;
-  const read = createFieldReader<keyof DayProblems>(decimalSign);
-  const { problems } = read;
-
-  const amount = read.amount('amount', signedAmountField, draft.amount);
-  const size = amount === undefined ? undefined : new Decimal(amount).abs();
-  if (!draft.sign && !size?.isZero()) read.refuse('sign', 'Choose Profit or Loss');
-  const equityPeak = read.optionalAmount('peak', amountField, draft.peak);
-  const equityLow = read.optionalAmount('low', amountField, draft.low);
-  const note = read.value('note', noteField, draft.note.trim());
-  if (!date || !size || problems.sign || equityPeak === undefined || equityLow === undefined) {
-    return { draft, problems, day: null, outlook: null };
-  }
-
-  const closedPnl = (draft.sign === 'loss' ? size.neg() : size).toFixed();
-  const figures = { date, closedPnl, equityPeak, equityLow, countsAsTradingDay: draft.countsAsTradingDay };
-  const startDate = earlierOf(challenge.startDate, date);
-  const standing = evaluateChallenge({
-    rules,
-    startDate,
-    entries: [...entries.filter((entry) => entry !== stored), figures],
-    today,
-    warningPct,
-  });
-  const close = standing.days.find((day) => day.date === date)?.balance ?? standing.balance;
-
-  if (rules.drawdownType === 'intradayTrailing' && equityPeak !== null && close.gt(equityPeak)) {
-    read.refuse(
-      'peak',
-      `The peak is the account's highest value, not a profit, so it cannot be below the day's close of ${money(close)}`,
-    );
-  }
-  if (equityLow !== null && close.lt(equityLow)) {
-    read.refuse('low', `The account's lowest value cannot be above the day's close of ${money(close)}`);
-  }
-  if (problems.peak || problems.low) return { draft, problems, day: null, outlook: null };
-  return {
-    draft,
-    problems,
-    day: note === undefined ? null : { ...figures, note },
-    outlook: { standing, close },
+  // Another trade is never taken for a profit unasked, and may have changed the peak and what is open.
+  const askedAgain: Partial<DayDraft> = {
+    sign: sign === 'loss' ? sign : undefined,
+    openSign: openPnl ? undefined : 'none',
+    amount: '',
+    open: '',
+    peak: '',
+    low: '',
   };
+  return { ...stored, ...(typed.isTrade && askedAgain), ...typed };
 }

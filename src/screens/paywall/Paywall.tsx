@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import pTimeout from 'p-timeout';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Bullets } from '@/components/Bullets';
@@ -10,7 +11,7 @@ import { ScrollScreen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { billing } from '@/services/billing';
 
-import { STORE_UNAVAILABLE, useUnlock } from '../shared/useUnlock';
+import { QUERY_WAIT, STORE_UNAVAILABLE, useUnlock } from './useUnlock';
 
 const TERMS = [
   'Track any number of challenges at once, across firms.',
@@ -22,38 +23,30 @@ export function Paywall({ onUnlocked }: { onUnlocked?(): void }): ReactNode {
   const { busy, buy, restore } = useUnlock(onUnlocked);
   /** Undefined while it loads; null when the store cannot be reached. */
   const [price, setPrice] = useState<string | null>();
+  const isLoading = price === undefined;
   useEffect(() => {
-    billing.getUnlockPrice().then(setPrice, () => setPrice(null));
-  }, []);
+    if (isLoading) pTimeout(billing.getUnlockPrice(), QUERY_WAIT).then(setPrice, () => setPrice(null));
+  }, [isLoading]);
 
   return (
     <ScrollScreen
       title="Lifetime unlock"
       footer={
         <>
-          <Button label="Buy" busy={busy === 'buy'} onPress={buy} />
+          {price === null ? (
+            <Button label="Retry" onPress={() => setPrice(undefined)} />
+          ) : (
+            <Button label="Buy" busy={isLoading || busy === 'buy'} onPress={buy} />
+          )}
           <Row>
-            <Button
-              small
-              kind="soft"
-              label="Restore"
-              busy={busy === 'restore'}
-              onPress={restore}
-              style={{ flex: 1 }}
-            />
-            <Button
-              small
-              kind="soft"
-              label="Cancel"
-              onPress={() => router.dismissTo('/')}
-              style={{ flex: 1 }}
-            />
+            <Button small kind="soft" label="Restore" busy={busy === 'restore'} onPress={restore} grow={1} />
+            <Button small kind="soft" label="Cancel" onPress={() => router.dismissTo('/')} grow={1} />
           </Row>
         </>
       }
     >
       {price === null ? (
-        <Notice tone="loss" icon="wifi-off" text={STORE_UNAVAILABLE} />
+        <Notice isNews tone="loss" icon="wifi-off" text={STORE_UNAVAILABLE} />
       ) : (
         <Column>
           <Text variant="label" tone="quiet">

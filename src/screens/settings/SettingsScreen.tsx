@@ -7,31 +7,19 @@ import { Caption } from '@/components/Text';
 import { DISCLAIMER } from '@/format/words';
 import { useStore } from '@/state/StoreContext';
 
-import { useUnlock } from '../shared/useUnlock';
+import { useUnlock } from '../paywall/useUnlock';
+import { DataCard } from './DataCard';
 import { ThresholdCard } from './ThresholdCard';
-import { useBackup } from './useBackup';
 
 export function SettingsScreen(): ReactNode {
   const { unlocked } = useStore().records.settings;
-  const { busy, exportBackup, restoreBackup } = useBackup();
   const unlock = useUnlock();
 
   return (
     <ScrollScreen kind="tab" title="Settings">
       <ThresholdCard />
       <Section title="Your data">
-        <Card>
-          <ActionRow icon="upload" label="Export backup" busy={busy === 'export'} onPress={exportBackup} />
-          <ActionRow
-            icon="download"
-            label="Restore backup"
-            busy={busy === 'restore'}
-            onPress={restoreBackup}
-          />
-          <Caption>
-            There is no account and no cloud: the backup file is the only copy outside this phone.
-          </Caption>
-        </Card>
+        <DataCard />
       </Section>
       <Section title="Lifetime unlock">
         <Card>

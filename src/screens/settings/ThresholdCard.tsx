@@ -5,12 +5,11 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
 import { warningPctField } from '@/domain/fields';
-import { phoneDecimalSign } from '@/format/device';
-import { createFieldReader, withoutPercentSign } from '@/format/fieldReader';
+import { useDecimalSign } from '@/forms/decimalSign';
+import { createFieldReader, withoutPercentSign } from '@/forms/fieldReader';
+import { useSave } from '@/forms/useSave';
 import { changeSettings } from '@/state/changes';
 import { useStore } from '@/state/StoreContext';
-
-import { useSave } from '../shared/useSave';
 
 export function ThresholdCard(): ReactNode {
   const stored = useStore().records.settings.warningPct;
@@ -18,7 +17,7 @@ export function ThresholdCard(): ReactNode {
   const [typed, setTyped] = useState<string | null>(null);
 
   const text = typed ?? String(stored);
-  const read = createFieldReader<'threshold'>(phoneDecimalSign());
+  const read = createFieldReader<'threshold'>(useDecimalSign());
   const warningPct = read.count('threshold', warningPctField, withoutPercentSign(text));
 
   async function submit(): Promise<void> {

@@ -1,19 +1,22 @@
-import { packBackup, unpackBackup } from '@/backup/backupFile';
+import { BACKUP_NAME, CONTENT_NAME, packBackup, packUnreadable, unpackBackup } from '@/backup/backupFile';
 import { pickFile, shareFile } from '@/backup/transfer';
 import { useAsk } from '@/components/Dialog';
-import { phoneDateOf } from '@/domain/dates';
+import { clockAt } from '@/domain/clock';
 import type { Records } from '@/domain/records';
 import { calendarDate } from '@/format/dates';
 import { counted } from '@/format/words';
+import { useBusy } from '@/forms/useBusy';
+import { useSave } from '@/forms/useSave';
 import { restoreFrom } from '@/state/changes';
 import { useStore } from '@/state/StoreContext';
+import { readClock } from '@/state/useClock';
 import { UnreadableError } from '@/storage/document';
 
-import { useBusy } from '../shared/useBusy';
-import { useSave } from '../shared/useSave';
+type Task = 'export' | 'restore' | 'unreadable';
 
 interface BackupActions {
-  busy: 'export' | 'restore' | null;
+  busy: Task | null;
+  exportUnreadable(): Promise<void>;
   exportBackup(): Promise<void>;
   restoreBackup(): Promise<void>;
 }
@@ -27,17 +30,23 @@ const afterPaint = (): Promise<unknown> =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 export function useBackup(): BackupActions {
-  const { records, readProblem } = useStore();
+  const { records, readProblem, store } = useStore();
   const ask = useAsk();
   const save = useSave();
-  const [busy, run] = useBusy<'export' | 'restore'>();
+  const [busy, run] = useBusy<Task>();
   const tell = (title: string, message: string): void => void ask({ title, message, yes: 'OK' });
 
   async function exportBackup(): Promise<void> {
-    if (readProblem !== null)
-      return tell('Nothing to export', 'Your saved data could not be read, so a backup would be empty.');
     await afterPaint();
-    await shareFile(packBackup(records, new Date()));
+    await shareFile(packBackup(records, readClock()));
+  }
+
+  async function exportUnreadable(): Promise<void> {
+    await afterPaint();
+    const texts = await store.unreadableTexts();
+    if (texts.length === 0)
+      return tell('Nothing could be fetched', "The device's storage did not answer. Tap Retry.");
+    await shareFile(packUnreadable(texts, readClock()));
   }
 
   async function restoreBackup(): Promise<void> {
@@ -45,14 +54,22 @@ export function useBackup(): BackupActions {
     if (!file) return;
     await afterPaint();
     const backup = await unpackBackup(file);
+    const madeOn = backup.exportedAt && clockAt(new Date(backup.exportedAt), readClock().zone).date;
+    const overwriteUnreadable = readProblem !== null;
+    const replaced = overwriteUnreadable
+      ? 'the data that cannot be read. Its text, if it can be fetched, is set aside in Settings'
+      : `everything on this phone, now ${countsOf(records)}. This cannot be undone`;
     const isConfirmed = await ask({
-      title: `Restore the backup of ${calendarDate(phoneDateOf(new Date(backup.exportedAt)))}?`,
-      message: `It holds ${countsOf(backup.records)}.\n\nIt replaces everything on this phone, now ${countsOf(records)}. This cannot be undone.`,
+      title: madeOn ? `Restore the backup of ${calendarDate(madeOn)}?` : 'Restore this backup?',
+      message: `It holds ${countsOf(backup.records)}.\n\nIt replaces ${replaced}.`,
       yes: 'Replace all data',
       no: 'Cancel',
       isDestructive: true,
     });
-    if (isConfirmed && (await save(restoreFrom(backup.records), { replacesAll: true }))) {
+    if (
+      isConfirmed &&
+      (await save(restoreFrom(backup.records), { replacesAll: true, overwriteUnreadable }))
+    ) {
       tell('Backup restored', `This phone now holds ${countsOf(backup.records)}.`);
     }
   }
@@ -65,12 +82,13 @@ export function useBackup(): BackupActions {
   const restoreFailed = (error: unknown): void =>
     tell(
       'Backup unreadable',
-      `${error instanceof UnreadableError ? error.message : 'The file could not be opened.'} Nothing was changed.`,
+      `${error instanceof UnreadableError ? error.message : 'The file could not be opened.'} Nothing was changed.\n\nPick the zip whose name begins “${BACKUP_NAME}”, or the ${CONTENT_NAME} inside it.`,
     );
 
   return {
     busy,
     exportBackup: () => run('export', () => exportBackup().catch(exportFailed)),
+    exportUnreadable: () => run('unreadable', () => exportUnreadable().catch(exportFailed)),
     restoreBackup: () => run('restore', () => restoreBackup().catch(restoreFailed)),
   };
 }

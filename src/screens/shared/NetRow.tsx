@@ -1,34 +1,32 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/layout';
-import { Caption, Text } from '@/components/Text';
-import { netOf } from '@/domain/ledger';
-import type { LedgerItem } from '@/domain/records';
-import { money } from '@/format/money';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { netsOf } from '@/domain/ledger';
+import type { Records } from '@/domain/records';
+import { moneyIn } from '@/format/money';
 import { colours, radii, space } from '@/theme';
 
-import { amountTone } from './stateLook';
+import { amountTone } from './tones';
 
-export function NetRow({
-  label,
-  ledger,
-  testID,
-}: {
+interface NetRowProps extends Pick<Records, 'challenges' | 'ledger'> {
   label: string;
-  ledger: LedgerItem[];
   testID?: string;
-}): ReactNode {
-  const net = useMemo(() => netOf(ledger), [ledger]);
+}
+
+export function NetRow({ label, challenges, ledger, testID }: NetRowProps): ReactNode {
+  const nets = useMemo(() => [...netsOf(challenges, ledger)], [challenges, ledger]);
   return (
-    <Row wrap spread accessible style={styles.row}>
-      <Column style={styles.words}>
-        <Text variant="label">{label}</Text>
-        <Caption>Payouts minus costs</Caption>
-      </Column>
-      <Text variant="section" tone={amountTone(net)} testID={testID}>
-        {money(net)}
-      </Text>
+    <Row wrap spread accessible accessibilityHint="Payouts minus costs" style={styles.row}>
+      <Text variant="label">{label}</Text>
+      <Row wrap gap="md" testID={testID} style={styles.totals}>
+        {nets.map(([currency, net]) => (
+          <Text key={currency} variant="strong" tone={amountTone(net)}>
+            {moneyIn(currency).amount(net)}
+          </Text>
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -36,9 +34,9 @@ export function NetRow({
 const styles = StyleSheet.create({
   row: {
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.md - 2,
     borderRadius: radii.tile,
     backgroundColor: colours.frosted,
   },
-  words: { flexShrink: 1 },
+  totals: { flexShrink: 1, rowGap: 0 },
 });

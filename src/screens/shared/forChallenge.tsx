@@ -1,24 +1,56 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useCallback, useMemo } from 'react';
 
+import type { Clock } from '@/domain/clock';
+import type { Challenge } from '@/domain/records';
+import { type Money, moneyIn } from '@/format/money';
+import { type ChallengeName, nameOf } from '@/format/names';
+import { firmDateOf } from '@/state/firmClock';
 import { type ChallengeView, viewOf } from '@/state/selectors';
 import { useStore } from '@/state/StoreContext';
-import { useNow } from '@/state/useNow';
+import { useClock } from '@/state/useClock';
 
 import { MissingScreen } from './MissingScreen';
 
 export interface ChallengeProps extends ChallengeView {
-  now: Date;
+  clock: Clock;
+  money: Money;
+  name: ChallengeName;
+  /** Reads the clock afresh. If the firm's day has turned, the screen is drawn again for the new one. */
+  hasDayTurned(): boolean;
+}
+
+type ChallengeScreen = ComponentType<ChallengeProps>;
+
+function Found({ challenge, Screen }: { challenge: Challenge; Screen: ChallengeScreen }): ReactNode {
+  const { records } = useStore();
+  const [clock, catchUp] = useClock();
+  const view = viewOf(records, challenge, clock);
+  const name = useMemo(() => nameOf(records.challenges, challenge), [records.challenges, challenge]);
+  const hasDayTurned = useCallback(
+    () => firmDateOf(view.challenge.rules, catchUp()) !== view.firmDate,
+    [view, catchUp],
+  );
+  return (
+    <Screen
+      {...view}
+      clock={clock}
+      money={moneyIn(challenge.currency)}
+      name={name}
+      hasDayTurned={hasDayTurned}
+    />
+  );
 }
 
 /** A route that shows a screen for the challenge in its path, or says that there is none. */
-export function forChallenge(ChallengeScreen: ComponentType<ChallengeProps>): ComponentType {
+export function forChallenge(Screen: ChallengeScreen): ComponentType {
   return function ChallengeRoute(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const { records } = useStore();
-    const now = useNow();
-    const challenge = records.challenges.find((each) => each.id === id);
-    if (!challenge) return <MissingScreen what="challenge" />;
-    return <ChallengeScreen key={id} {...viewOf(records, challenge, now)} now={now} />;
+    const challenge = useStore().records.challenges.find((each) => each.id === id);
+    return challenge ? (
+      <Found key={id} challenge={challenge} Screen={Screen} />
+    ) : (
+      <MissingScreen what="challenge" />
+    );
   };
 }

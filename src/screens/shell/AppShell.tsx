@@ -3,14 +3,14 @@ import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { DialogFrame, DialogProvider, type Question } from '@/components/Dialog';
+import { KeyboardProvider } from '@/components/keyboard';
+import { TapShield } from '@/components/TapShield';
 import { DISCLAIMER } from '@/format/words';
 import { changeSettings } from '@/state/changes';
 import { StoreProvider, useStore } from '@/state/StoreContext';
-import { colours, radii } from '@/theme';
+import { colours } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 
 void SplashScreen.preventAutoHideAsync();
@@ -23,12 +23,8 @@ const PAGE: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: colours.backdrop[0] },
 };
 
-// Full height, so that Android does not move the sheet as well when the keyboard opens.
-const SHEET: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
-  sheetAllowedDetents: [1],
-  sheetCornerRadius: radii.sheet,
-};
+// No form sheet: Android closes one on a drag, too late to ask about what was typed.
+const SHEET: NativeStackNavigationOptions = { presentation: 'modal' };
 
 const FIRST_LAUNCH: Question = { title: 'Before you start', message: DISCLAIMER, yes: 'I understand' };
 
@@ -50,6 +46,7 @@ function Navigator(): ReactNode {
       <Stack screenOptions={PAGE} screenLayout={withDialogs}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="challenge/[id]/log" options={SHEET} />
+        <Stack.Screen name="challenge/[id]/match" options={SHEET} />
         <Stack.Screen name="challenge/[id]/ledger-item" options={SHEET} />
       </Stack>
     </DialogFrame>
@@ -59,11 +56,11 @@ function Navigator(): ReactNode {
 export function AppShell(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider preload={false}>
-        <StatusBar style="dark" />
+    <KeyboardProvider preload={false}>
+      <StatusBar style="dark" />
+      <TapShield>
         <StoreProvider>{(fontsLoaded || fontError) && <Navigator />}</StoreProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+      </TapShield>
+    </KeyboardProvider>
   );
 }

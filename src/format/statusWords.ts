@@ -1,0 +1,39 @@
+import type { Clock } from '@/domain/clock';
+import type { Hit } from '@/engine';
+import type { Concern, Status } from '@/state/status';
+
+import { dayName } from './dates';
+import type { Money } from './money';
+import { counted, LIMIT_NAMES } from './words';
+
+export const STATUS_WORDS: Record<Status, string> = {
+  ok: 'OK',
+  check: 'Check',
+  warning: 'Warning',
+  paused: 'Paused',
+  breached: 'Breached',
+  expired: 'Expired',
+};
+
+/** A concern in a few words, for the Gauge's prompt and the list's card. */
+export function concernWords({ kind, date, count }: Concern, clock: Clock): string {
+  const [day, days] = [dayName(date, clock), counted(count, 'day')];
+  return {
+    future: `${day} is in the future`,
+    hitAtReset: 'Open loss hits the limit at reset',
+    unlogged: `${days} not logged`,
+    noFloor: 'Floor not matched',
+    noPeak: `Peak missing on ${count === 1 ? day : days}`,
+    low: `Floor may have been hit on ${day}`,
+    passEarned: 'Pass earned',
+    idle: 'May be closed for inactivity',
+    lastDay: count === 1 ? 'Last day today' : `${days} left`,
+    tradeBy: `Trade by ${day}`,
+  }[kind];
+}
+
+/** The figure, and the level that it hit. */
+export function hitSentence({ rule, source, value, level }: Hit, money: Money): string {
+  const figure = { checkpoint: 'Matched balance', day: 'Equity', reset: 'At the reset, equity' }[source];
+  return `${figure} of ${money.amount(value)} hit the ${LIMIT_NAMES[rule]} at ${money.level(level)}.`;
+}

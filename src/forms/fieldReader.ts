@@ -1,0 +1,100 @@
+import type * as z from 'zod';
+
+import type { Question } from '@/components/Dialog';
+import type { SignChoice } from '@/components/form/SignedField';
+import { dateField, percentField, signedAmountField } from '@/domain/fields';
+import { Decimal } from '@/domain/money';
+import { parseAmount, type Sign, tidy } from '@/format/amount';
+
+export type Problems<Name extends string> = Partial<Record<Name, string>>;
+
+/** Each method gives the field's value, or notes its problem and gives undefined. */
+export interface FieldReader<Name extends string> {
+  problems: Problems<Name>;
+  hasProblems(): boolean;
+  refuse(name: Name, message: string): undefined;
+  value<Value>(name: Name, field: z.ZodType<Value>, value: unknown): Value | undefined;
+  amount(name: Name, field: z.ZodType<string>, text: string): string | undefined;
+  /** Blank is null. */
+  optionalAmount(name: Name, field: z.ZodType<string>, text: string): string | null | undefined;
+  /** Whether a text is blank or 0. */
+  isNone(text: string): boolean;
+  /** A switch and its amount. 0 needs no sign. */
+  signed(
+    names: [Name, Name],
+    sign: SignChoice | undefined,
+    text: string,
+    unchosen: string,
+  ): string | undefined;
+  percent(name: Name, text: string): string | undefined;
+  date(name: Name, text: string, latest: string): string | undefined;
+  /** Blank is null, which the field may refuse. */
+  count<Value>(name: Name, field: z.ZodType<Value>, text: string): Value | undefined;
+}
+
+/** Reads a form's text with the same field rules that the store applies. */
+export function createFieldReader<Name extends string>(decimalSign: string): FieldReader<Name> {
+  const reader: FieldReader<Name> = {
+    problems: {},
+    hasProblems: () => Object.keys(reader.problems).length > 0,
+    refuse(name, message) {
+      reader.problems[name] ??= message;
+      return undefined;
+    },
+    value(name, field, value) {
+      const { data, error } = field.safeParse(value);
+      const problem = error?.issues[0];
+      return problem ? reader.refuse(name, problem.message) : data;
+    },
+    amount(name, field, text) {
+      const parsed = parseAmount(text, decimalSign);
+      return parsed.ok ? reader.value(name, field, parsed.value) : reader.refuse(name, parsed.message);
+    },
+    optionalAmount: (name, field, text) => (text.trim() === '' ? null : reader.amount(name, field, text)),
+    isNone(text) {
+      const parsed = parseAmount(withoutPercentSign(text), decimalSign);
+      return parsed.ok ? parsed.value === '0' : text.trim() === '';
+    },
+    signed([signName, name], sign, text, unchosen) {
+      const amount = sign === 'none' ? '0' : reader.amount(name, signedAmountField, text);
+      if (amount === '0') return amount;
+      if (!sign) return reader.refuse(signName, unchosen);
+      return amount && amount.replace(/^-?/, sign === 'loss' ? '-' : '');
+    },
+    percent(name, text) {
+      const parsed = parseAmount(withoutPercentSign(text), decimalSign);
+      return parsed.ok
+        ? reader.value(name, percentField, parsed.value)
+        : reader.refuse(name, 'Enter a percentage, such as 40 or 2.5');
+    },
+    date(name, text, latest) {
+      const date = reader.value(name, dateField, text);
+      return date && date > latest ? reader.refuse(name, 'That date is in the future') : date;
+    },
+    count(name, field, text) {
+      const parsed = parseAmount(text, decimalSign);
+      return reader.value(name, field, parsed.ok ? Number(parsed.value) : text.trim() || null);
+    },
+  };
+  return reader;
+}
+
+export function hasPercentSign(text: string): boolean {
+  return /^%|%$/.test(tidy(text));
+}
+
+export function withoutPercentSign(text: string): string {
+  return tidy(text).replace(/^%|%$/, '');
+}
+
+export function signOf(amount: Decimal | string | null | undefined): Sign | undefined {
+  const value = new Decimal(amount ?? 0);
+  if (value.isZero()) return undefined;
+  return value.isPositive() ? 'profit' : 'loss';
+}
+
+/** Save is pinned, so a caution may be out of sight when it is tapped. */
+export function questionAbout(cautions: Problems<string>): Question | null {
+  const message = Object.values(cautions).filter(Boolean).join('\n\n');
+  return message ? { title: 'Is this right?', message, yes: 'Save anyway', no: 'Keep editing' } : null;
+}

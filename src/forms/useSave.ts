@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { use } from 'react';
+
+import { type Question, useAsk } from '@/components/Dialog';
+import { ShieldContext } from '@/components/TapShield';
+import { feelSaved } from '@/services/haptics';
+import type { Change, SaveOptions, SaveResult } from '@/state/store';
+import { useStore } from '@/state/StoreContext';
+
+const REFUSALS: Record<Exclude<SaveResult, 'saved' | 'needsUnlock'>, Question> = {
+  writeFailed: {
+    title: 'Not saved',
+    message:
+      'The change could not be written to this device, which may be out of space. Your earlier data is intact.',
+    yes: 'Retry',
+    no: 'Cancel',
+  },
+  invalid: {
+    title: 'Not saved',
+    message:
+      'A figure is outside what the app can store: amounts are under a billion, with at most 2 decimals. Your earlier data is intact.',
+    yes: 'OK',
+  },
+  unreadable: {
+    title: 'Overwrite the stored data?',
+    message:
+      'Your stored data still cannot be read. Saving now starts afresh without it. Its text, if it can be fetched, is set aside in Settings.',
+    yes: 'Overwrite and save',
+    no: 'Cancel',
+    isDestructive: true,
+  },
+  full: {
+    title: 'Not saved: storage is full',
+    message:
+      'This change would take your data past its limit of 1.8 MB. Export a backup in Settings, then delete old challenges.',
+    yes: 'OK',
+  },
+  recovered: {
+    title: 'Your data is back',
+    message:
+      'Your stored data could be read after all, so nothing was replaced. Look it over, then restore again if you still want to.',
+    yes: 'OK',
+  },
+};
+
+type Save = (change: Change, options?: SaveOptions) => Promise<boolean>;
+
+/** Saves a change, taking the trader through whatever stands in its way. True once it is written. */
+export function useSave(): Save {
+  const { store } = useStore();
+  const ask = useAsk();
+  const shieldTaps = use(ShieldContext);
+
+  return async (change, asked) => {
+    let options = asked;
+    while (true) {
+      const result = await store.save(change, options);
+      if (result === 'saved') break;
+      if (result === 'needsUnlock') router.navigate('/paywall');
+      if (result === 'needsUnlock' || !(await ask(REFUSALS[result])) || !REFUSALS[result].no) return false;
+      if (result === 'unreadable') options = { ...options, overwriteUnreadable: true };
+    }
+    feelSaved();
+    shieldTaps();
+    return true;
+  };
+}
+
+/** A change, and what the trader must agree to first. */
+export interface Proposal {
+  change: Change;
+  questions?: (Question | null)[];
+}
+
+export function useAskAndSave(): (proposal: Proposal) => Promise<boolean> {
+  const save = useSave();
+  const ask = useAsk();
+  return async ({ change, questions }) => {
+    for (const question of questions ?? []) if (question && !(await ask(question))) return false;
+    return save(change);
+  };
+}

@@ -1,0 +1,105 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+
+import { Bullets } from '@/components/Bullets';
+import { Fact } from '@/components/Fact';
+import { Card, Column, Divider } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import type { Plan } from '@/domain/plan';
+import { firstDayOf, misfitsIn, type Standing } from '@/engine';
+import { dayName } from '@/format/dates';
+import type { Money } from '@/format/money';
+import { keyFigures } from '@/format/planFigures';
+import { describePlan } from '@/format/planSentences';
+
+import type { ChallengeProps } from '../shared/forChallenge';
+import { Outlook } from '../shared/Outlook';
+import type { CarriedEdits } from './origin';
+
+const MOST_MISFITS = 5;
+const FIGURE_NAMES = { peak: 'The peak', low: 'The low', checkpoint: 'The dashboard match' };
+
+interface PlanProps {
+  plan: Plan;
+  money: Money;
+}
+
+export const KeyNumbers = memo(function KeyNumbers({ plan, money }: PlanProps): ReactNode {
+  return (
+    <Column gap="xs" testID="key-numbers">
+      <Text variant="label" tone="accent">
+        Compare with your dashboard
+      </Text>
+      {keyFigures(plan, money).map((figure) => (
+        <Fact key={figure.label} {...figure} />
+      ))}
+    </Column>
+  );
+}, isEqual);
+
+export function CarriedNotice({ edits: { kept, dropped } }: { edits: CarriedEdits }): ReactNode {
+  return (
+    <>
+      {kept.length > 0 && (
+        <Notice icon="edit-2" text="Your edits carry over">
+          <Bullets lines={kept} />
+        </Notice>
+      )}
+      {dropped.length > 0 && (
+        <Notice tone="warning" icon="edit-2" text="This plan has its own figures in place of these edits">
+          <Bullets lines={dropped} />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export const PlanInWords = memo(function PlanInWords({
+  plan,
+  money,
+  isNew,
+}: PlanProps & { isNew: boolean }): ReactNode {
+  const firstDay = isNew && firstDayOf(plan);
+  return (
+    <Card gap="sm">
+      <Text variant="strong" role="heading">
+        With these rules
+      </Text>
+      {firstDay && (
+        <>
+          <Fact label="First day's room" value={money.amount(firstDay.room)} />
+          <Fact label="Starting floor" value={money.level(firstDay.floor)} />
+          <Divider />
+        </>
+      )}
+      <Bullets lines={describePlan(plan, money)} />
+    </Card>
+  );
+}, isEqual);
+
+/** Today's standing under the edited rules, and the logged values that no longer fit them. */
+export function EditOutlook({
+  view,
+  plan,
+  after,
+}: {
+  view: ChallengeProps;
+  plan: Plan | null;
+  after: Standing | null;
+}): ReactNode {
+  const misfits = plan && after ? misfitsIn(plan, after.days) : [];
+  const lines = misfits
+    .slice(0, MOST_MISFITS)
+    .map(({ date, figure }) => `${FIGURE_NAMES[figure]} of ${dayName(date, view.clock)}`);
+  const unlisted = misfits.length - lines.length;
+  return (
+    <Outlook view={view} after={after}>
+      {lines.length > 0 && (
+        <Notice tone="warning" text="These do not fit this account. Correct them in Day history.">
+          <Bullets lines={unlisted > 0 ? [...lines, `${unlisted} more`] : lines} />
+        </Notice>
+      )}
+    </Outlook>
+  );
+}

@@ -1,0 +1,126 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Figure } from '@/components/Figure';
+import { Card, Column, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { Pill } from '@/components/Pill';
+import { Caption, Text } from '@/components/Text';
+import type { Standing } from '@/engine';
+import { dayName } from '@/format/dates';
+import { concernWords, hitSentence, STATUS_WORDS } from '@/format/statusWords';
+import { statusOf } from '@/state/status';
+import { fonts, type Tone } from '@/theme';
+
+import type { ChallengeProps } from './forChallenge';
+import { FIGURE_TONES, STATUS_TONES } from './tones';
+
+function Cell({ text, tone, isAfter }: { text: string; tone?: Tone; isAfter?: boolean }): ReactNode {
+  return (
+    <Column grow>
+      <Figure
+        variant={isAfter ? 'strong' : 'label'}
+        tone={tone}
+        style={isAfter ? styles.right : styles.before}
+      >
+        {text}
+      </Figure>
+    </Column>
+  );
+}
+
+function Line({
+  label,
+  now,
+  after,
+  tone,
+}: {
+  label: string;
+  now: string;
+  after: string | null;
+  tone?: Tone;
+}): ReactNode {
+  return (
+    <Row accessible>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
+      <Cell text={now} tone="quiet" />
+      <Cell isAfter text={after ?? '…'} tone={after ? tone : 'quiet'} />
+    </Row>
+  );
+}
+
+function Headings(): ReactNode {
+  return (
+    <Row>
+      <Column style={styles.label} />
+      {['Now', 'After'].map((heading) => (
+        <Column grow key={heading}>
+          <Caption style={styles.right}>{heading}</Caption>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+interface OutlookProps {
+  view: Pick<ChallengeProps, 'challenge' | 'standing' | 'money' | 'clock'>;
+  /** Null until the form's figures are sound. */
+  after: Standing | null;
+  /** A button in the notice of a breach. */
+  breachAction?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A form's result, shown before it is saved. */
+export function Outlook({ view, after, breachAction, children }: OutlookProps): ReactNode {
+  const { challenge, standing, money, clock } = view;
+  const isLive = challenge.status === 'active';
+  const { status, concern } = statusOf(after ?? standing);
+  const hit = after?.breachHit;
+  return (
+    <Card gap="sm" testID="live-card">
+      <Headings />
+      <Line
+        label="Balance"
+        now={money.amount(standing.balance)}
+        after={after && money.amount(after.balance)}
+      />
+      <Line label="Floor" now={money.level(standing.floor)} after={after && money.level(after.floor)} />
+      {isLive && (
+        <Line
+          label="Room today"
+          now={money.amount(standing.room)}
+          after={after && money.amount(after.room)}
+          tone={FIGURE_TONES[status]}
+        />
+      )}
+      {after && isLive && !hit && status !== 'ok' && (
+        <Row style={styles.status}>
+          <Pill
+            label={status === 'check' && concern ? concernWords(concern, clock) : STATUS_WORDS[status]}
+            tone={STATUS_TONES[status]}
+          />
+        </Row>
+      )}
+      {hit && (
+        <Notice
+          tone="loss"
+          icon="x-octagon"
+          text={`Breach on ${dayName(hit.date, clock)}. ${hitSentence(hit, money)}`}
+        >
+          {breachAction}
+        </Notice>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { width: '28%' },
+  right: { textAlign: 'right' },
+  before: { textAlign: 'right', fontFamily: fonts.regular },
+  status: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,28 @@
+import { type Challenge, outcomeOf } from '@/domain/records';
+import { Decimal } from '@/domain/money';
+import type { Status } from '@/state/status';
+import type { Tone } from '@/theme';
+
+export const STATUS_TONES: Record<Status, Tone> = {
+  ok: 'gain',
+  check: 'warning',
+  warning: 'warning',
+  paused: 'warning',
+  breached: 'loss',
+  expired: 'loss',
+};
+
+/** A figure that is in question is grey, so that it reads neither as safe nor as close to a limit. */
+export const FIGURE_TONES: Record<Status, Tone> = { ...STATUS_TONES, check: 'quiet' };
+
+export function outcomeTone(challenge: Challenge): Tone {
+  const outcome = outcomeOf(challenge);
+  if (!outcome) return 'quiet';
+  return outcome === 'passed' ? 'gain' : 'loss';
+}
+
+export function amountTone(amount: Decimal | string): Tone {
+  const value = new Decimal(amount);
+  if (value.isZero()) return 'quiet';
+  return value.isPositive() ? 'gain' : 'loss';
+}

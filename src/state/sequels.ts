@@ -1,0 +1,96 @@
+// Creating a challenge, on its own or from another: its next phase, a new attempt or a duplicate.
+import type { Clock } from '@/domain/clock';
+import { type Challenge, outcomeOf, type Records } from '@/domain/records';
+import { findPlan } from '@/presets';
+
+import { carriedRules } from './carryEdits';
+import { confirmIdle, type Cost, editChallenge, inOrder, putChallengeAndCost } from './changes';
+import { firmDateOf } from './firmClock';
+import { type ChallengeView, viewOf } from './selectors';
+import { hasEnded } from './status';
+import type { Change } from './store';
+
+/** How each kind leaves the challenge before it: archived with this outcome, or as it is. */
+const ENDINGS = { nextPhase: 'passed', again: 'failed', duplicate: null } as const;
+
+export interface Sequel {
+  kind: keyof typeof ENDINGS;
+  source: Challenge;
+}
+
+/** The one sequel that would replace a challenge, if any. An archived one leads on only once. */
+export function successionOf(
+  { challenges }: Records,
+  { challenge, standing }: ChallengeView,
+): Sequel['kind'] | null {
+  const { id, status, planId } = challenge;
+  if (status === 'archived' && challenges.some(({ followsId }) => followsId === id)) return null;
+  const outcome = outcomeOf(challenge);
+  if (outcome === 'passed') return findPlan(planId)?.nextPlanId ? 'nextPhase' : null;
+  return outcome === 'failed' || hasEnded(standing) ? 'again' : null;
+}
+
+/** The sequel that a link asks for, if its source allows it. */
+export function sequelOf(
+  records: Records,
+  sourceId: string | undefined,
+  asked: string | undefined,
+  clock: Clock,
+): Sequel | undefined {
+  const source = records.challenges.find(({ id }) => id === sourceId);
+  const kind =
+    source && (asked === 'duplicate' ? asked : successionOf(records, viewOf(records, source, clock)));
+  return kind && kind === asked ? { kind, source } : undefined;
+}
+
+/** The challenge that a sequel archives, which frees its slot. */
+export function replacedBy(sequel: Sequel | undefined): string | undefined {
+  return sequel && ENDINGS[sequel.kind] ? sequel.source.id : undefined;
+}
+
+/** The challenge whose plan, rules and names a sequel starts with. */
+export function templateOf({ kind, source }: Sequel): Challenge {
+  const preset = findPlan(source.planId);
+  const next = kind === 'nextPhase' && findPlan(preset?.nextPlanId);
+  if (!preset || !next) return source;
+  return {
+    ...source,
+    planId: next.id,
+    rules: { ...next.rules, ...carriedRules(source.rules, preset.rules, next.rules) },
+  };
+}
+
+/** What the challenge form gathers. */
+export interface ChallengeResult {
+  details: Pick<
+    Challenge,
+    'presetId' | 'planId' | 'firmName' | 'nickname' | 'rules' | 'startDate' | 'currency'
+  >;
+  cost: Omit<Cost, 'id'> | null;
+  /** It starts today, by the phone or by the firm, and has had no trade. */
+  isUntraded: boolean;
+}
+
+export function createChallenge(
+  { id, details, cost, isUntraded, sequel }: ChallengeResult & { id: string; sequel?: Sequel },
+  clock: Clock,
+): Change {
+  const challenge: Challenge = {
+    id,
+    ...details,
+    status: 'active',
+    outcome: null,
+    createdAt: clock.now.toISOString(),
+    confirmedTo: null,
+    costItemId: null,
+    followsId: replacedBy(sequel) ?? null,
+  };
+  const firmDate = firmDateOf(details.rules, clock);
+  const outcome = sequel && ENDINGS[sequel.kind];
+  return inOrder(
+    putChallengeAndCost(challenge, cost && { ...cost, id }),
+    // An account bought in the evening has already missed a session, which is not one to log.
+    isUntraded && details.startDate < firmDate && confirmIdle(id, firmDate),
+    outcome && editChallenge(sequel.source.id, { status: 'archived', outcome }),
+  );
+}

@@ -1,0 +1,60 @@
+import type * as z from 'zod';
+
+import { integrityProblem } from '@/domain/integrity';
+import {
+  challengeSchema,
+  checkpointSchema,
+  entrySchema,
+  ledgerItemSchema,
+  type Records,
+  settingsSchema,
+} from '@/domain/records';
+
+import { bytesIn, documentText, FULL_BYTES, MAX_BYTES } from './document';
+
+/** A change keeps the order of the records that it leaves alone, so one pass finds the others. */
+function changedIn<Item>(before: Item[], after: Item[]): Item[] {
+  if (before === after) return [];
+  let next = 0;
+  return after.filter((item) => {
+    const at = before[next] === item ? next : before.indexOf(item, next);
+    if (at >= 0) next = at + 1;
+    return at < 0;
+  });
+}
+
+/** Whether records could be read back after a change. Only what the change could have broken is checked. */
+export function readsBack(before: Records, after: Records): boolean {
+  const challenges = changedIn(before.challenges, after.challenges);
+  const entries = changedIn(before.entries, after.entries);
+  const checkpoints = changedIn(before.checkpoints, after.checkpoints);
+  const ledger = changedIn(before.ledger, after.ledger);
+  const checks: [z.ZodType, unknown[]][] = [
+    [challengeSchema, challenges],
+    [entrySchema, entries],
+    [checkpointSchema, checkpoints],
+    [ledgerItemSchema, ledger],
+    [settingsSchema, [after.settings]],
+  ];
+  if (!checks.every(([schema, list]) => list.every((record) => schema.safeParse(record).success)))
+    return false;
+
+  // Entries are the one long list. While every challenge stays, one can clash only by its id or its date.
+  const keys = new Set(entries.flatMap(({ id, date }) => [id, date]));
+  const mayClash =
+    after.challenges === before.challenges
+      ? after.entries.filter(({ id, date }) => keys.has(date) || keys.has(id))
+      : after.entries;
+  return integrityProblem({ ...after, entries: mayClash }) === null;
+}
+
+function countOf({ challenges, entries, checkpoints, ledger }: Records): number {
+  return challenges.length + entries.length + checkpoints.length + ledger.length;
+}
+
+/** A full store takes no more records, but those that it has can still be marked, corrected and deleted. */
+export function fits(before: Records, after: Records, text: string): boolean {
+  const bytes = bytesIn(text);
+  const limit = countOf(after) > countOf(before) ? FULL_BYTES : MAX_BYTES;
+  return bytes <= limit || bytes <= bytesIn(documentText(before));
+}
