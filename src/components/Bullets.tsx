@@ -6,16 +6,22 @@ import { fonts, tones } from '@/theme';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
+function Bullet({ line }: { line: string }): ReactNode {
+  return (
+    <Row style={styles.line}>
+      <View style={styles.dot} />
+      <Text variant="label" style={styles.text}>
+        {line}
+      </Text>
+    </Row>
+  );
+}
+
 export function Bullets({ lines }: { lines: string[] }): ReactNode {
   return (
     <Column gap="sm">
-      {lines.map((line) => (
-        <Row key={line} style={styles.line}>
-          <View style={styles.dot} />
-          <Text variant="label" style={styles.text}>
-            {line}
-          </Text>
-        </Row>
+      {lines.map((line, index) => (
+        <Bullet key={index} line={line} />
       ))}
     </Column>
   );

@@ -9,9 +9,13 @@ export function utcDateOf(time: number): string {
   return new Date(time).toISOString().slice(0, 10);
 }
 
-/** Whole days since 1970. The one place that parses a `YYYY-MM-DD` string: as UTC, whose days are all 24 hours. */
+const dayNumbers = new Map<string, number>();
+
+/** Whole days since 1970. The one place that parses a `YYYY-MM-DD` string: once, as UTC, whose days are all 24 hours. */
 export function dayNumberOf(date: string): number {
-  return Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8))) / DAY_MS;
+  let day = dayNumbers.get(date);
+  if (day === undefined) dayNumbers.set(date, (day = Date.parse(date) / DAY_MS));
+  return day;
 }
 
 export function dateOfDayNumber(day: number): string {

@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { createContext, memo, type ReactNode, use, useEffect, useMemo, useRef } from 'react';
 import { type HostInstance, View } from 'react-native';
 
 import { space } from '@/theme';
@@ -27,7 +27,16 @@ interface FormScreenProps extends ScreenProps, Omit<Form, 'reveal'> {
   page?: string;
 }
 
-function LiveForm({ refusals, symbol, page, children, ...screen }: FormScreenProps): ReactNode {
+// The fields reach their place through a context, so that a keystroke does not draw the frame around them.
+const FieldsContext = createContext<ReactNode>(null);
+const Fields = (): ReactNode => use(FieldsContext);
+
+const Frame = memo(function Frame({
+  refusals,
+  symbol,
+  page,
+  ...screen
+}: Omit<FormScreenProps, 'children'>): ReactNode {
   const contentStyle = useContentStyle(screen.kind);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
@@ -61,12 +70,23 @@ function LiveForm({ refusals, symbol, page, children, ...screen }: FormScreenPro
     <Screen {...screen}>
       <KeyboardAwareScrollView ref={scroll} bottomOffset={KEYBOARD_GAP} keyboardShouldPersistTaps="handled">
         <View ref={content} collapsable={false} style={contentStyle}>
-          <FormContext value={form}>{children}</FormContext>
+          <FormContext value={form}>
+            <Fields />
+          </FormContext>
         </View>
       </KeyboardAwareScrollView>
     </Screen>
   );
-}
+});
 
 /** It holds still from Save on, so that a closing sheet does not turn into an edit of what it just saved. */
-export const FormScreen = memo(LiveForm, (_, next) => next.isSaving);
+export const FormScreen = memo(
+  function FormScreen({ children, ...frame }: FormScreenProps): ReactNode {
+    return (
+      <FieldsContext value={children}>
+        <Frame {...frame} />
+      </FieldsContext>
+    );
+  },
+  (_, next) => next.isSaving,
+);

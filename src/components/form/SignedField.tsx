@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { type Sign, statedSign, withoutSign } from '@/format/amount';
 
@@ -56,17 +57,12 @@ export function SignedField(props: SignedFieldProps): ReactNode {
     if (focusRequests > 0) input.current?.focus();
   }, [focusRequests]);
 
-  // Read through a ref, so that typing does not draw the switch again.
-  const latestText = useRef(text);
-  useEffect(() => {
-    latestText.current = text;
-  }, [text]);
-
-  function choose(chosen: SignChoice): void {
+  // One function for good, so that typing does not draw the switch again.
+  const choose = useLatestCallback((chosen: SignChoice) => {
     onChoose(chosen);
-    if (statedSign(latestText.current)) onChangeText(withoutSign(latestText.current));
-    if (latestText.current === '') setFocusRequests((count) => count + 1);
-  }
+    if (statedSign(text)) onChangeText(withoutSign(text));
+    if (text === '') setFocusRequests((count) => count + 1);
+  });
 
   function type(typed: string): void {
     const stated = statedSign(typed);

@@ -1,4 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/Button';
 import type { Question } from '@/components/Dialog';
@@ -108,7 +109,7 @@ export function ChallengeForm({
     if (firm) setStep({ firm, selection: { programme: findPlan(planId)?.programme } });
   }, [presetId, planId]);
 
-  function save(): void {
+  const save = useLatestCallback(() => {
     const mayBeOlder = draft.isTrading && draft.startDate === null && after?.lastDay;
     const areRulesNew = !editing || draft.rules !== initial.draft.rules;
     const questions = [
@@ -116,7 +117,7 @@ export function ChallengeForm({
       areRulesNew ? questionAbout(reading.cautions) : null,
     ];
     void submit(change && { change, questions }, () => onSaved(draft));
-  }
+  });
 
   const newBreach = editing && !editing.standing.breach && after?.breach;
   return (

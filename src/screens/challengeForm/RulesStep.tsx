@@ -90,7 +90,7 @@ export function RulesStep(props: RulesStepProps): ReactNode {
       />
       <Section title="Rules">
         <RuleFields isCustom={!firm} {...fields} />
-        {plan && <PlanInWords plan={plan} money={money} isNew={!editing} />}
+        {plan && <PlanInWords plan={plan} money={money} fresh={editing ? null : after} />}
       </Section>
       {firm && <FirmNotes firm={firm} clock={clock} />}
     </>

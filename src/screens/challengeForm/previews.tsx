@@ -1,5 +1,4 @@
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Bullets } from '@/components/Bullets';
 import { Fact } from '@/components/Fact';
@@ -7,7 +6,7 @@ import { Card, Column, Divider } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Plan } from '@/domain/plan';
-import { firstDayOf, misfitsIn, type Standing } from '@/engine';
+import { misfitsIn, type Standing } from '@/engine';
 import { dayName } from '@/format/dates';
 import type { Money } from '@/format/money';
 import { keyFigures } from '@/format/planFigures';
@@ -25,7 +24,7 @@ interface PlanProps {
   money: Money;
 }
 
-export const KeyNumbers = memo(function KeyNumbers({ plan, money }: PlanProps): ReactNode {
+export function KeyNumbers({ plan, money }: PlanProps): ReactNode {
   return (
     <Column gap="xs" testID="key-numbers">
       <Text variant="label" tone="accent">
@@ -36,7 +35,7 @@ export const KeyNumbers = memo(function KeyNumbers({ plan, money }: PlanProps): 
       ))}
     </Column>
   );
-}, isEqual);
+}
 
 export function CarriedNotice({ edits: { kept, dropped } }: { edits: CarriedEdits }): ReactNode {
   return (
@@ -55,28 +54,20 @@ export function CarriedNotice({ edits: { kept, dropped } }: { edits: CarriedEdit
   );
 }
 
-export const PlanInWords = memo(function PlanInWords({
-  plan,
-  money,
-  isNew,
-}: PlanProps & { isNew: boolean }): ReactNode {
-  const firstDay = isNew && firstDayOf(plan);
+/** `fresh` is how a new challenge would stand. */
+export function PlanInWords({ plan, money, fresh }: PlanProps & { fresh: Standing | null }): ReactNode {
   return (
     <Card gap="sm">
       <Text variant="strong" role="heading">
         With these rules
       </Text>
-      {firstDay && (
-        <>
-          <Fact label="First day's room" value={money.amount(firstDay.room)} />
-          <Fact label="Starting floor" value={money.level(firstDay.floor)} />
-          <Divider />
-        </>
-      )}
+      {fresh && <Fact label="Room today" value={money.amount(fresh.room)} />}
+      {fresh && <Fact label="Starting floor" value={money.level(fresh.floor)} />}
+      <Divider />
       <Bullets lines={describePlan(plan, money)} />
     </Card>
   );
-}, isEqual);
+}
 
 /** Today's standing under the edited rules, and the logged values that no longer fit them. */
 export function EditOutlook({

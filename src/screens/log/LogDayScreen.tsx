@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, IconButton } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -53,13 +54,13 @@ function DaySheet({ view, date: openedDate, lastSaved, isCatchingUp, onContinue 
     isCatchingUp && Boolean(next && standing.lastUnlogged && next <= standing.lastUnlogged);
   const laterMatch = date && lastDayThat(standing.days, (day) => day.checkpoint && day.date > date);
 
-  function save(continues: boolean): void {
+  const save = useLatestCallback((continues: boolean) => {
     void submit(view.hasDayTurned() ? null : proposal, () => {
       if (continues && next && entry) return onContinue({ date: next, lastSaved: entry });
       goBack();
       if (entry && !shown) offerReview(store, entry, clock);
     });
-  }
+  });
 
   return (
     <FormScreen
