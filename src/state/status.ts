@@ -74,6 +74,11 @@ export function isRoutine({ kind, date }: Concern, rules: Plan, clock: Clock): b
   return kind === 'unlogged' ? hasJustEnded(rules, clock, date) : DEADLINES.includes(kind);
 }
 
+/** Whether open trades moved a limit on days without a trade, so that "I didn't trade" would settle nothing. */
+export function idleDaysMatter({ dailyStart, drawdownType }: Plan, { openPnl }: Standing): boolean {
+  return openPnl !== null && (dailyStart !== 'balance' || drawdownType === 'intradayTrailing');
+}
+
 /** Whether the log leaves out something that could overturn the verdict. */
 export function isPassInDoubt(standing: Standing): boolean {
   return concernsOf(standing).some(

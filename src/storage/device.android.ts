@@ -21,7 +21,7 @@ let pending: ReturnType<typeof setTimeout> | undefined;
 
 function copySoon(text: string): void {
   clearTimeout(pending);
-  // The document itself is safe, and the next save or launch tries again.
+  // The document itself is safe, and the next save tries again.
   pending = setTimeout(() => writeCopy(text).catch(() => {}), COPY_DELAY_MS);
 }
 
@@ -31,7 +31,8 @@ export const device: KeyValueStore = {
     const text = await AsyncStorage.getItem(key);
     if (key !== DOCUMENT_KEY) return text;
     if (text === null) return copy().exists ? copy().text() : null;
-    copySoon(text);
+    // Only a first copy: text that has not been checked must not replace a sound one.
+    if (!copy().exists) copySoon(text);
     return text;
   },
   async setItem(key, text) {

@@ -39,7 +39,7 @@ test('the directory finds a firm, explains it and starts a challenge with it', a
   await trader.returnAt('2027-02-26T15:00:00Z');
   await trader.sees('the rules may have changed');
 
-  await expect(trader.option('Hyper Growth')).toHaveText(/Target 10% · Daily limit 3%\sDrawdown 6%, static/);
+  await expect(trader.option('Hyper Growth')).toHaveText(/Target 10%Daily limit 3%Drawdown 6%, static/);
   await trader.choose('Bootcamp 100K', '100K', 'Phase 2');
   await trader.tap('Start challenge with this firm');
   await trader.saveAndReturn();

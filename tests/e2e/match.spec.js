@@ -153,8 +153,12 @@ test('a payout that left the account takes its room with it', async ({ trader })
   await trader.choose('Yes');
   await trader.tap('Next');
   await expect(trader.field('Floor')).toHaveValue('50000');
-  await trader.fill({ Balance: '52000' });
+  await trader.fill({ Balance: '54000' });
   await trader.choose('No trades');
+  await trader.tap('Save');
+  await trader.sees('Your log less this payout is $52,000.00');
+  await trader.answer('Keep editing');
+  await trader.fill({ Balance: '52000' });
   await trader.saveAndReturn();
   await expect(trader.text('Payout of $2,000.00 recorded')).toBeInViewport();
   await trader.seesFigures({ 'room-today': '$2,000.00' });
@@ -187,6 +191,14 @@ test('an open profit raises the level to stay above, and a blank never closes it
   await trader.choose('None');
   await trader.saveAndReturn();
   await trader.seesFigures({ 'room-today': '$4,850.00' });
+});
+
+test('days that held an open trade cannot be waved through where it moves the daily limit', async ({
+  trader,
+}) => {
+  await trader.openGauge('fundingpips-2-step-standard-100000-1', '2027-01-07', [{ openPnl: '2000' }]);
+  await expect(trader.button('Match instead')).toBeVisible();
+  await expect(trader.button("I didn't trade")).toBeHidden();
 });
 
 test('a firm that forbids open trades is not asked about them', async ({ trader }) => {

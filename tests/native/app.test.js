@@ -13,6 +13,7 @@ test('joining TopStep midway, also after a restart', async () => {
   await tap('TopStep');
   for (const choice of ['Trading Combine', '50K', 'Yes']) await tap(choice, 'radio');
   await tap('Save');
+  await tap('Yes, today');
   await tap('No trades', 'radio');
   type('Balance', '51,240.50');
   type('Floor', '49,860');
@@ -49,6 +50,16 @@ test('TopStep 50K, +500 then −500, also after a restart', async () => {
   await seesFigure('room-today', '$1,500.00');
   await tap('Day history');
   expect(await screen.findByText('Balance $50,500.00')).toBeOnTheScreen();
+});
+
+test('Start again leads to the new Gauge, with the list behind it', async () => {
+  await launch('/challenge/breached', sceneRecords(['breached']));
+  await tap('Start again');
+  type('Cost', '80');
+  await tap('Save');
+  await seesFigure('room-today', '$5,000.00');
+  await tap('Back');
+  await seesFigure('net-total', '−$129.00');
 });
 
 test('a double tap on Save logs once and goes back once', async () => {

@@ -33,9 +33,9 @@ import { RulesStep } from './RulesStep';
 /** Step 2 only looks at a firm: the draft changes once a plan is picked. */
 export type Step = 'firm' | { firm: FirmPreset; selection: PlanSelection } | 'rules';
 
-const BOUGHT_TODAY: Question = {
-  title: 'Did you buy it today?',
-  message: 'The time limit counts from the purchase date, which is set to today.',
+const STARTED_TODAY: Question = {
+  title: 'Did it start today?',
+  message: 'Missing days and any time limit count from that date.',
   yes: 'Yes, today',
   no: 'Change the date',
 };
@@ -110,10 +110,10 @@ export function ChallengeForm({
   }, [presetId, planId]);
 
   const save = useLatestCallback(() => {
-    const mayBeOlder = draft.isTrading && draft.startDate === null && after?.lastDay;
+    const mayBeOlder = draft.isTrading && draft.startDate === null;
     const areRulesNew = !editing || draft.rules !== initial.draft.rules;
     const questions = [
-      mayBeOlder ? BOUGHT_TODAY : null,
+      mayBeOlder ? STARTED_TODAY : null,
       areRulesNew ? questionAbout(reading.cautions) : null,
     ];
     void submit(change && { change, questions }, () => onSaved(draft));

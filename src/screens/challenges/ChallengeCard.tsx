@@ -84,13 +84,13 @@ export const ChallengeCard = memo(function ChallengeCard({
         <View style={[styles.band, { backgroundColor: tones[tone].fill }]} />
         <Row wrap>
           <FirmTile name={challenge.firmName} />
-          <Column style={[styles.names, { flexBasis: 115 * fontScale }]}>
+          <Column style={[styles.names, { flexBasis: 105 * fontScale }]}>
             <Text variant="strong" numberOfLines={2}>
               {title}
             </Text>
             {brief ? <Caption numberOfLines={2}>{brief}</Caption> : null}
           </Column>
-          <Column style={[styles.figure, { flexBasis: 80 * fontScale }]}>
+          <Column style={[styles.figure, { flexBasis: 90 * fontScale }]}>
             <Figure variant="heading" tone={amountTone} style={styles.right}>
               {amount}
             </Figure>

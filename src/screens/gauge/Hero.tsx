@@ -55,7 +55,7 @@ function BalanceLine({ view }: { view: ChallengeProps }): ReactNode {
 
 function StopLevel({ view }: { view: ChallengeProps }): ReactNode {
   return (
-    <Touch {...useExplain(view, 'stopLevel')}>
+    <Touch {...useExplain(view, 'stopLevel')} style={styles.level}>
       <Text>
         Keep equity above{' '}
         <Text variant="strong" testID="stop-level">
@@ -129,6 +129,7 @@ export function FinalHero({ view }: { view: ChallengeProps }): ReactNode {
 
 const styles = StyleSheet.create({
   room: { marginBottom: space.xs },
+  level: { paddingVertical: space.sm },
   gap: { height: space.md },
   // Its target for a thumb already holds the gap to the curve.
   balance: { paddingHorizontal: space.xs, paddingVertical: space.sm, marginBottom: -space.md },

@@ -12,7 +12,7 @@ import { dayName } from '@/format/dates';
 import { concernWords } from '@/format/statusWords';
 import { useSave } from '@/forms/useSave';
 import { confirmIdle } from '@/state/changes';
-import { type Concern, isRoutine } from '@/state/status';
+import { type Concern, idleDaysMatter, isRoutine } from '@/state/status';
 import { radii, space, tones } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
@@ -34,7 +34,9 @@ function remediesFor({ kind, date, count }: Concern, view: ChallengeProps, sayId
         detail: count === 1 ? day : `From ${day}`,
         actions: {
           [count === 1 ? 'Log it' : 'Log them']: () => openPage(id, 'log', { date, catchUp: 'yes' }),
-          "I didn't trade": sayIdle,
+          ...(idleDaysMatter(view.challenge.rules, view.standing)
+            ? { 'Match instead': match }
+            : { "I didn't trade": sayIdle }),
         },
       };
     case 'noPeak':

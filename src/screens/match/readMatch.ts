@@ -3,7 +3,7 @@ import { amountField } from '@/domain/fields';
 import { Decimal, nonZero } from '@/domain/money';
 import { type Checkpoint, checkpointSchema, type DayEntry, type Records } from '@/domain/records';
 import { floorMisfit, includedPnl, isBalanceTooLow, openingOn, type Standing } from '@/engine';
-import { createFieldReader, type FieldReader, type Problems } from '@/forms/fieldReader';
+import { createFieldReader, type FieldReader, type Problems, questionAbout } from '@/forms/fieldReader';
 import type { Proposal } from '@/forms/useSave';
 import { inOrder, putCheckpoint, putEntry } from '@/state/changes';
 import { soleUnknownSession } from '@/state/matching';
@@ -145,6 +145,18 @@ function roomQuestion(
   };
 }
 
+/** A dashboard can take days to show a payout, and until then its balance is too high. */
+function payoutQuestion(
+  { balance, dayPnl, date }: Checkpoint,
+  { view, payout }: MatchContext,
+): Question | null {
+  const expected = payout && openingOn(view.standing, date).opening.plus(dayPnl).minus(payout);
+  if (!expected || expected.gte(balance)) return null;
+  return questionAbout({
+    balance: `Your log less this payout is ${view.money.amount(expected)}. Has the dashboard taken it off yet?`,
+  });
+}
+
 export function readMatch(typed: Partial<MatchDraft>, context: MatchContext): MatchReading {
   const { view, target, records, decimalSign, newIds } = context;
   const { challenge, clock } = view;
@@ -210,6 +222,9 @@ export function readMatch(typed: Partial<MatchDraft>, context: MatchContext): Ma
     ...reading,
     checkpoint,
     after,
-    proposal: { change, questions: [after && roomQuestion(checkpoint, after, view)] },
+    proposal: {
+      change,
+      questions: [(after && roomQuestion(checkpoint, after, view)) ?? payoutQuestion(checkpoint, context)],
+    },
   };
 }

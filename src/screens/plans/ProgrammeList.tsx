@@ -26,17 +26,14 @@ interface ChoiceProps {
 function ProgrammeRow({ programme, children, ...choice }: ChoiceProps & { programme: Programme }): ReactNode {
   const { name } = programme;
   const isChosen = choice.selection.programme === name;
-  const [target, daily, drawdown] = programmeFigures(programme, choice.money).map(
-    ({ label, value }) => `${label} ${value}`,
-  );
-  const figures = `${target} · ${daily}\n${drawdown}`;
+  const figures = programmeFigures(programme, choice.money).map(({ label, value }) => `${label} ${value}`);
   return (
     <Card style={styles.row}>
       <Touch
         role="radio"
         aria-label={name}
         aria-checked={isChosen}
-        accessibilityHint={figures}
+        accessibilityHint={figures.join('. ')}
         onPress={() => {
           feelChoice();
           choice.onChange({ programme: name });
@@ -45,7 +42,11 @@ function ProgrammeRow({ programme, children, ...choice }: ChoiceProps & { progra
         <Row gap="md">
           <Column grow>
             <Text variant="strong">{name}</Text>
-            <Caption>{figures}</Caption>
+            <Row wrap style={styles.figures}>
+              {figures.map((figure) => (
+                <Caption key={figure}>{figure}</Caption>
+              ))}
+            </Row>
           </Column>
           <Icon name={isChosen ? 'check-circle' : 'circle'} tone={isChosen ? 'accent' : 'quiet'} />
         </Row>
@@ -83,6 +84,7 @@ export function ProgrammeList({ firm, ...choice }: ChoiceProps & { firm: FirmPre
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md },
+  figures: { columnGap: space.md, rowGap: 0 },
   sizes: { gap: space.md, paddingBottom: space.xs },
   older: { paddingLeft: space.sm, marginTop: space.sm },
 });
