@@ -1,5 +1,8 @@
+// What is asked before a record is lost.
+import type { Question } from '@/components/Dialog';
+import type { Clock } from '@/domain/clock';
 import type { Checkpoint, DayEntry, LedgerItem } from '@/domain/records';
-import { calendarDate } from '@/format/dates';
+import { calendarDate, dayName } from '@/format/dates';
 import type { Money } from '@/format/money';
 import { removeChallenge, removeCheckpoint, removeEntry, removeLedgerItem } from '@/state/changes';
 import type { Change } from '@/state/store';
@@ -33,4 +36,19 @@ export function challengeDeletion(id: string): Proposal {
   const message =
     'Its logged days go with it, and its costs and payouts leave your net too. To keep them, archive it instead.';
   return deletion('Delete this challenge?', message, removeChallenge(id));
+}
+
+export function replacementQuestion(
+  old: DayEntry,
+  entry: DayEntry,
+  { money, clock }: { money: Money; clock: Clock },
+  more = '',
+): Question {
+  return {
+    title: `Replace ${dayName(old.date, clock)}?`,
+    message: `Its ${money.signed(old.closedPnl)} becomes ${money.signed(entry.closedPnl)}.${more}`,
+    yes: 'Replace',
+    no: 'Cancel',
+    isDestructive: true,
+  };
 }

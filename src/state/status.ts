@@ -79,9 +79,9 @@ export function idleDaysMatter({ dailyStart, drawdownType }: Plan, { openPnl }: 
   return openPnl !== null && (dailyStart !== 'balance' || drawdownType === 'intradayTrailing');
 }
 
-/** Whether the log leaves out something that could overturn the verdict. */
-export function isPassInDoubt(standing: Standing): boolean {
-  return concernsOf(standing).some(
+/** What the log leaves out that could overturn the verdict. */
+export function doubtAboutPass(standing: Standing): Concern | undefined {
+  return concernsOf(standing).find(
     ({ kind }) => !DEADLINES.includes(kind) && (kind !== 'unlogged' || standing.blockers.length === 0),
   );
 }

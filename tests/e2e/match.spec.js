@@ -70,6 +70,24 @@ test("a shortfall on a day with trades is today's loss unless the trader says ot
   await trader.seesFigures({ balance: '$49,500.00', 'room-today': '$700.00' });
 });
 
+test("a match asks before it replaces today's entry, and its correction keeps the entry", async ({
+  trader,
+}) => {
+  await trader.openGauge(LIMITED, '2027-01-12', ['-300']);
+  await trader.match({ Balance: '49700', Floor: '48000' }, 'No trades');
+  await trader.tap('Save');
+  await trader.sees('Its −$300.00 becomes $0.00');
+  await trader.answer('Cancel');
+  await trader.choose('Loss');
+  await trader.saveAndReturn();
+
+  await trader.tap('Day history');
+  await trader.text('Matched Tue 12 Jan').click();
+  await trader.choose('No trades');
+  await trader.saveAndReturn();
+  await trader.sees('Balance $49,400.00');
+});
+
 test('an intraday trader stays exact with two numbers a day', async ({ trader }) => {
   await trader.openGauge(INTRADAY, '2027-01-12');
   await trader.match({ Balance: '50400', Floor: '48900' });

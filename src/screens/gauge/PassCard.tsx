@@ -7,11 +7,14 @@ import { Card, Column, Divider, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Notice } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
+import { addDays } from '@/domain/dates';
 import { lastDayThat } from '@/engine';
 import { dayName } from '@/format/dates';
 import { percent, sharePercent, wholePercent } from '@/format/money';
+import { concernWords } from '@/format/statusWords';
 import { counted, verdictOf } from '@/format/words';
-import { hasEnded, isPassInDoubt } from '@/state/status';
+import { nextFreeSession } from '@/state/sessions';
+import { doubtAboutPass, hasEnded } from '@/state/status';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
@@ -71,7 +74,8 @@ function bestDayWords({ challenge: { rules }, standing, money }: ChallengeProps)
 }
 
 /** Where one unseen day is above a cap, others may be too, so only the log itself can settle it. */
-function BestDayLink({ view: { challenge, standing } }: { view: ChallengeProps }): ReactNode {
+function BestDayLink({ view }: { view: ChallengeProps }): ReactNode {
+  const { challenge, standing, firmDate } = view;
   const matched = lastDayThat(standing.days, ({ checkpoint }) => checkpoint)?.checkpoint;
   return matched?.bestDay === null ? (
     <Button
@@ -85,7 +89,11 @@ function BestDayLink({ view: { challenge, standing } }: { view: ChallengeProps }
       small
       kind="soft"
       label="Log the earlier days"
-      onPress={() => openPage(challenge.id, 'log', { date: standing.start })}
+      onPress={() =>
+        openPage(challenge.id, 'log', {
+          date: nextFreeSession(view, addDays(standing.start, -1)) ?? firmDate,
+        })
+      }
     />
   );
 }
@@ -96,6 +104,7 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
   const { blockers, targetProgress, daysTraded, lastDay, tradeBy } = standing;
   const isSafe = blockers.length === 0;
   const isLive = challenge.status === 'active' && !hasEnded(standing);
+  const doubt = isLive && doubtAboutPass(standing);
 
   return (
     <Card gap="sm">
@@ -118,9 +127,7 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
         tone={isSafe ? 'gain' : 'accent'}
       />
       {isLive && <NextStep view={view} />}
-      {isLive && isPassInDoubt(standing) && (
-        <Notice tone="warning" text="Your log leaves a doubt: check the firm's dashboard." />
-      )}
+      {doubt && <Notice tone="warning" text={`${concernWords(doubt, clock)}. Check the firm's dashboard.`} />}
       <Divider />
       <Condition
         label="Trading days"

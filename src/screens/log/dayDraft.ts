@@ -24,15 +24,14 @@ export interface DayDraft {
 /** What was typed, over the entry that the sheet shows. */
 export function dayDraftOf(
   typed: Partial<DayDraft>,
-  { shown, date }: DayTarget,
+  { shown, date, mayAddTrade }: DayTarget,
   standing: Standing,
   decimalSign: string,
 ): DayDraft {
   const sign = signOf(shown?.closedPnl);
   const openPnl = nonZero(shown?.openPnl);
   const carriesOpenTrades = Boolean(date ? openingOn(standing, date).carriedPnl : standing.openPnl);
-  const stored: DayDraft = {
-    isTrade: undefined,
+  const stored: Omit<DayDraft, 'isTrade'> = {
     sign,
     amount: amountText(shown?.closedPnl.replace('-', ''), decimalSign),
     // A blank never closes an open trade.
@@ -53,5 +52,6 @@ export function dayDraftOf(
     peak: '',
     low: '',
   };
-  return { ...stored, ...(typed.isTrade && askedAgain), ...typed };
+  const isTrade = mayAddTrade ? typed.isTrade : undefined;
+  return { ...stored, ...(isTrade && askedAgain), ...typed, isTrade };
 }

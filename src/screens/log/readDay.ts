@@ -4,6 +4,7 @@ import { Decimal } from '@/domain/money';
 import type { DayEntry, Records } from '@/domain/records';
 import { type Day, dayOn, isUnlikelyProfit, lowMisfit, peakMisfit, type Standing } from '@/engine';
 import { dayName } from '@/format/dates';
+import { replacementQuestion } from '@/forms/deletions';
 import { createFieldReader, type FieldReader, type Problems, questionAbout } from '@/forms/fieldReader';
 import type { Proposal } from '@/forms/useSave';
 import { inOrder, putCheckpoint, putEntry } from '@/state/changes';
@@ -99,19 +100,13 @@ function checkExtremes(
     read.refuse('low', `Enter the account's value, not the loss. That is too far below ${close}`);
 }
 
-function replaceQuestion(entry: DayEntry, { view: { money, clock }, target }: DayContext): Question | null {
-  const { replaced, left, isMove } = target;
+function replaceQuestion(
+  entry: DayEntry,
+  { view, target: { replaced, left, isMove } }: DayContext,
+): Question | null {
   if (!replaced) return null;
-  const fate = left
-    ? ` ${dayName(left.date, clock)} ${isMove ? 'is left with no entry' : `keeps its ${money.signed(left.closedPnl)}`}.`
-    : '';
-  return {
-    title: `Replace ${dayName(entry.date, clock)}?`,
-    message: `Its ${money.signed(replaced.closedPnl)} becomes ${money.signed(entry.closedPnl)}.${fate}`,
-    yes: 'Replace',
-    no: 'Cancel',
-    isDestructive: true,
-  };
+  const fate = left && (isMove ? 'is left with no entry' : `keeps its ${view.money.signed(left.closedPnl)}`);
+  return replacementQuestion(replaced, entry, view, left && ` ${dayName(left.date, view.clock)} ${fate}.`);
 }
 
 export function readDay(typed: Partial<DayDraft>, context: DayContext): DayReading {

@@ -142,7 +142,11 @@ export function MatchFields({ view, match }: MatchFieldsProps): ReactNode {
       {(asksBestDay || asksDays) && (
         <Fold
           title={asksBestDay ? `Best day${asksDays ? ' and days traded' : ''}` : 'Days traded'}
-          detail="Needed only for the pass check"
+          detail={
+            target.edited
+              ? `As they stood when you matched on ${dayName(target.date, clock)}`
+              : 'Needed only for the pass check'
+          }
           startsOpen={Boolean(target.edited)}
           mustShow={draft.bestDay !== '' || draft.daysTraded !== ''}
         >

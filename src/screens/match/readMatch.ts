@@ -1,9 +1,9 @@
-import type { Question } from '@/components/Dialog';
 import { amountField } from '@/domain/fields';
 import { Decimal, nonZero } from '@/domain/money';
 import { type Checkpoint, checkpointSchema, type DayEntry, type Records } from '@/domain/records';
 import { floorMisfit, includedPnl, isBalanceTooLow, openingOn, type Standing } from '@/engine';
-import { createFieldReader, type FieldReader, type Problems, questionAbout } from '@/forms/fieldReader';
+import { createFieldReader, type FieldReader, type Problems } from '@/forms/fieldReader';
+import { replacementQuestion } from '@/forms/deletions';
 import type { Proposal } from '@/forms/useSave';
 import { inOrder, putCheckpoint, putEntry } from '@/state/changes';
 import { soleUnknownSession } from '@/state/matching';
@@ -12,6 +12,7 @@ import type { Change } from '@/state/store';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { type MatchDraft, matchDraftOf, type MatchTarget } from './matchDraft';
+import { payoutQuestion, roomQuestion } from './matchQuestions';
 
 export interface MatchContext {
   view: ChallengeProps;
@@ -113,48 +114,19 @@ function blankEntry(id: string, challengeId: string, date: string): DayEntry {
 }
 
 /** The day's entry, with its result as matched. Trades logged after a checkpoint outlast its correction. */
-function dayChange(
+function entryFor(
   dayPnl: string,
   openPnl: string | undefined,
   { view, target, newIds }: MatchContext,
-): Change | null {
+): DayEntry | null {
   const { date, entry, edited } = target;
-  if (!entry && dayPnl === '0') return null;
+  if (dayPnl === '0' && (edited || !entry)) return null;
   const since = edited && entry ? Decimal.sub(entry.closedPnl, includedPnl(edited, entry)) : 0;
-  return putEntry({
+  return {
     ...(entry ?? blankEntry(newIds[0], view.challenge.id, date)),
     closedPnl: Decimal.add(dayPnl, since).toFixed(),
     ...(openPnl && { openPnl: openPnl === '0' ? null : openPnl }),
-  });
-}
-
-/** A slipped digit here would be fatal. A daily limit can hide it from today's room, so the headroom counts too. */
-function roomQuestion(
-  { balance, floor }: Checkpoint,
-  after: Standing,
-  { challenge, standing, money }: ChallengeProps,
-): Question | null {
-  const bound = Decimal.div(challenge.rules.maxDrawdown, 4);
-  const figure = (['room', 'headroom'] as const).find((each) => after[each].minus(standing[each]).gt(bound));
-  if (!figure) return null;
-  return {
-    title: `Add ${money.amount(after[figure].minus(standing[figure]))} of ${figure}?`,
-    message: `Check each digit against your dashboard.\n\nBalance ${money.amount(balance)}${floor ? `\nFloor ${money.level(floor)}` : ''}`,
-    yes: 'They match',
-    no: 'Keep editing',
   };
-}
-
-/** A dashboard can take days to show a payout, and until then its balance is too high. */
-function payoutQuestion(
-  { balance, dayPnl, date }: Checkpoint,
-  { view, payout }: MatchContext,
-): Question | null {
-  const expected = payout && openingOn(view.standing, date).opening.plus(dayPnl).minus(payout);
-  if (!expected || expected.gte(balance)) return null;
-  return questionAbout({
-    balance: `Your log less this payout is ${view.money.amount(expected)}. Has the dashboard taken it off yet?`,
-  });
 }
 
 export function readMatch(typed: Partial<MatchDraft>, context: MatchContext): MatchReading {
@@ -195,11 +167,12 @@ export function readMatch(typed: Partial<MatchDraft>, context: MatchContext): Ma
     ? { date: difference.session, closedPnl: difference.result.toFixed() }
     : null;
   const dayPnl = explained?.date === date ? explained.closedPnl : stated;
+  const logged = entryFor(dayPnl, open, context);
   const logDays = inOrder(
     explained &&
       explained.date !== date &&
       putEntry({ ...blankEntry(newIds[1], challenge.id, date), ...explained }),
-    dayChange(dayPnl, open, context),
+    logged && putEntry(logged),
   );
 
   // A second match of one day replaces the first, and must not lose what only the first was told.
@@ -218,13 +191,10 @@ export function readMatch(typed: Partial<MatchDraft>, context: MatchContext): Ma
   };
   const change = inOrder(logDays, putCheckpoint(checkpoint));
   const after = preview(change);
-  return {
-    ...reading,
-    checkpoint,
-    after,
-    proposal: {
-      change,
-      questions: [(after && roomQuestion(checkpoint, after, view)) ?? payoutQuestion(checkpoint, context)],
-    },
-  };
+  const isRetyped = entry && logged && !explained && !new Decimal(entry.closedPnl).eq(logged.closedPnl);
+  const questions = [
+    isRetyped ? replacementQuestion(entry, logged, view) : null,
+    (after && roomQuestion(checkpoint, after, view)) ?? payoutQuestion(checkpoint, context.payout, view),
+  ];
+  return { ...reading, checkpoint, after, proposal: { change, questions } };
 }
