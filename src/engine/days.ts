@@ -9,6 +9,12 @@ export function lastDayThat(days: Day[], holds: (day: Day) => unknown): Day | un
   return undefined;
 }
 
+/** The days after a date, which are at the end. */
+export function daysAfter(days: Day[], date: string): Day[] {
+  const last = lastDayThat(days, (each) => each.date <= date);
+  return last ? days.slice(days.lastIndexOf(last) + 1) : days;
+}
+
 export function dayOn({ days }: Pick<Standing, 'days'>, date: string | null | undefined): Day | undefined {
   const day = date ? lastDayThat(days, (each) => each.date <= date) : undefined;
   return day?.date === date ? day : undefined;

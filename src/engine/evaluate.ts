@@ -5,7 +5,7 @@ import type { Plan } from '@/domain/plan';
 import { blockersOf } from './blockers';
 import { assessProfit } from './consistency';
 import { startDay } from './dailyLimit';
-import { dayOn, lastDayThat } from './days';
+import { dayOn, daysAfter, lastDayThat } from './days';
 import { deadlinesOf } from './deadlines';
 import { liveDoubtsOf } from './doubt';
 import { floorUntilTonight, lastRaiseOf, startingTrail } from './floor';
@@ -26,6 +26,7 @@ function stateOf(blockers: Blocker[], paused: boolean, warnedBy: Limit[]): RiskS
 /** Every figure of one challenge, from scratch. */
 export function evaluateChallenge(facts: ChallengeFacts): Standing {
   const { startDate, confirmedTo, today, warningPct } = facts;
+  const yesterday = addDays(today, -1);
   const rules = parsePlan(facts.rules);
   const { balance, openPnl, trail, days, hits, doubts } = walk(rules, facts);
   const equity = openPnl ? balance.plus(openPnl) : balance;
@@ -45,7 +46,7 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
   const paused = happened.some(({ isPause, date }) => isPause && date >= today);
   const mayTrade = !breachHit && !paused && !timeIsUp;
 
-  const current = days.filter(({ date }) => date >= today);
+  const current = daysAfter(days, yesterday);
   const daily = leastBufferOf(
     current.length > 0 ? current : [{ ...startDay(rules, balance, openPnl), equity }],
   );
@@ -98,7 +99,7 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     ...goal,
     blockers,
     ...deadlines,
-    ...unloggedSessions(rules, days, unknownFrom, earlierOf(addDays(today, -1), lastDay ?? today)),
+    ...unloggedSessions(rules, days, unknownFrom, earlierOf(yesterday, lastDay ?? today)),
     doubts,
     liveDoubts: liveDoubtsOf(rules, doubts, days, trail),
     days,

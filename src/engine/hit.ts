@@ -38,6 +38,8 @@ export function hitsOf(rules: ParsedPlan, day: Day, worst: Decimal, floorAtOpen:
     openPnl &&
     hitOf(rules, date, 'reset', 'daily', equity, startDay(rules, balance, openPnl).dailyFloor);
 
+  if (!drawdown && !daily && !atReset) return [];
+
   // When a day breaks both, the level that stood higher was reached first.
   const isDailyFirst = daily && !daily.isPause && daily.level.gt(floorAtOpen);
   return (isDailyFirst ? [daily, drawdown, atReset] : [drawdown, daily, atReset]).filter(

@@ -31,8 +31,12 @@ export function unloggedSessions(
     for (; next < logged; next += 1) if (isSessionNumber(week, next)) unlogged.push(next);
     next = logged + 1;
   };
-  for (const { date, entry } of days) if (entry && date >= from && date <= to) skipTo(dayNumberOf(date));
-  skipTo(dayNumberOf(to) + 1);
+  const end = dayNumberOf(to) + 1;
+  for (const { date, entry } of days) {
+    const day = dayNumberOf(date);
+    if (entry && day >= next && day < end) skipTo(day);
+  }
+  skipTo(end);
 
   const dateOf = (day: number | undefined): string | null =>
     day === undefined ? null : dateOfDayNumber(day);

@@ -3,6 +3,7 @@ import { Decimal, decimalOrNull, lowerOf, nonZero, ZERO } from '@/domain/money';
 
 import { type Account, correct, includedPnl } from './checkpoint';
 import { startDay } from './dailyLimit';
+import { daysAfter } from './days';
 import { doubtAbout } from './doubt';
 import { startingTrail, trailAfter } from './floor';
 import { hitsOf } from './hit';
@@ -22,7 +23,7 @@ function timelineOf({ entries, checkpoints = [] }: ChallengeFacts): Dated[] {
   const timeline: Dated[] = [];
   for (const fact of [...checkpoints, ...entries].sort(byDate)) {
     const { date } = fact;
-    const last = timeline.at(-1);
+    const last = timeline[timeline.length - 1];
     if ('dayPnl' in fact) timeline.push({ date, entry: null, checkpoint: fact });
     else if (last?.date === date) last.entry = fact;
     else timeline.push({ date, entry: fact, checkpoint: null });
@@ -110,7 +111,7 @@ export function walk(rules: ParsedPlan, facts: ChallengeFacts): History {
     account = { balance, openPnl, trail };
   }
 
-  for (const day of days) if (day.date > facts.today) doubts.push({ day, reason: 'future' });
+  for (const day of daysAfter(days, facts.today)) doubts.push({ day, reason: 'future' });
   for (const { day, reason } of doubts) day.doubt ??= reason;
   for (const { day, hit } of hits) day.hit ??= hit;
   return {
