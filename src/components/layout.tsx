@@ -12,7 +12,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -45,6 +45,11 @@ export function Section({ title, children }: { title: string; children: ReactNod
 export function Divider(): ReactNode {
   return <View style={styles.divider} />;
 }
+
+// In a browser an inline gap would override a `rowGap` from any style sheet.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
