@@ -84,13 +84,13 @@ export const ChallengeCard = memo(function ChallengeCard({
         <View style={[styles.band, { backgroundColor: tones[tone].fill }]} />
         <Row wrap>
           <FirmTile name={challenge.firmName} />
-          <Column style={[styles.names, { flexBasis: 105 * fontScale }]}>
+          <Column style={[styles.names, { flexBasis: 136 * fontScale }]}>
             <Text variant="strong" numberOfLines={2}>
               {title}
             </Text>
             {brief ? <Caption numberOfLines={2}>{brief}</Caption> : null}
           </Column>
-          <Column style={[styles.figure, { flexBasis: 90 * fontScale }]}>
+          <Column style={[styles.figure, { flexBasis: 80 * fontScale }]}>
             <Figure variant="heading" tone={amountTone} style={styles.right}>
               {amount}
             </Figure>
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 4,
   },
   names: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  figure: { flexGrow: 3, flexShrink: 1, minWidth: 0 },
   right: { textAlign: 'right' },
   status: { fontFamily: fonts.semibold },
 });
