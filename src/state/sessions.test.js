@@ -6,12 +6,18 @@ import { viewOf } from './selectors';
 import { daysToOffer, nextFreeSession } from './sessions';
 
 const [TOPSTEP, FTMO, BREAKOUT] = ['topstep-combine-50000-1', 'ftmo-1-step-50000-1', 'breakout-pro-50000-1'];
+const PHONE_ZONES = {
+  '-05:00': 'America/New_York',
+  '+01:00': 'Europe/Berlin',
+  '+08:00': 'Asia/Singapore',
+  Z: 'UTC',
+};
 // In January 2027 the 4th is a Monday.
 const january = (day) => `2027-01-${String(day).padStart(2, '0')}`;
 
 function at(planId, time, logged, overrides) {
   const own = presetChallenge(planId, overrides);
-  const clock = clockAt(new Date(`2027-01-${time}`));
+  const clock = clockAt(new Date(`2027-01-${time}`), PHONE_ZONES[time.slice(8)]);
   const data = records({ challenges: [own], entries: logged.map((day) => entry({ date: january(day) })) });
   return [viewOf(data, own, clock), clock];
 }
@@ -19,7 +25,8 @@ function at(planId, time, logged, overrides) {
 test.each([
   ['a New York afternoon', TOPSTEP, '05T16:00-05:00', [4], [5]],
   ['a New York evening', TOPSTEP, '05T19:00-05:00', [4], [5, 6]],
-  ['that evening, with the day logged', TOPSTEP, '05T19:00-05:00', [4, 5], [6]],
+  ['that evening, with the day logged', TOPSTEP, '05T19:00-05:00', [4, 5], [5, 6]],
+  ['a Singapore noon, with last night logged', TOPSTEP, '06T12:00+08:00', [4, 5], [6]],
   ['a Singapore morning', TOPSTEP, '05T08:00+08:00', [], [4, 5]],
   ['Berlin after midnight', FTMO, '06T00:20+01:00', [4], [5, 6]],
   ['the afternoon after an unlogged day', TOPSTEP, '06T16:00-05:00', [4], [5, 6]],

@@ -26,10 +26,12 @@ export function daysToOffer({ challenge, standing, firmDate }: ChallengeView, cl
   const { rules } = challenge;
   const previous = stepSession(rules, firmDate, -1);
   if (!canBeTraded(challenge, firmDate)) return [previous];
+  // While the phone still shows its date, a trader calls a logged session "today" too.
+  const isStillInMind = !dayOn(standing, previous)?.entry || previous === clock.date;
   const mayBePrevious =
     !isSession(rules, firmDate) ||
     standing.lastUnlogged === previous ||
-    (!dayOn(standing, previous)?.entry && hasJustEnded(rules, clock, previous));
+    (isStillInMind && hasJustEnded(rules, clock, previous));
   return mayBePrevious ? [previous, firmDate] : [firmDate];
 }
 
