@@ -1,5 +1,6 @@
 import type { Decimal } from '@/domain/money';
 
+import { lastDayThat } from './days';
 import type { Trail } from './floor';
 import { hits } from './hit';
 import type { ParsedPlan } from './parsedPlan';
@@ -24,6 +25,6 @@ export function doubtAbout(
  */
 export function liveDoubtsOf(rules: ParsedPlan, doubts: Doubt[], days: Day[], trail: Trail): Doubt[] {
   if (!trail.locked || doubts.length === 0) return doubts;
-  const lastAtRisk = days.filter(({ lowest }) => hits(rules, lowest, trail.floor)).at(-1)?.date ?? '';
+  const lastAtRisk = lastDayThat(days, ({ lowest }) => hits(rules, lowest, trail.floor))?.date ?? '';
   return doubts.filter(({ date, reason }) => reason === 'future' || date <= lastAtRisk);
 }

@@ -1,5 +1,5 @@
 // Figures that cannot be meant. Only the forms ask, so stored data that has such figures still opens.
-import { Decimal } from '@/domain/money';
+import { Decimal, fractionOf } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
 
 import type { Day } from './types';
@@ -83,7 +83,7 @@ export function unlikelyRules(parts: Partial<Plan>): Unlikely[] {
   const { accountSize, maxDrawdown, profitTarget, dailyLoss, dailyBasis } = parts;
   if (!accountSize) return [];
   const size = new Decimal(accountSize);
-  const asPercentage = (figure: string): Decimal => size.times(figure).div(100);
+  const asPercentage = (figure: string): Decimal => size.times(fractionOf(figure));
   const found: Unlikely[] = [];
 
   const amounts = { maxDrawdown, profitTarget, dailyLoss: dailyBasis === 'fixed' ? dailyLoss : null };

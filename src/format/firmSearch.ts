@@ -16,7 +16,9 @@ const searchable = (text: string): string =>
     .toLowerCase()
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]/g, '');
 
-function matcherFor(firm: FirmPreset, { programme, size, rules }: PresetPlan): (word: string) => boolean {
+type Matcher = (word: { typed: string; bare: string }) => boolean;
+
+function matcherFor(firm: FirmPreset, { programme, size, rules }: PresetPlan): Matcher {
   const type = rules.drawdownType;
   const names = [
     firm.name,
@@ -28,14 +30,17 @@ function matcherFor(firm: FirmPreset, { programme, size, rules }: PresetPlan): (
   const text = names.map(searchable).join(' ');
   const sizes = [size, moneyIn('USD').size(size).toLowerCase()];
   // A size is matched from its start, so that 50K finds neither 150K nor 250K.
-  return (word) => text.includes(searchable(word)) || sizes.some((each) => each.startsWith(word));
+  return ({ typed, bare }) => text.includes(bare) || sizes.some((each) => each.startsWith(typed));
 }
 
-let index: { firm: FirmPreset; plans: ((word: string) => boolean)[] }[] | undefined;
+let index: { firm: FirmPreset; plans: Matcher[] }[] | undefined;
 
 /** The firms with a plan that has part of every word, ignoring case and punctuation. */
 export function searchFirms(query: string): FirmPreset[] {
   index ??= firmPresets.map((firm) => ({ firm, plans: plansOf(firm).map((plan) => matcherFor(firm, plan)) }));
-  const words = [...new Set(query.toLowerCase().replace(/[$,]/g, '').split(/\s+/))];
+  const words = [...new Set(query.toLowerCase().replace(/[$,]/g, '').split(/\s+/))].map((typed) => ({
+    typed,
+    bare: searchable(typed),
+  }));
   return index.filter(({ plans }) => plans.some((has) => words.every(has))).map(({ firm }) => firm);
 }

@@ -32,6 +32,11 @@ export function concernWords({ kind, date, count }: Concern, clock: Clock): stri
   }[kind];
 }
 
+/** Where there is no prompt beside it, "Check" gives way to what needs checking. */
+export function statusInWords(status: Status, concern: Concern | undefined, clock: Clock): string {
+  return status === 'check' && concern ? concernWords(concern, clock) : STATUS_WORDS[status];
+}
+
 /** The figure, and the level that it hit. */
 export function hitSentence({ rule, source, value, level }: Hit, money: Money): string {
   const figure = { checkpoint: 'Matched balance', day: 'Equity', reset: 'At the reset, equity' }[source];

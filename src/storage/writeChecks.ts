@@ -12,15 +12,10 @@ import {
 
 import { bytesIn, documentText, FULL_BYTES, MAX_BYTES } from './document';
 
-/** A change keeps the order of the records that it leaves alone, so one pass finds the others. */
 function changedIn<Item>(before: Item[], after: Item[]): Item[] {
   if (before === after) return [];
-  let next = 0;
-  return after.filter((item) => {
-    const at = before[next] === item ? next : before.indexOf(item, next);
-    if (at >= 0) next = at + 1;
-    return at < 0;
-  });
+  const unchanged = new Set(before);
+  return after.filter((item) => !unchanged.has(item));
 }
 
 /** Whether records could be read back after a change. Only what the change could have broken is checked. */

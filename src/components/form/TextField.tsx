@@ -11,10 +11,7 @@ import { focusedBox, inputBox, invalidBox } from './inputBox';
 interface TextFieldProps
   extends
     FieldProps,
-    Pick<
-      TextInputProps,
-      'inputMode' | 'placeholder' | 'multiline' | 'onSubmitEditing' | 'autoFocus' | 'selectTextOnFocus'
-    > {
+    Pick<TextInputProps, 'inputMode' | 'placeholder' | 'multiline' | 'onSubmitEditing' | 'autoFocus'> {
   ref?: Ref<TextInput>;
   value: string;
   onChangeText(text: string): void;

@@ -12,7 +12,7 @@ import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
 import { useDecimalSign } from '@/forms/decimalSign';
 import { questionAbout } from '@/forms/fieldReader';
-import type { Edit } from '@/forms/useDraft';
+import { type Edit, useDraft } from '@/forms/useDraft';
 import { useForm } from '@/forms/useForm';
 import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
 import { standingAfter } from '@/state/selectors';
@@ -65,19 +65,14 @@ export function ChallengeForm({
 }: ChallengeFormProps): ReactNode {
   const { records } = useStore();
   const decimalSign = useDecimalSign();
-  const [draft, setDraft] = useState(initial.draft);
+  const [draft, edit] = useDraft(() => initial.draft);
   const [step, setStep] = useState(initial.step);
   // The Custom rules while a preset is picked, and the other way round.
   const [putAside, setPutAside] = useState<Origin>(() => customOrigin(editing?.challenge, decimalSign));
   const { refusals, isSaving, submit } = useForm({ ...draft, carried: null });
 
-  const edit = useCallback<Edit<ChallengeDraft>>(
-    (changes) => setDraft((last) => ({ ...last, ...changes })),
-    [],
-  );
-  const editRules = useCallback<Edit<RulesDraft>>(
-    (changes) => setDraft((last) => ({ ...last, rules: { ...last.rules, ...changes } })),
-    [],
+  const editRules = useLatestCallback<Edit<RulesDraft>>((changes) =>
+    edit({ rules: { ...draft.rules, ...changes } }),
   );
 
   const { presetId, planId, currency } = draft;

@@ -13,7 +13,7 @@ import type { Challenge } from '@/domain/records';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
-import { concernWords, STATUS_WORDS } from '@/format/statusWords';
+import { statusInWords } from '@/format/statusWords';
 import { statusName } from '@/format/words';
 import type { ChallengeView } from '@/state/selectors';
 import { isPassEarned, statusOf } from '@/state/status';
@@ -45,7 +45,7 @@ function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summar
 
   const { status, concern } = statusOf(standing);
   const { room, buffer, breach, mayTrade } = standing;
-  const words = status === 'check' && concern ? concernWords(concern, clock) : STATUS_WORDS[status];
+  const words = statusInWords(status, concern, clock);
   return {
     label: 'Room today',
     amount: money.amount(room),

@@ -8,7 +8,7 @@ import { Pill } from '@/components/Pill';
 import { Caption, Text } from '@/components/Text';
 import type { Standing } from '@/engine';
 import { dayName } from '@/format/dates';
-import { concernWords, hitSentence, STATUS_WORDS } from '@/format/statusWords';
+import { hitSentence, statusInWords } from '@/format/statusWords';
 import { statusOf } from '@/state/status';
 import { fonts, type Tone } from '@/theme';
 
@@ -98,10 +98,7 @@ export function Outlook({ view, after, breachAction, children }: OutlookProps): 
       )}
       {after && isLive && !hit && status !== 'ok' && (
         <Row style={styles.status}>
-          <Pill
-            label={status === 'check' && concern ? concernWords(concern, clock) : STATUS_WORDS[status]}
-            tone={STATUS_TONES[status]}
-          />
+          <Pill label={statusInWords(status, concern, clock)} tone={STATUS_TONES[status]} />
         </Row>
       )}
       {hit && (
