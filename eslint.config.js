@@ -5,10 +5,12 @@ const globals = require('globals');
 // A layer may import only those listed after it.
 const LAYERS = [
   'screens',
-  'forms',
+  'editing',
   'components',
   'theme',
+  'input',
   'format',
+  'policy',
   'state',
   'backup',
   'services',
@@ -32,6 +34,12 @@ const zones = [
   },
 ];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const PLATFORM_PACKAGES = {
   regex: '^(react|expo|@expo|@react-native)',
   message: 'The engine and the domain are pure TypeScript: no React, React Native or storage.',
@@ -44,6 +52,7 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'import/order': ['error', IMPORT_ORDER],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

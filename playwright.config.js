@@ -2,6 +2,8 @@ const { defineConfig } = require('@playwright/test');
 
 const { launchOptions } = require('./tests/support/chromium');
 
+const url = `http://127.0.0.1:${process.env.PORT ?? 4173}`;
+
 module.exports = defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
@@ -10,12 +12,17 @@ module.exports = defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: 'http://127.0.0.1:4173',
+    baseURL: url,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/New_York',
     actionTimeout: 15_000,
     launchOptions,
   },
-  webServer: { command: 'npm run serve', url: 'http://127.0.0.1:4173', reuseExistingServer: !process.env.CI },
+  webServer: {
+    command: `npx serve dist --single --no-clipboard --no-request-logging --listen ${url.replace('http', 'tcp')}`,
+    env: { NO_UPDATE_CHECK: '1' },
+    url,
+    reuseExistingServer: !process.env.CI,
+  },
 });

@@ -19,7 +19,10 @@ test.each([
       '../storage/document',
     ],
   ],
-  ['src/components/Pill.tsx', ['@/state/StoreContext', '../state/StoreContext', './../../src/forms/useSave']],
+  [
+    'src/components/Pill.tsx',
+    ['@/state/StoreContext', '../state/StoreContext', './../../src/editing/useSave'],
+  ],
 ])('the lint rules keep %s in its layer', (file, banned) => {
   expect(refusedIn(file, [...banned, 'decimal.js', '../domain/money'])).toEqual(banned);
 });

@@ -1,3 +1,6 @@
+import * as fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
+
 import { clockAt } from '@/domain/clock';
 import { evaluateChallenge } from '@/engine';
 import { UnreadableError } from '@/storage/document';
@@ -12,8 +15,6 @@ import {
   records,
   START,
 } from '@tests/support/builders';
-import * as fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 
 import { packBackup, unpackBackup } from './backupFile';
 

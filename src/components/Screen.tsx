@@ -8,9 +8,9 @@ import { colours, space } from '@/theme';
 
 import { IconButton } from './Button';
 import { Figure } from './Figure';
+import { TAB_BAR_CLEARANCE } from './FloatingTabs';
 import { KeyboardStickyView } from './keyboard';
 import { Column, Row } from './layout';
-import { TAB_BAR_CLEARANCE } from './FloatingTabs';
 import { Caption, Text } from './Text';
 
 /** A `tab` has no way back; a `page` goes back; a `sheet` closes. */

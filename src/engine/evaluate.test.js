@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { addDays } from '@/domain/dates';
 import { Decimal } from '@/domain/money';
 import cases from '@tests/fixtures/engine.json';
@@ -5,7 +7,6 @@ import realAccountCases from '@tests/fixtures/real-account.json';
 import { anyCheckpoints, anyEntries, anyPatchyEntries, anyPlan, SEEDED } from '@tests/support/arbitraries';
 import { checkpoint, entries, entry, plan, START } from '@tests/support/builders';
 import { literalStanding } from '@tests/support/literalRules';
-import * as fc from 'fast-check';
 
 import { evaluateChallenge } from '.';
 

@@ -1,6 +1,7 @@
+import * as fc from 'fast-check';
+
 import cases from '@tests/fixtures/trading-day.json';
 import { SEEDED } from '@tests/support/arbitraries';
-import * as fc from 'fast-check';
 
 import { nextRollover, tradingDate } from '.';
 

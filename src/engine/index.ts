@@ -11,5 +11,5 @@ export {
   lowMisfit,
   misfitsIn,
   peakMisfit,
-  unlikelyRules,
 } from './plausibility';
+export * from './unlikelyRules';

@@ -1,6 +1,6 @@
 import type { Challenge } from '@/domain/records';
+import { attemptNumberOf } from '@/policy/attempts';
 import { findFirm, findPlan, hasPhases, type PresetPlan } from '@/presets';
-import { attemptNumberOf } from '@/state/selectors';
 
 import { type Money, moneyIn } from './money';
 

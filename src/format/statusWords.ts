@@ -1,6 +1,6 @@
 import type { Clock } from '@/domain/clock';
 import type { Hit } from '@/engine';
-import type { Concern, Status } from '@/state/status';
+import type { Concern, Status } from '@/policy/status';
 
 import { dayName } from './dates';
 import type { Money } from './money';

@@ -3,17 +3,16 @@ import { challenge, checkpoint, entries, entry, ledgerItem, records } from '@tes
 import {
   confirmIdle,
   inOrder,
-  putChallengeAndCost,
   putCheckpoint,
   putEntry,
   putLedgerItem,
   removeChallenge,
   removeCheckpoint,
   removeEntry,
-  removeLedgerItem,
   restoreFrom,
   setStatus,
 } from './changes';
+import { putChallengeAndCost } from './cost';
 
 const BASE = records({
   challenges: [challenge()],
@@ -68,21 +67,6 @@ test('archiving remembers the outcome, and reopening forgets it', () => {
   const archived = inOrder(setStatus('a', 'passed'), setStatus('a', 'archived'))(BASE);
   expect(archived.challenges[0]).toMatchObject({ status: 'archived', outcome: 'passed' });
   expect(setStatus('a', 'active')(archived).challenges[0]).toMatchObject({ status: 'active', outcome: null });
-});
-
-test('the cost is one linked item, whose date follows the start', () => {
-  const save = (amount, id, fields) => (data) =>
-    putChallengeAndCost({ ...data.challenges[0], ...fields }, amount && { id, type: 'fee', amount })(data);
-  const feed = ledgerItem({ amount: '85', note: 'Data feed' });
-  const twice = inOrder(
-    putLedgerItem(feed),
-    save('49', 'first'),
-    save('59', 'second', { startDate: '2027-01-02' }),
-  )(BASE);
-  expect(twice.ledger).toEqual([feed, ledgerItem({ id: 'first', amount: '59', date: '2027-01-02' })]);
-  for (const removal of [save(null), removeLedgerItem(twice.ledger[1])]) {
-    expect(removal(twice)).toMatchObject({ ledger: [feed], challenges: [{ costItemId: null }] });
-  }
 });
 
 test('deleting a challenge takes its days and costs, and no others', () => {

@@ -1,6 +1,5 @@
 // Every way in which the records change, each a pure function of the latest records.
 import { addDays, laterOf } from '@/domain/dates';
-import { costItemOf } from '@/domain/ledger';
 import {
   type Challenge,
   type Checkpoint,
@@ -127,26 +126,6 @@ export function removeLedgerItem({ id, challengeId }: LedgerItem): Change {
     const rest = { ...records, ledger: records.ledger.filter((item) => item.id !== id) };
     return costItemId === id ? editChallenge(challengeId, { costItemId: null })(rest) : rest;
   });
-}
-
-/** `id` and `type` are for an item that does not exist yet. */
-export type Cost = Pick<LedgerItem, 'id' | 'type' | 'amount'>;
-
-/** Saves a challenge with the one ledger item that is its cost, whose date follows the start date. */
-export function putChallengeAndCost(challenge: Challenge, cost: Cost | null): Change {
-  return (records) => {
-    const { id: challengeId, startDate } = challenge;
-    const before = records.challenges.find(({ id }) => id === challengeId);
-    const old = before && costItemOf(records.ledger, before);
-    const date = old && before.startDate === startDate ? old.date : startDate;
-    const item = cost && { ...cost, challengeId, note: '', ...old, amount: cost.amount, date };
-    // An earlier start brings in sessions that the trader never confirmed as idle.
-    const confirmedTo = before && startDate < before.startDate ? null : challenge.confirmedTo;
-    return inOrder(
-      putChallenge({ ...challenge, confirmedTo, costItemId: item?.id ?? null }),
-      item ? putLedgerItem(item) : old && removeLedgerItem(old),
-    )(records);
-  };
 }
 
 export function changeSettings(settings: Partial<Settings>): Change {

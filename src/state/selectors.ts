@@ -2,7 +2,6 @@ import type { Clock } from '@/domain/clock';
 import { laterOf } from '@/domain/dates';
 import type { Challenge, Checkpoint, DayEntry, Records } from '@/domain/records';
 import { evaluateChallenge, type Standing } from '@/engine';
-import { findPlan } from '@/presets';
 
 import { firmDateOf } from './firmClock';
 import type { Change } from './store';
@@ -94,16 +93,4 @@ export function standingAfter(change: Change, records: Records, id: string, cloc
   const changed = change({ ...records, entries: ownedBy(records.entries, id) });
   const challenge = changed.challenges.find((each) => each.id === id);
   return challenge ? derive(challenge, inputsOf(changed, challenge, clock)).standing : null;
-}
-
-/** Its place among the challenges that would bear the same name, or null when it is the only one. */
-export function attemptNumberOf(challenges: Challenge[], challenge: Challenge): number | null {
-  const alike = challenges.filter(
-    ({ nickname, firmName, rules, planId }) =>
-      nickname === challenge.nickname &&
-      firmName === challenge.firmName &&
-      rules.accountSize === challenge.rules.accountSize &&
-      (planId === challenge.planId || findPlan(planId)?.phase === findPlan(challenge.planId)?.phase),
-  );
-  return alike.length > 1 ? alike.indexOf(challenge) + 1 : null;
 }

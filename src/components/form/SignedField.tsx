@@ -2,12 +2,10 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { type Sign, statedSign, withoutSign } from '@/format/amount';
+import { type SignChoice, statedSign, withoutSign } from '@/input/amount';
 
 import { ChoiceField, type Option } from './ChoiceField';
 import { AmountField } from './TextField';
-
-export type SignChoice = Sign | 'none';
 
 export const RESULTS: Option<SignChoice>[] = [
   { value: 'profit', label: 'Profit', tone: 'gain' },

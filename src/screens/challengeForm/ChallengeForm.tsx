@@ -8,20 +8,18 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
+import { questionAbout } from '@/editing/cautions';
+import { type Edit, useDraft } from '@/editing/useDraft';
+import { useForm } from '@/editing/useForm';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
-import { useDecimalSign } from '@/forms/decimalSign';
-import { questionAbout } from '@/forms/fieldReader';
-import { type Edit, useDraft } from '@/forms/useDraft';
-import { useForm } from '@/forms/useForm';
+import { useDecimalSign } from '@/input/decimalSign';
+import type { ChallengeResult } from '@/policy/sequels';
 import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
 import { standingAfter } from '@/state/selectors';
-import type { ChallengeResult } from '@/state/sequels';
 import type { Change } from '@/state/store';
 import { useStore } from '@/state/StoreContext';
 
-import type { PlanSelection } from '../plans/selection';
-import type { ChallengeProps } from '../shared/forChallenge';
 import { type ChallengeDraft, currenciesFor, readChallenge } from './challengeDraft';
 import type { Purpose } from './DetailsCard';
 import { FirmStep } from './FirmStep';
@@ -29,6 +27,8 @@ import { customOrigin, type Origin, presetOrigin } from './origin';
 import { PlanStep } from './PlanStep';
 import type { RulesDraft } from './rulesDraft';
 import { RulesStep } from './RulesStep';
+import type { PlanSelection } from '../plans/selection';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 /** Step 2 only looks at a firm: the draft changes once a plan is picked. */
 export type Step = 'firm' | { firm: FirmPreset; selection: PlanSelection } | 'rules';

@@ -6,8 +6,8 @@ import { ChoiceField, optionsOf, YES_OR_NO } from '@/components/form/ChoiceField
 import { AmountField, TextField } from '@/components/form/TextField';
 import { Card, Column, Row } from '@/components/layout';
 import type { Clock } from '@/domain/clock';
+import type { Edit } from '@/editing/useDraft';
 import { dayName } from '@/format/dates';
-import type { Edit } from '@/forms/useDraft';
 
 import { type ChallengeDraft, type ChallengeReading, currenciesFor } from './challengeDraft';
 

@@ -3,16 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import { goBack } from '@/components/Screen';
 import { costItemOf } from '@/domain/ledger';
-import { amountText } from '@/format/amount';
-import { useDecimalSign } from '@/forms/decimalSign';
-import { putChallengeAndCost } from '@/state/changes';
-import type { ChallengeResult } from '@/state/sequels';
+import { amountText } from '@/input/amount';
+import { useDecimalSign } from '@/input/decimalSign';
+import type { ChallengeResult } from '@/policy/sequels';
+import { putChallengeAndCost } from '@/state/cost';
 import type { Change } from '@/state/store';
 import { useStore } from '@/state/StoreContext';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { challengeDraftOf } from './challengeDraft';
 import { ChallengeForm } from './ChallengeForm';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 export function EditChallengeScreen(view: ChallengeProps): ReactNode {
   const { challenge, clock, name } = view;

@@ -5,18 +5,18 @@ import { type ReactNode, useState } from 'react';
 import { hasFreeSlot } from '@/domain/freeLimit';
 import { moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
-import { useDecimalSign } from '@/forms/decimalSign';
+import { useDecimalSign } from '@/input/decimalSign';
+import { createChallenge, replacedBy, type Sequel, sequelOf, templateOf } from '@/policy/sequels';
 import { findFirm, findPlan } from '@/presets';
-import { createChallenge, replacedBy, type Sequel, sequelOf, templateOf } from '@/state/sequels';
 import { useStore } from '@/state/StoreContext';
 import { useClock } from '@/state/useClock';
 
-import { Paywall } from '../paywall/Paywall';
-import { type PlanSelection, selectedPlan } from '../plans/selection';
-import { gaugeHref, openPage } from '../shared/navigation';
 import { type ChallengeDraft, challengeDraftOf } from './challengeDraft';
 import { ChallengeForm, type Step } from './ChallengeForm';
 import { carriedEditsOf, presetOrigin } from './origin';
+import { Paywall } from '../paywall/Paywall';
+import { type PlanSelection, selectedPlan } from '../plans/selection';
+import { gaugeHref, openPage } from '../shared/navigation';
 
 type Params = PlanSelection & { firm?: string; from?: string; sequel?: string };
 type Opening = { draft: ChallengeDraft; step: Step };

@@ -5,9 +5,9 @@ import { ChoiceField, type Option, optionsOf } from '@/components/form/ChoiceFie
 import { AmountField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
 import { canLock, type DrawdownType } from '@/domain/plan';
+import type { Edit } from '@/editing/useDraft';
 import { zoneName } from '@/format/dates';
 import { DRAWDOWN_NAMES } from '@/format/words';
-import type { Edit } from '@/forms/useDraft';
 
 import type { ChosenRule, RuleProblems, RulesDraft, TypedRule } from './rulesDraft';
 

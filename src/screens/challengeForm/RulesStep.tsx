@@ -5,19 +5,19 @@ import { FoldedStep } from '@/components/form/FoldedStep';
 import { TextField } from '@/components/form/TextField';
 import { Card, Divider, Section } from '@/components/layout';
 import type { Clock } from '@/domain/clock';
+import type { Edit } from '@/editing/useDraft';
 import type { Standing } from '@/engine';
 import { moneyIn } from '@/format/money';
 import { planName } from '@/format/names';
-import type { Edit } from '@/forms/useDraft';
 import { findFirm, findPlan, type FirmPreset } from '@/presets';
 
-import { Verification } from '../plans/Verification';
-import type { ChallengeProps } from '../shared/forChallenge';
 import type { ChallengeDraft, ChallengeReading } from './challengeDraft';
 import { DetailsCard, type Purpose } from './DetailsCard';
 import { CarriedNotice, EditOutlook, KeyNumbers, PlanInWords } from './previews';
 import { bind, RuleFields, Typed } from './RuleFields';
 import type { RulesDraft } from './rulesDraft';
+import { Verification } from '../plans/Verification';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 function FirmNotes({ firm, clock }: { firm: FirmPreset; clock: Clock }): ReactNode {
   return (

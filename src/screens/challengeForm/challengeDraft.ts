@@ -2,12 +2,12 @@ import type { Clock } from '@/domain/clock';
 import { earlierOf, laterOf } from '@/domain/dates';
 import { amountField, currencyField, firmNameField, nicknameField } from '@/domain/fields';
 import type { Challenge, Currency } from '@/domain/records';
-import { withoutSign } from '@/format/amount';
 import { moneyIn } from '@/format/money';
-import { createFieldReader, type Problems } from '@/forms/fieldReader';
+import { withoutSign } from '@/input/amount';
+import { createFieldReader, type Problems } from '@/input/fieldReader';
+import type { ChallengeResult } from '@/policy/sequels';
 import { findFirm } from '@/presets';
 import { firmDateOf } from '@/state/firmClock';
-import type { ChallengeResult } from '@/state/sequels';
 
 import { customOrigin, type Origin } from './origin';
 import { readRules, type RuleProblems, type RulesReading } from './rulesDraft';

@@ -2,8 +2,8 @@ import type { Plan } from '@/domain/plan';
 import type { Challenge } from '@/domain/records';
 import type { Money } from '@/format/money';
 import { differingSentences } from '@/format/planSentences';
+import { carriedRules } from '@/policy/carryEdits';
 import { findPlan, type FirmPreset, type PresetPlan } from '@/presets';
-import { carriedRules } from '@/state/carryEdits';
 
 import { readRules, type RulesDraft, rulesDraftOf } from './rulesDraft';
 

@@ -12,9 +12,9 @@ import type { Money } from '@/format/money';
 import { keyFigures } from '@/format/planFigures';
 import { describePlan } from '@/format/planSentences';
 
+import type { CarriedEdits } from './origin';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { Outlook } from '../shared/Outlook';
-import type { CarriedEdits } from './origin';
 
 const MOST_MISFITS = 5;
 const FIGURE_NAMES = { peak: 'The peak', low: 'The low', checkpoint: 'The dashboard match' };

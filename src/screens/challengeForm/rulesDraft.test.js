@@ -1,6 +1,6 @@
 import { moneyIn } from '@/format/money';
+import { carriedRules } from '@/policy/carryEdits';
 import { findPlan, firmPresets, plansOf } from '@/presets';
-import { carriedRules } from '@/state/carryEdits';
 import { plan } from '@tests/support/builders';
 
 import { carriedEditsOf } from './origin';

@@ -2,9 +2,9 @@ import { amountField, timeField } from '@/domain/fields';
 import { Decimal, percentOf } from '@/domain/money';
 import { canLock, type DrawdownType, type Plan, planConflicts, planFields } from '@/domain/plan';
 import { unlikelyRules } from '@/engine';
-import { amountText, tidy } from '@/format/amount';
 import { type Money, percent } from '@/format/money';
-import { createFieldReader, hasPercentSign, type Problems } from '@/forms/fieldReader';
+import { amountText, tidy } from '@/input/amount';
+import { createFieldReader, hasPercentSign, type Problems } from '@/input/fieldReader';
 
 export type ChosenRule =
   'dailyBasis' | 'touchBreaches' | 'dailyAction' | 'consistencyBasis' | 'dailyStart' | 'weekends';

@@ -15,8 +15,8 @@ import { moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
 import { statusInWords } from '@/format/statusWords';
 import { statusName } from '@/format/words';
+import { isPassEarned, statusOf } from '@/policy/status';
 import type { ChallengeView } from '@/state/selectors';
-import { isPassEarned, statusOf } from '@/state/status';
 import { fonts, space, type Tone, tones } from '@/theme';
 
 import { gaugeHref } from '../shared/navigation';

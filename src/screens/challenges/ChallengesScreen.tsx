@@ -7,17 +7,17 @@ import { EmptyState } from '@/components/EmptyState';
 import { FoldHeader } from '@/components/Fold';
 import { Column } from '@/components/layout';
 import { Screen, useContentStyle } from '@/components/Screen';
+import { shelvesOf } from '@/policy/status';
 import { placeholderAds } from '@/services/ads';
 import { viewOf } from '@/state/selectors';
-import { shelvesOf } from '@/state/status';
 import { useStore } from '@/state/StoreContext';
 import { useClock } from '@/state/useClock';
 import { space } from '@/theme';
 
-import { NetRow } from '../shared/NetRow';
 import { AdBox } from './AdBox';
 import { ChallengeCard } from './ChallengeCard';
 import { ReadProblem } from './ReadProblem';
+import { NetRow } from '../shared/NetRow';
 
 const ARCHIVE_HEADER = 'archive';
 

@@ -11,10 +11,11 @@ import { ScrollScreen } from '@/components/Screen';
 import { Caption, Text } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
 import { calendarDate } from '@/format/dates';
-import { searchFirms } from '@/format/firmSearch';
 import { firmFigures } from '@/format/planFigures';
 import { MARKET_NAMES } from '@/format/words';
 import type { FirmPreset } from '@/presets';
+
+import { searchFirms } from './firmSearch';
 
 const FirmCard = memo(function FirmCard({ firm }: { firm: FirmPreset }): ReactNode {
   return (

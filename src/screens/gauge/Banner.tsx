@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { dayName } from '@/format/dates';
 import { hitSentence } from '@/format/statusWords';
 import { LIMIT_NAMES } from '@/format/words';
-import { hasEnded } from '@/state/status';
+import { hasEnded } from '@/policy/status';
 import { colours, space, tones } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';

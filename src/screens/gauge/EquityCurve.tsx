@@ -11,10 +11,10 @@ import { dayName } from '@/format/dates';
 import { counted } from '@/format/words';
 import { fonts, space } from '@/theme';
 
-import type { ChallengeProps } from '../shared/forChallenge';
-import { openPage } from '../shared/navigation';
 import { CurveDrawing, type CurveSymbol, Swatch } from './CurveDrawing';
 import { CHART_HEIGHT, chartOf, layOutCurve, type MarkKind } from './curveLayout';
+import type { ChallengeProps } from '../shared/forChallenge';
+import { openPage } from '../shared/navigation';
 
 const MARK_NAMES: Record<MarkKind, string> = { match: 'Matched', lock: 'Floor locked', breach: 'Breach' };
 

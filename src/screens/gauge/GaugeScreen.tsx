@@ -8,7 +8,6 @@ import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { useStore } from '@/state/StoreContext';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { ActionList } from './ActionList';
 import { Banner } from './Banner';
 import { EquityCurve } from './EquityCurve';
@@ -16,6 +15,7 @@ import { FinalHero, LiveHero } from './Hero';
 import { PassCard } from './PassCard';
 import { useActions } from './useActions';
 import { Workings } from './Workings';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 /** Confirms a payout, which may change no figure here, until the next change. */
 function PayoutNotice({ view: { challenge, money } }: { view: ChallengeProps }): ReactNode {

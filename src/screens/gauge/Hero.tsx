@@ -9,14 +9,14 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { STATUS_WORDS } from '@/format/statusWords';
 import { statusName } from '@/format/words';
-import { isPassEarned, statusOf } from '@/state/status';
+import { isPassEarned, statusOf } from '@/policy/status';
 import { fonts, space, type Tone } from '@/theme';
 
-import type { ChallengeProps } from '../shared/forChallenge';
-import { amountTone, FIGURE_TONES, outcomeTone, STATUS_TONES } from '../shared/tones';
 import { Prompt } from './Prompt';
 import { BufferTile, HeadroomTile, StatTile, Tiles } from './Tiles';
 import { useExplain } from './useExplain';
+import type { ChallengeProps } from '../shared/forChallenge';
+import { amountTone, FIGURE_TONES, outcomeTone, STATUS_TONES } from '../shared/tones';
 
 function Pair({
   label,

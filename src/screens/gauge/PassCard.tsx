@@ -13,8 +13,8 @@ import { dayName } from '@/format/dates';
 import { percent, sharePercent, wholePercent } from '@/format/money';
 import { concernWords } from '@/format/statusWords';
 import { counted, verdictOf } from '@/format/words';
-import { nextFreeSession } from '@/state/sessions';
-import { doubtAboutPass, hasEnded } from '@/state/status';
+import { nextFreeSession } from '@/policy/dayChoice';
+import { doubtAboutPass, hasEnded } from '@/policy/status';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';

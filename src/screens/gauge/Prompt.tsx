@@ -7,12 +7,12 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Appear } from '@/components/motion';
 import { Caption, Text } from '@/components/Text';
+import { useSave } from '@/editing/useSave';
 import { dayOn } from '@/engine';
 import { dayName } from '@/format/dates';
 import { concernWords } from '@/format/statusWords';
-import { useSave } from '@/forms/useSave';
+import { type Concern, idleDaysMatter, isRoutine } from '@/policy/status';
 import { confirmIdle } from '@/state/changes';
-import { type Concern, idleDaysMatter, isRoutine } from '@/state/status';
 import { radii, space, tones } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';

@@ -12,8 +12,8 @@ import type { Explained } from '@/format/explanations';
 import { opensAt } from '@/state/firmClock';
 import { colours, radii, shadows, space, type Tone, tones } from '@/theme';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { useExplain } from './useExplain';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 export function Tiles({ children }: { children: ReactNode }): ReactNode {
   return <Row style={styles.tiles}>{children}</Row>;

@@ -1,8 +1,9 @@
+import * as fc from 'fast-check';
+
 import { evaluateChallenge } from '@/engine';
 import { moneyIn } from '@/format/money';
 import { SEEDED } from '@tests/support/arbitraries';
 import { entries, plan, START } from '@tests/support/builders';
-import * as fc from 'fast-check';
 
 import { CHART_HEIGHT, layOutCurve, thin } from './curveLayout';
 

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import type { IconName } from '@/components/Icon';
 import { hasFreeSlot } from '@/domain/freeLimit';
 import type { Challenge } from '@/domain/records';
+import { challengeDeletion } from '@/editing/deletions';
+import { useAskAndSave } from '@/editing/useSave';
 import { verdictOf } from '@/format/words';
-import { challengeDeletion } from '@/forms/deletions';
-import { useAskAndSave } from '@/forms/useSave';
+import { type Sequel, successionOf } from '@/policy/sequels';
+import { isPassEarned } from '@/policy/status';
 import { setStatus } from '@/state/changes';
 import type { ChallengeView } from '@/state/selectors';
-import { type Sequel, successionOf } from '@/state/sequels';
-import { isPassEarned } from '@/state/status';
 import { useStore } from '@/state/StoreContext';
 import type { Tone } from '@/theme';
 

@@ -9,14 +9,14 @@ import { Notice } from '@/components/Notice';
 import { Screen, useContentStyle } from '@/components/Screen';
 import { SwipeRow } from '@/components/SwipeRow';
 import { Caption } from '@/components/Text';
+import { checkpointDeletion, entryDeletion } from '@/editing/deletions';
+import { useAskAndSave } from '@/editing/useSave';
 import type { Day } from '@/engine';
-import { checkpointDeletion, entryDeletion } from '@/forms/deletions';
-import { useAskAndSave } from '@/forms/useSave';
 import { space } from '@/theme';
 
+import { CheckpointLine, EntryLine } from './DayLine';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
-import { CheckpointLine, EntryLine } from './DayLine';
 
 /** A date's entry, above the checkpoint that was walked before it. */
 const DayRows = memo(function DayRows({ view, day }: { view: ChallengeProps; day: Day }): ReactNode {

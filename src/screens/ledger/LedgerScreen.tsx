@@ -9,10 +9,10 @@ import { SwipeRow } from '@/components/SwipeRow';
 import { Caption, Text } from '@/components/Text';
 import { byDate } from '@/domain/dates';
 import { cashFlowOf } from '@/domain/ledger';
+import { itemDeletion } from '@/editing/deletions';
+import { useAskAndSave } from '@/editing/useSave';
 import { dayName } from '@/format/dates';
 import { LEDGER_NAMES } from '@/format/words';
-import { itemDeletion } from '@/forms/deletions';
-import { useAskAndSave } from '@/forms/useSave';
 import { useStore } from '@/state/StoreContext';
 import { space } from '@/theme';
 

@@ -11,8 +11,8 @@ import { stepSession } from '@/engine';
 import { dayName, weekdayAndTime } from '@/format/dates';
 import { opensAt } from '@/state/firmClock';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import type { DayTarget } from './dayTarget';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 const MOVES = [
   { value: true, label: 'Move it here' },

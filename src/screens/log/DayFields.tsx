@@ -9,17 +9,17 @@ import { AmountField, TextField } from '@/components/form/TextField';
 import { Card, Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import type { Challenge } from '@/domain/records';
-import { amountText } from '@/format/amount';
+import type { Edit } from '@/editing/useDraft';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
-import { useDecimalSign } from '@/forms/decimalSign';
-import type { Edit } from '@/forms/useDraft';
+import { amountText } from '@/input/amount';
+import { useDecimalSign } from '@/input/decimalSign';
 import { findFirm } from '@/presets';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import type { DayDraft } from './dayDraft';
 import type { DayTarget } from './dayTarget';
 import type { DayReading } from './readDay';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 const AMOUNT_KINDS: Option<boolean>[] = [
   { value: true, label: 'Another trade' },

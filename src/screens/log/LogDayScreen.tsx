@@ -10,21 +10,21 @@ import { Notice } from '@/components/Notice';
 import { goBack } from '@/components/Screen';
 import { Caption } from '@/components/Text';
 import type { DayEntry } from '@/domain/records';
+import { entryDeletion } from '@/editing/deletions';
+import { useForm } from '@/editing/useForm';
 import { lastDayThat } from '@/engine';
 import { dayName } from '@/format/dates';
-import { useDecimalSign } from '@/forms/decimalSign';
-import { entryDeletion } from '@/forms/deletions';
-import { useForm } from '@/forms/useForm';
-import { offerReview } from '@/state/reviewPrompt';
-import { nextFreeSession } from '@/state/sessions';
+import { useDecimalSign } from '@/input/decimalSign';
+import { nextFreeSession } from '@/policy/dayChoice';
+import { offerReview } from '@/policy/reviewPrompt';
 import { useStore } from '@/state/StoreContext';
 
-import type { ChallengeProps } from '../shared/forChallenge';
-import { Outlook } from '../shared/Outlook';
 import { DateCard } from './DateCard';
 import { DayFields, MoreFields } from './DayFields';
 import { readDay } from './readDay';
 import { useDaySheet } from './useDaySheet';
+import type { ChallengeProps } from '../shared/forChallenge';
+import { Outlook } from '../shared/Outlook';
 
 interface Turn {
   date: string | undefined;

@@ -1,8 +1,7 @@
-import type { SignChoice } from '@/components/form/SignedField';
 import { nonZero } from '@/domain/money';
 import { openingOn, type Standing } from '@/engine';
-import { amountText } from '@/format/amount';
-import { signOf } from '@/forms/fieldReader';
+import { amountText, type SignChoice } from '@/input/amount';
+import { signOf } from '@/input/fieldReader';
 
 import type { DayTarget } from './dayTarget';
 

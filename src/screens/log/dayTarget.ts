@@ -2,9 +2,9 @@
 import type { Clock } from '@/domain/clock';
 import type { DayEntry } from '@/domain/records';
 import { dayOn, stepSession } from '@/engine';
-import { createFieldReader } from '@/forms/fieldReader';
+import { createFieldReader } from '@/input/fieldReader';
+import { daysToOffer, isCurrentDay } from '@/policy/dayChoice';
 import type { ChallengeView } from '@/state/selectors';
-import { daysToOffer, isCurrentDay } from '@/state/sessions';
 
 export interface Placing {
   /** As the picker holds it. Null until the trader picks one of two days. */

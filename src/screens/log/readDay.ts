@@ -2,18 +2,19 @@ import type { Question } from '@/components/Dialog';
 import { amountField, noteField, signedAmountField } from '@/domain/fields';
 import { Decimal } from '@/domain/money';
 import type { DayEntry, Records } from '@/domain/records';
+import { questionAbout } from '@/editing/cautions';
+import { replacementQuestion } from '@/editing/deletions';
+import type { Proposal } from '@/editing/useSave';
 import { type Day, dayOn, isUnlikelyProfit, lowMisfit, peakMisfit, type Standing } from '@/engine';
 import { dayName } from '@/format/dates';
-import { replacementQuestion } from '@/forms/deletions';
-import { createFieldReader, type FieldReader, type Problems, questionAbout } from '@/forms/fieldReader';
-import type { Proposal } from '@/forms/useSave';
+import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
+import { checkpointsHolding } from '@/policy/matching';
 import { inOrder, putCheckpoint, putEntry } from '@/state/changes';
-import { checkpointsHolding } from '@/state/matching';
 import { standingAfter } from '@/state/selectors';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { type DayDraft, dayDraftOf } from './dayDraft';
 import type { DayTarget } from './dayTarget';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 interface DayContext {
   view: ChallengeProps;

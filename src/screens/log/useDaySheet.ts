@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { signOf } from '@/forms/fieldReader';
-import type { Edit } from '@/forms/useDraft';
+import type { Edit } from '@/editing/useDraft';
+import { signOf } from '@/input/fieldReader';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import type { DayDraft } from './dayDraft';
 import { type DayTarget, openingPlacing, type Placing, targetOf } from './dayTarget';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 interface Held {
   placing: Placing;

@@ -7,15 +7,15 @@ import { OPEN_TRADES, RESULTS_OR_NONE, SignedField } from '@/components/form/Sig
 import { AmountField, DaysField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
 import type { Challenge } from '@/domain/records';
-import { amountText } from '@/format/amount';
 import { dayName } from '@/format/dates';
-import { useDecimalSign } from '@/forms/decimalSign';
-import { signOf } from '@/forms/fieldReader';
+import { amountText } from '@/input/amount';
+import { useDecimalSign } from '@/input/decimalSign';
+import { signOf } from '@/input/fieldReader';
 import { findFirm, findPlan } from '@/presets';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { MatchOutlook } from './MatchOutlook';
 import type { Match } from './useMatch';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 interface MatchFieldsProps {
   view: ChallengeProps;

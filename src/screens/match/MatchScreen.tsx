@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
-import { checkpointDeletion } from '@/forms/deletions';
-import { useForm } from '@/forms/useForm';
+import { checkpointDeletion } from '@/editing/deletions';
+import { useForm } from '@/editing/useForm';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { MatchFields } from './MatchFields';
 import { useMatch } from './useMatch';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 export function MatchScreen(view: ChallengeProps): ReactNode {
   const match = useMatch(view, { editedDate: useLocalSearchParams<{ date?: string }>().date });

@@ -1,11 +1,10 @@
-import type { SignChoice } from '@/components/form/SignedField';
 import { nonZero } from '@/domain/money';
 import type { Checkpoint, DayEntry } from '@/domain/records';
 import { dayOn, includedPnl, openingOn } from '@/engine';
-import { amountText } from '@/format/amount';
-import { signOf } from '@/forms/fieldReader';
+import { amountText, type SignChoice } from '@/input/amount';
+import { signOf } from '@/input/fieldReader';
+import { canBeTraded } from '@/policy/dayChoice';
 import type { ChallengeView } from '@/state/selectors';
-import { canBeTraded } from '@/state/sessions';
 
 export interface MatchDraft {
   balance: string;

@@ -1,8 +1,8 @@
 import type { Question } from '@/components/Dialog';
 import { Decimal } from '@/domain/money';
 import type { Checkpoint } from '@/domain/records';
+import { questionAbout } from '@/editing/cautions';
 import { openingOn, type Standing } from '@/engine';
-import { questionAbout } from '@/forms/fieldReader';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 

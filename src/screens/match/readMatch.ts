@@ -1,18 +1,18 @@
 import { amountField } from '@/domain/fields';
 import { Decimal, nonZero } from '@/domain/money';
 import { type Checkpoint, checkpointSchema, type DayEntry, type Records } from '@/domain/records';
+import { replacementQuestion } from '@/editing/deletions';
+import type { Proposal } from '@/editing/useSave';
 import { floorMisfit, includedPnl, isBalanceTooLow, openingOn, type Standing } from '@/engine';
-import { createFieldReader, type FieldReader, type Problems } from '@/forms/fieldReader';
-import { replacementQuestion } from '@/forms/deletions';
-import type { Proposal } from '@/forms/useSave';
+import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
+import { soleUnknownSession } from '@/policy/matching';
 import { inOrder, putCheckpoint, putEntry } from '@/state/changes';
-import { soleUnknownSession } from '@/state/matching';
 import { standingAfter } from '@/state/selectors';
 import type { Change } from '@/state/store';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { type MatchDraft, matchDraftOf, type MatchTarget } from './matchDraft';
 import { payoutQuestion, roomQuestion } from './matchQuestions';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 export interface MatchContext {
   view: ChallengeProps;

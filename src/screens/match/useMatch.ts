@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { useDecimalSign } from '@/forms/decimalSign';
-import type { Edit } from '@/forms/useDraft';
+import type { Edit } from '@/editing/useDraft';
+import { useDecimalSign } from '@/input/decimalSign';
 import { useStore } from '@/state/StoreContext';
 
-import type { ChallengeProps } from '../shared/forChallenge';
 import { type MatchDraft, type MatchTarget, matchTargetOf } from './matchDraft';
 import { type MatchReading, readMatch } from './readMatch';
+import type { ChallengeProps } from '../shared/forChallenge';
 
 export interface Match extends MatchReading {
   target: MatchTarget;

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { goBack } from '@/components/Screen';
-import { useSave } from '@/forms/useSave';
+import { useSave } from '@/editing/useSave';
 import { setStatus } from '@/state/changes';
 
 import { Paywall } from './Paywall';

@@ -4,7 +4,7 @@ import { use } from 'react';
 
 import { type Question, useAsk } from '@/components/Dialog';
 import { ShieldContext } from '@/components/TapShield';
-import { useBusy } from '@/forms/useBusy';
+import { useBusy } from '@/editing/useBusy';
 import { billing, type PurchaseResult } from '@/services/billing';
 import { changeSettings } from '@/state/changes';
 import { useStore } from '@/state/StoreContext';

@@ -5,8 +5,8 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { AmountField } from '@/components/form/TextField';
 import { amountField } from '@/domain/fields';
 import type { Money } from '@/format/money';
-import { useDecimalSign } from '@/forms/decimalSign';
-import { createFieldReader } from '@/forms/fieldReader';
+import { useDecimalSign } from '@/input/decimalSign';
+import { createFieldReader } from '@/input/fieldReader';
 import type { Programme } from '@/presets';
 
 import type { PlanSelection } from './selection';

@@ -7,9 +7,9 @@ import { Caption } from '@/components/Text';
 import { DISCLAIMER } from '@/format/words';
 import { useStore } from '@/state/StoreContext';
 
-import { useUnlock } from '../paywall/useUnlock';
 import { DataCard } from './DataCard';
 import { ThresholdCard } from './ThresholdCard';
+import { useUnlock } from '../paywall/useUnlock';
 
 export function SettingsScreen(): ReactNode {
   const { unlocked } = useStore().records.settings;

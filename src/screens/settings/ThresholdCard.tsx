@@ -5,9 +5,9 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
 import { warningPctField } from '@/domain/fields';
-import { useDecimalSign } from '@/forms/decimalSign';
-import { createFieldReader, withoutPercentSign } from '@/forms/fieldReader';
-import { useSave } from '@/forms/useSave';
+import { useSave } from '@/editing/useSave';
+import { useDecimalSign } from '@/input/decimalSign';
+import { createFieldReader, withoutPercentSign } from '@/input/fieldReader';
 import { changeSettings } from '@/state/changes';
 import { useStore } from '@/state/StoreContext';
 

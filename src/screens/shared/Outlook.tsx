@@ -9,7 +9,7 @@ import { Caption, Text } from '@/components/Text';
 import type { Standing } from '@/engine';
 import { dayName } from '@/format/dates';
 import { hitSentence, statusInWords } from '@/format/statusWords';
-import { statusOf } from '@/state/status';
+import { statusOf } from '@/policy/status';
 import { fonts, type Tone } from '@/theme';
 
 import type { ChallengeProps } from './forChallenge';

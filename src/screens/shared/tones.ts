@@ -1,6 +1,6 @@
-import { type Challenge, outcomeOf } from '@/domain/records';
 import { Decimal } from '@/domain/money';
-import type { Status } from '@/state/status';
+import { type Challenge, outcomeOf } from '@/domain/records';
+import type { Status } from '@/policy/status';
 import type { Tone } from '@/theme';
 
 export const STATUS_TONES: Record<Status, Tone> = {

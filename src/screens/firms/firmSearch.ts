@@ -1,8 +1,7 @@
 import type { DrawdownType } from '@/domain/plan';
+import { moneyIn } from '@/format/money';
+import { DRAWDOWN_NAMES } from '@/format/words';
 import { type FirmPreset, firmPresets, plansOf, type PresetPlan } from '@/presets';
-
-import { moneyIn } from './money';
-import { DRAWDOWN_NAMES } from './words';
 
 /** A locking floor trails at the end of the day too, until it locks. */
 const ALSO_CALLED: Partial<Record<DrawdownType, string>> = {

@@ -2,10 +2,9 @@ import type { Clock } from '@/domain/clock';
 import { DAY_MS } from '@/domain/dates';
 import type { DayEntry, Records } from '@/domain/records';
 import { askForReview } from '@/services/storeReview';
-
-import { changeSettings } from './changes';
-import { viewOf } from './selectors';
-import type { Store } from './store';
+import { changeSettings } from '@/state/changes';
+import { viewOf } from '@/state/selectors';
+import type { Store } from '@/state/store';
 
 const LEAST_LOGGED_DAYS = 5;
 const QUIET_DAYS = 90;

@@ -3,9 +3,9 @@ import type { Clock } from '@/domain/clock';
 import type { Plan } from '@/domain/plan';
 import type { Challenge, Records } from '@/domain/records';
 import type { Doubt, RiskState, Standing } from '@/engine';
+import { viewOf } from '@/state/selectors';
 
-import { viewOf } from './selectors';
-import { hasJustEnded } from './sessions';
+import { hasJustEnded } from './dayChoice';
 
 /** Counting today. */
 const URGENT_DAYS = 3;

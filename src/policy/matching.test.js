@@ -1,9 +1,9 @@
 import { clockAt } from '@/domain/clock';
+import { inOrder, putCheckpoint, putEntry, removeEntry } from '@/state/changes';
+import { standingAfter } from '@/state/selectors';
 import { challenge, checkpoint, entries, records } from '@tests/support/builders';
 
-import { inOrder, putCheckpoint, putEntry, removeEntry } from './changes';
 import { checkpointsHolding } from './matching';
-import { standingAfter } from './selectors';
 
 const CLOCK = clockAt(new Date('2027-01-08T04:00Z'));
 // Tuesday was matched at −600, and has since lost 250 more: the balance is 49,450.

@@ -1,9 +1,9 @@
 import { clockAt } from '@/domain/clock';
+import { viewOf } from '@/state/selectors';
 import { challenge, entry, records } from '@tests/support/builders';
 import { presetChallenge } from '@tests/support/scenes';
 
-import { viewOf } from './selectors';
-import { daysToOffer, nextFreeSession } from './sessions';
+import { daysToOffer, nextFreeSession } from './dayChoice';
 
 const [TOPSTEP, FTMO, BREAKOUT] = ['topstep-combine-50000-1', 'ftmo-1-step-50000-1', 'breakout-pro-50000-1'];
 const PHONE_ZONES = {

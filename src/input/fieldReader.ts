@@ -1,10 +1,9 @@
 import type * as z from 'zod';
 
-import type { Question } from '@/components/Dialog';
-import type { SignChoice } from '@/components/form/SignedField';
 import { dateField, percentField, signedAmountField } from '@/domain/fields';
 import { Decimal } from '@/domain/money';
-import { parseAmount, type Sign, tidy } from '@/format/amount';
+
+import { parseAmount, type Sign, type SignChoice, tidy } from './amount';
 
 export type Problems<Name extends string> = Partial<Record<Name, string>>;
 
@@ -91,10 +90,4 @@ export function signOf(amount: Decimal | string | null | undefined): Sign | unde
   const value = new Decimal(amount ?? 0);
   if (value.isZero()) return undefined;
   return value.isPositive() ? 'profit' : 'loss';
-}
-
-/** Save is pinned, so a caution may be out of sight when it is tapped. */
-export function questionAbout(cautions: Problems<string>): Question | null {
-  const message = Object.values(cautions).filter(Boolean).join('\n\n');
-  return message ? { title: 'Is this right?', message, yes: 'Save anyway', no: 'Keep editing' } : null;
 }

@@ -2,13 +2,14 @@
 import type { Clock } from '@/domain/clock';
 import { type Challenge, outcomeOf, type Records } from '@/domain/records';
 import { findPlan } from '@/presets';
+import { confirmIdle, editChallenge, inOrder } from '@/state/changes';
+import { type Cost, putChallengeAndCost } from '@/state/cost';
+import { firmDateOf } from '@/state/firmClock';
+import { type ChallengeView, viewOf } from '@/state/selectors';
+import type { Change } from '@/state/store';
 
 import { carriedRules } from './carryEdits';
-import { confirmIdle, type Cost, editChallenge, inOrder, putChallengeAndCost } from './changes';
-import { firmDateOf } from './firmClock';
-import { type ChallengeView, viewOf } from './selectors';
 import { hasEnded } from './status';
-import type { Change } from './store';
 
 /** How each kind leaves the challenge before it: archived with this outcome, or as it is. */
 const ENDINGS = { nextPhase: 'passed', again: 'failed', duplicate: null } as const;

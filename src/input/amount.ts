@@ -2,6 +2,7 @@ import { Decimal } from '@/domain/money';
 
 export type Parsed<Value> = { ok: true; value: Value } | { ok: false; message: string };
 export type Sign = 'profit' | 'loss';
+export type SignChoice = Sign | 'none';
 
 const MINUS = /[-\u2010-\u2015\u2212]/g;
 /** Direction marks and zero-width spaces come along with text copied from a web page. */

@@ -2,9 +2,9 @@
 import { Decimal, ZERO } from '@/domain/money';
 import type { Checkpoint, DayEntry } from '@/domain/records';
 import { includedPnl, openingOn, type Standing } from '@/engine';
+import type { ChallengeView } from '@/state/selectors';
 
-import type { ChallengeView } from './selectors';
-import { canBeTraded } from './sessions';
+import { canBeTraded } from './dayChoice';
 
 /**
  * The checkpoints whose balance may already hold what saving this entry adds, each as it must be for the

@@ -1,10 +1,11 @@
-import { currencyField } from '@/domain/fields';
-import cases from '@tests/fixtures/amounts.json';
-import { dollars, SEEDED } from '@tests/support/arbitraries';
 import * as fc from 'fast-check';
 
+import { currencyField } from '@/domain/fields';
+import { moneyIn } from '@/format/money';
+import cases from '@tests/fixtures/amounts.json';
+import { dollars, SEEDED } from '@tests/support/arbitraries';
+
 import { amountText, parseAmount, statedSign, withoutSign } from './amount';
-import { moneyIn } from './money';
 
 const MORE_CASES = [
   ['$-300', '-300'],

@@ -5,9 +5,8 @@ import type { Plan } from '@/domain/plan';
 import type { Challenge } from '@/domain/records';
 import { dayOn, isSession, stepSession } from '@/engine';
 import { findFirm } from '@/presets';
-
-import { opensAt } from './firmClock';
-import type { ChallengeView } from './selectors';
+import { opensAt } from '@/state/firmClock';
+import type { ChallengeView } from '@/state/selectors';
 
 /** Long enough to sleep through a session's end and log it over breakfast. */
 const JUST_ENDED_MS = 8 * 60 * MINUTE_MS;

@@ -1,0 +1,25 @@
+import { costItemOf } from '@/domain/ledger';
+import type { Challenge, LedgerItem } from '@/domain/records';
+
+import { inOrder, putChallenge, putLedgerItem, removeLedgerItem } from './changes';
+import type { Change } from './store';
+
+/** `id` and `type` are for an item that does not exist yet. */
+export type Cost = Pick<LedgerItem, 'id' | 'type' | 'amount'>;
+
+/** Saves a challenge with the one ledger item that is its cost, whose date follows the start date. */
+export function putChallengeAndCost(challenge: Challenge, cost: Cost | null): Change {
+  return (records) => {
+    const { id: challengeId, startDate } = challenge;
+    const before = records.challenges.find(({ id }) => id === challengeId);
+    const old = before && costItemOf(records.ledger, before);
+    const date = old && before.startDate === startDate ? old.date : startDate;
+    const item = cost && { ...cost, challengeId, note: '', ...old, amount: cost.amount, date };
+    // An earlier start brings in sessions that the trader never confirmed as idle.
+    const confirmedTo = before && startDate < before.startDate ? null : challenge.confirmedTo;
+    return inOrder(
+      putChallenge({ ...challenge, confirmedTo, costItemId: item?.id ?? null }),
+      item ? putLedgerItem(item) : old && removeLedgerItem(old),
+    )(records);
+  };
+}
