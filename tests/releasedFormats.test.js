@@ -23,6 +23,8 @@ describe.each([
   [2, ROOMS_IN_2],
 ])('version %i', (version, expectedRooms) => {
   const { exportedAt, schemaVersion, ...written } = contentOf(version);
+  // What a migration replaces has its own tests below.
+  for (const { rules } of written.challenges) if (!rules.dailyLoss) delete rules.dailyAction;
 
   test('a backup opens whole, with the same figures', async () => {
     const { records } = await open(zipOf(version));
@@ -93,5 +95,39 @@ describe('the migration from version 1', () => {
     while (JSON.stringify(full).length > 1_800_000) days.length -= 100;
     expect(JSON.stringify(full).length).toBeGreaterThan(1_780_000);
     expect((await open(Buffer.from(JSON.stringify(full)))).records.entries).toHaveLength(days.length);
+  });
+});
+
+describe('the migration from version 2', () => {
+  const old = contentOf(2);
+  const rulesAfter = (presetId, rules) => {
+    const challenge = { ...old.challenges[0], presetId, rules: { ...old.challenges[0].rules, ...rules } };
+    return recordsFrom({ ...old, challenges: [challenge], entries: [], checkpoints: [], ledger: [] })
+      .challenges[0].rules;
+  };
+
+  test.each([
+    ['apex', 'result', 'futuresJoined'],
+    ['topstep', 'result', 'futures'],
+    ['ftmo', 'opening', 'none'],
+    ['the5ers', 'reset', 'none'],
+    [null, 'result', 'none'],
+  ])('gives %s its way of counting days', (presetId, dayCounting, holidays) => {
+    expect(rulesAfter(presetId)).toMatchObject({ dayCounting, holidays });
+  });
+
+  test("moves The5%ers' Athens reset to New York, and no other", () => {
+    const [athens, own] = ['00:00', '01:00'].map((time) => ({ time, zone: 'Europe/Athens' }));
+    expect(rulesAfter('the5ers', { rollover: athens }).rollover).toEqual({
+      time: '17:00',
+      zone: 'America/New_York',
+    });
+    expect(rulesAfter('the5ers', { rollover: own }).rollover).toEqual(own);
+    expect(rulesAfter('fundingpips', { rollover: athens }).rollover).toEqual(athens);
+  });
+
+  test('lets a daily limit that is added to a futures plan pause, and leaves one that is there', () => {
+    expect(rulesAfter('apex', { dailyLoss: null, dailyAction: 'breach' }).dailyAction).toBe('pause');
+    expect(rulesAfter('apex', { dailyLoss: '500', dailyAction: 'breach' }).dailyAction).toBe('breach');
   });
 });

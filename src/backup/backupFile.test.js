@@ -25,7 +25,7 @@ const DATA = records({
   checkpoints: [checkpoint({ balance: '51240.5', floor: '49860' })],
   ledger: [ledgerItem()],
 });
-const DOCUMENT = { schemaVersion: 2, exportedAt: NOW.toISOString(), ...DATA };
+const DOCUMENT = { schemaVersion: 3, exportedAt: NOW.toISOString(), ...DATA };
 const TEXT = JSON.stringify(DOCUMENT);
 const BACKUP = packBackup(DATA, clockAt(NOW)).bytes;
 
@@ -182,7 +182,7 @@ test.each([
     zipWith({ checkpoints: [checkpoint({}), checkpoint({ id: 'b' })] }),
     /two dashboard matches/,
   ],
-  ['has a newer schema', zipWith({ schemaVersion: 3 }), /newer version/],
+  ['has a newer schema', zipWith({ schemaVersion: 4 }), /newer version/],
   ['has no date', zipWith({ exportedAt: 'soon' }), /Its date \(soon\)/],
   ['has NaN', withDay({ closedPnl: 'NaN' }), /Logged day 1, result \(NaN\)/],
   ['has an exponent', withDay({ closedPnl: '1e9' }), /result \(1e9\)/],

@@ -15,7 +15,8 @@ export const planFields = {
   maxDrawdown: amountField,
   drawdownType: z.enum(['static', 'eodTrailing', 'intradayTrailing', 'locking'], 'Choose a drawdown type'),
   lockLevel: amountField.nullable(),
-  profitTarget: amountField,
+  /** Null on a funded account, which has nothing to pass. */
+  profitTarget: amountField.nullable(),
   minDays: countField(0, MOST_DAYS),
   consistencyPct: percentField.nullable(),
   touchBreaches: z.boolean().default(false),
@@ -32,6 +33,10 @@ export const planFields = {
   dailyStart: z.enum(['balance', 'equity', 'higher']).default('balance'),
   /** Saturday and Sunday are sessions too. */
   weekends: z.boolean().default(false),
+  /** What makes a trading day: its closed result, opening a position, or its result once the day has reset. */
+  dayCounting: z.enum(['result', 'opening', 'reset']).default('result'),
+  /** Whose closed days are no sessions. On `futuresJoined` a short session shares the next one's daily limit. */
+  holidays: z.enum(['none', 'futures', 'futuresJoined']).default('none'),
 };
 
 const planShape = z.object(planFields);

@@ -35,6 +35,15 @@ export const challengeSchema = z.object({
   costItemId: idField.nullable().default(null),
   /** The phase or the attempt before it. */
   followsId: idField.nullable().default(null),
+  // The rest have no default, which would swell a full store of an earlier version.
+  /** Tells it from challenges of the same name. Once given, it stays. */
+  number: z.int().min(1).optional(),
+  /** It was already being traded when it was added, so its starting balance says nothing. */
+  isJoinedMidway: z.boolean().optional(),
+  /** Null until the trader is asked. */
+  holdsOvernight: z.boolean().nullish(),
+  /** The challenges that its last amount was also logged for. */
+  alsoLogIds: z.array(idField).optional(),
 });
 
 export const entrySchema = z.object({

@@ -1,5 +1,5 @@
 import { addDays, earlierOf, laterOf } from '@/domain/dates';
-import { Decimal, lowerOf } from '@/domain/money';
+import { Decimal, lowerOf, ZERO } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
 
 import { blockersOf } from './blockers';
@@ -58,9 +58,10 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
   const profit = lowerOf(balance, equity).minus(rules.accountSize);
   const { isBestDayUnknown, ...goal } = assessProfit(rules, profit, days, todayPnl);
   const daysTraded = countDaysTraded(rules, days);
+  const hasTarget = !rules.profitTarget.isZero();
   const unmet = {
     breach: breachHit !== null,
-    target: profit.lt(rules.profitTarget),
+    target: !hasTarget || profit.lt(rules.profitTarget),
     days: daysTraded < rules.minDays,
     consistency: goal.consistencyOk === false,
     bestDay: isBestDayUnknown,
@@ -91,9 +92,9 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     ...room,
     breach: breachHit && { date: breachHit.date, rule: breachHit.rule },
     breachHit,
-    targetBalance: rules.accountSize.plus(rules.profitTarget),
+    targetBalance: hasTarget ? rules.accountSize.plus(rules.profitTarget) : null,
     profit,
-    targetProgress: goal.countedProfit.div(rules.profitTarget).clamp(0, 1),
+    targetProgress: hasTarget ? goal.countedProfit.div(rules.profitTarget).clamp(0, 1) : ZERO,
     daysTraded,
     daysNeeded: Math.max(0, rules.minDays - daysTraded),
     ...goal,

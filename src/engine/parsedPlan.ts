@@ -5,6 +5,7 @@ interface Amounts {
   accountSize: Decimal;
   maxDrawdown: Decimal;
   lockLevel: Decimal | null;
+  /** 0 with no target. */
   profitTarget: Decimal;
   /** Money on the fixed basis; otherwise a fraction of the day's base. */
   dailyLoss: Decimal | null;
@@ -23,10 +24,10 @@ export function parsePlan(rules: Plan): ParsedPlan {
     accountSize: new Decimal(rules.accountSize),
     maxDrawdown: new Decimal(rules.maxDrawdown),
     lockLevel: decimalOrNull(rules.lockLevel),
-    profitTarget: new Decimal(rules.profitTarget),
+    profitTarget: new Decimal(rules.profitTarget ?? 0),
     dailyLoss:
       dailyLoss === null || dailyBasis === 'fixed' ? decimalOrNull(dailyLoss) : fractionOf(dailyLoss),
-    consistency: consistencyPct === null ? null : fractionOf(consistencyPct),
+    consistency: consistencyPct && rules.profitTarget ? fractionOf(consistencyPct) : null,
     minDayProfit: decimalOrNull(rules.minDayProfit),
   };
 }

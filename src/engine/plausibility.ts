@@ -50,7 +50,11 @@ export function misfitsIn(
   rules: Plan,
   days: Day[],
 ): { date: string; figure: 'peak' | 'low' | 'checkpoint' }[] {
-  const highestBalance = Decimal.sum(rules.accountSize, Decimal.mul(rules.profitTarget, 2), reachOf(rules));
+  const highestBalance = Decimal.sum(
+    rules.accountSize,
+    Decimal.mul(rules.profitTarget ?? Infinity, 2),
+    reachOf(rules),
+  );
   return days.flatMap((day) => {
     const { balance, floor } = day.checkpoint ?? {};
     const misfits = {
@@ -70,5 +74,7 @@ export function misfitsIn(
 
 /** Such as the balance, typed as the day's result. */
 export function isUnlikelyProfit({ profitTarget, maxDrawdown }: Plan, pnl: string): boolean {
-  return Decimal.max(profitTarget, maxDrawdown).times(2).lt(pnl);
+  return Decimal.max(profitTarget ?? 0, maxDrawdown)
+    .times(2)
+    .lt(pnl);
 }

@@ -136,8 +136,8 @@ export interface Standing {
   /** The same, with the figure and the level that it hit. */
   breachHit: Hit | null;
 
-  /** The account size plus the profit target. */
-  targetBalance: Decimal;
+  /** The account size plus the profit target, or null with no target. */
+  targetBalance: Decimal | null;
   /** The lower of balance and equity, less the account size. */
   profit: Decimal;
   /** The profit, less whatever a `targetCap` rule leaves out. */

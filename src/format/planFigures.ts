@@ -83,7 +83,7 @@ export function keyFigures(plan: Plan, money: Money): PlanFigure[] {
   const { profitTarget, dailyLoss, dailyBasis, maxDrawdown, drawdownType } = plan;
   const daily = dailyLoss && (dailyBasis === 'fixed' ? money.plain(dailyLoss) : percent(dailyLoss));
   return [
-    { label: 'Target', value: money.plain(profitTarget) },
+    { label: 'Target', value: profitTarget ? money.plain(profitTarget) : 'None' },
     { label: 'Daily limit', value: daily ?? 'None' },
     {
       label: 'Drawdown',

@@ -36,6 +36,7 @@ function dailySentence({ dailyLoss, dailyBasis, dailyAction, dailyStart }: Plan,
 }
 
 function targetSentence({ profitTarget, minDays, minDayProfit }: Plan, money: Money): string {
+  if (!profitTarget) return 'There is no profit target.';
   const target = `To pass, make ${money.plain(profitTarget)}`;
   if (minDays === 0) return `${target}. There is no minimum number of days.`;
   const days = `${target} and trade on at least ${counted(minDays, 'day')}.`;

@@ -80,6 +80,8 @@ function rulesFor(firm: FirmSource, terms: Terms, size: string, target: string):
     rollover: terms.rollover,
     dailyStart: firm.dailyStart,
     weekends: firm.weekends,
+    dayCounting: firm.dayCounting,
+    holidays: firm.holidays,
   };
 }
 

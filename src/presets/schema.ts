@@ -49,6 +49,8 @@ export const firmSourceSchema = z.strictObject({
   tradingDayDefinition: text.optional(),
   dailyStart: planFields.dailyStart.unwrap(),
   weekends: z.boolean(),
+  dayCounting: planFields.dayCounting.unwrap(),
+  holidays: planFields.holidays.unwrap(),
   /** Trades may stay open over the reset. */
   allowsOpenTrades: z.boolean(),
   /** What its platforms call a trailing floor. Some show only the distance to it. */

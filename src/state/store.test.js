@@ -102,7 +102,7 @@ test('an unlock that cannot be written outlasts a reload, and goes out with the 
 
 describe.each([
   ['malformed', '{"schemaVersion":1,"chall', /damaged/],
-  ['newer', '{"schemaVersion":3}', /newer version/],
+  ['newer', '{"schemaVersion":4}', /newer version/],
   ['invalid', ONE_CHALLENGE.replace('"50000"', '"NaN"'), /account size/],
 ])('a %s document', (_, text, cause) => {
   test('opens empty with its cause, and is not overwritten unasked', async () => {

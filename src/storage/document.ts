@@ -12,9 +12,9 @@ import {
 } from '@/domain/records';
 
 import { causeOf, plainProblem } from './causes';
-import { fromVersion1 } from './migration';
+import { migrate } from './migration';
 
-const DOCUMENT_VERSION = 2;
+const DOCUMENT_VERSION = 3;
 
 /** Android writes a value over about 2 MB and can then never read it. */
 export const MAX_BYTES = 2_000_000;
@@ -71,7 +71,7 @@ export function recordsFrom(json: unknown): Records {
   const records = checked(recordsSchema, json);
   const problem = integrityProblem(records);
   if (problem) throw new UnreadableError(problem);
-  return version === 1 ? fromVersion1(records) : records;
+  return migrate(records, version);
 }
 
 /** Only a backup has `exportedAt`. */

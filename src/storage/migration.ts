@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { type Challenge, outcomeOf, type Records } from '@/domain/records';
 import { findFirm, findPlan } from '@/presets';
 
@@ -18,8 +20,7 @@ function linkPhases(challenges: Challenge[]): Map<string, string> {
   return follows;
 }
 
-/** Version 2 only adds to version 1, so its schema reads both. This fills in what a default cannot. */
-export function fromVersion1(records: Records): Records {
+function fromVersion1(records: Records): Records {
   const follows = linkPhases(records.challenges);
   const fees = records.ledger.filter(({ type }) => type === 'fee');
   const firstFees = new Map(fees.reverse().map((fee) => [fee.challengeId, fee]));
@@ -36,4 +37,34 @@ export function fromVersion1(records: Records): Records {
     };
   });
   return { ...records, challenges };
+}
+
+/** Release 1.0.0 gave The5%ers this reset, which brings the buffer back early for some weeks of the year. */
+const WRONG_RESET = { firmId: 'the5ers', rollover: { time: '00:00', zone: 'Europe/Athens' } };
+
+function withFirmsCounting(challenge: Challenge): Challenge {
+  const firm = findFirm(challenge.presetId);
+  if (!firm) return challenge;
+  const { rules } = challenge;
+  const isWrongReset = isEqual({ firmId: firm.id, rollover: rules.rollover }, WRONG_RESET);
+  return {
+    ...challenge,
+    rules: {
+      ...rules,
+      dayCounting: firm.dayCounting,
+      holidays: firm.holidays,
+      rollover: (isWrongReset && firm.terms.rollover) || rules.rollover,
+      // With no daily limit it was never the trader's choice, and it applies as soon as one is added.
+      dailyAction: (!rules.dailyLoss && firm.terms.dailyAction) || rules.dailyAction,
+    },
+  };
+}
+
+function fromVersion2(records: Records): Records {
+  return { ...records, challenges: records.challenges.map(withFirmsCounting) };
+}
+
+/** Each version only adds to the one before, so one schema reads them all. This fills in what a default cannot. */
+export function migrate(records: Records, version: number): Records {
+  return [fromVersion1, fromVersion2].slice(version - 1).reduce((older, step) => step(older), records);
 }

@@ -106,7 +106,7 @@ test('a backup goes out through the share sheet and comes back through the file 
   await tap('Restore backup');
   await tap('Replace all data');
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
-  expect(await stored()).toEqual({ schemaVersion: 2, ...data });
+  expect(await stored()).toEqual({ schemaVersion: 3, ...data });
   expect(getDocumentAsync).toHaveBeenLastCalledWith({
     type: '*/*',
     copyToCacheDirectory: Platform.OS === 'ios',

@@ -22,6 +22,8 @@ export const plan = (overrides) => ({
   rollover: null,
   dailyStart: 'balance',
   weekends: false,
+  dayCounting: 'result',
+  holidays: 'none',
   ...overrides,
 });
 

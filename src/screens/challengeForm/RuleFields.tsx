@@ -72,6 +72,22 @@ const CHOSEN: Record<ChosenRule | 'drawdownType', { label: string; options: Opti
       { value: true, label: 'Weekends too' },
     ],
   },
+  dayCounting: {
+    label: 'A trading day counts',
+    options: optionsOf({
+      result: 'By its result',
+      opening: 'If a trade is opened',
+      reset: 'Once it has ended',
+    }),
+  },
+  holidays: {
+    label: 'Holidays',
+    options: optionsOf({
+      none: 'No holidays',
+      futures: 'Futures',
+      futuresJoined: 'Futures, short days joined',
+    }),
+  },
   consistencyBasis: {
     label: 'The best day is measured against',
     options: optionsOf({
@@ -192,6 +208,8 @@ export function RuleFields({ isCustom, ...form }: RuleFieldsProps & { isCustom: 
         <Chosen {...bind(form, 'dailyAction')} />
         <Chosen {...bind(form, 'dailyStart')} />
         <Chosen {...bind(form, 'weekends')} />
+        <Chosen {...bind(form, 'holidays')} />
+        <Chosen {...bind(form, 'dayCounting')} />
         <Chosen {...bind(form, 'consistencyBasis')} />
         <Typed {...bind(form, 'minDayProfit')} />
         <Typed {...bind(form, 'timeLimitDays')} />

@@ -7,7 +7,14 @@ import { amountText, tidy } from '@/input/amount';
 import { createFieldReader, hasPercentSign, type Problems } from '@/input/fieldReader';
 
 export type ChosenRule =
-  'dailyBasis' | 'touchBreaches' | 'dailyAction' | 'consistencyBasis' | 'dailyStart' | 'weekends';
+  | 'dailyBasis'
+  | 'touchBreaches'
+  | 'dailyAction'
+  | 'consistencyBasis'
+  | 'dailyStart'
+  | 'weekends'
+  | 'dayCounting'
+  | 'holidays';
 export type TypedRule = Exclude<keyof Plan, ChosenRule | 'drawdownType'>;
 
 /** A plan as the form holds it. `rollover` is the typed time of day, and a null zone is the phone's midnight. */
@@ -37,6 +44,8 @@ export function rulesDraftOf(plan: Plan | undefined, decimalSign: string): Rules
     consistencyBasis: planFields.consistencyBasis.parse(plan?.consistencyBasis),
     dailyStart: planFields.dailyStart.parse(plan?.dailyStart),
     weekends: planFields.weekends.parse(plan?.weekends),
+    dayCounting: planFields.dayCounting.parse(plan?.dayCounting),
+    holidays: planFields.holidays.parse(plan?.holidays),
     minDayProfit: amount(plan?.minDayProfit),
     timeLimitDays: String(plan?.timeLimitDays ?? ''),
     inactivityDays: String(plan?.inactivityDays ?? ''),
@@ -84,6 +93,8 @@ export function readRules(draft: RulesDraft, decimalSign: string, money: Money):
     consistencyBasis,
     dailyStart,
     weekends,
+    dayCounting,
+    holidays,
     rolloverZone: zone,
   } = draft;
   const accountSize = read.amount('accountSize', amountField, draft.accountSize);
@@ -132,6 +143,8 @@ export function readRules(draft: RulesDraft, decimalSign: string, money: Money):
     rollover: rollover(),
     dailyStart,
     weekends,
+    dayCounting,
+    holidays,
   };
 
   const parts: Partial<Plan> = Object.fromEntries(

@@ -122,7 +122,7 @@ export function CurveDrawing({
         </Fragment>
       ))}
       {points.length > 1 && <Path d={curve.fillPath} fill={`url(#${fade})`} />}
-      <Line {...across(curve.y(target))} {...STROKES.target} />
+      {target !== undefined && <Line {...across(curve.y(target))} {...STROKES.target} />}
       <Path d={curve.floorPath} fill="none" strokeLinejoin="round" {...STROKES.floor} />
       <Path
         d={curve.balancePath}

@@ -60,8 +60,8 @@ export function EquityCurve({
 
   const description =
     `Equity curve over ${counted(days.length, 'logged day')}: the balance goes from ${money.amount(startingBalance)} to ` +
-    `${money.amount(standing.balance)} and the floor from ${money.level(startingFloor)} to ${money.level(standing.floor)}, with the target at ` +
-    `${money.amount(targetBalance)}. Day history lists every day.`;
+    `${money.amount(standing.balance)} and the floor from ${money.level(startingFloor)} to ${money.level(standing.floor)}` +
+    `${targetBalance ? `, with the target at ${money.amount(targetBalance)}` : ''}. Day history lists every day.`;
 
   return (
     <Card gap="xs" style={styles.card}>
@@ -105,7 +105,7 @@ export function EquityCurve({
         <Row>
           <Reading symbol="balance" label="Balance" value={money.amount(read?.balance ?? startingBalance)} />
           <Reading symbol="floor" label="Floor" value={money.level(read?.floor ?? startingFloor)} />
-          <Reading symbol="target" label="Target" value={money.amount(targetBalance)} />
+          {targetBalance && <Reading symbol="target" label="Target" value={money.amount(targetBalance)} />}
         </Row>
       </Column>
     </Card>

@@ -60,7 +60,7 @@ export function GaugeScreen(view: ChallengeProps): ReactNode {
       <PayoutNotice view={view} />
       {challenge.status === 'active' ? <LiveHero view={view} /> : <FinalHero view={view} />}
       <EquityCurve view={view} />
-      <PassCard view={view} />
+      {view.standing.targetBalance && <PassCard view={view} />}
       <Workings view={view} />
       <ActionList actions={others} />
     </ScrollScreen>

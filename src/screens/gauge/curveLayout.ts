@@ -14,7 +14,7 @@ export type MarkKind = 'match' | 'lock' | 'breach';
 export interface Chart {
   /** The start, then each walked date. */
   points: Pick<Day, 'balance' | 'floor'>[];
-  target: number;
+  target: number | undefined;
   marks: { kind: MarkKind; index: number }[];
 }
 
@@ -29,7 +29,7 @@ export function chartOf(standing: Standing): Chart {
   });
   return {
     points: [{ balance: startingBalance, floor: startingFloor }, ...days],
-    target: targetBalance.toNumber(),
+    target: targetBalance?.toNumber(),
     marks,
   };
 }
@@ -81,7 +81,7 @@ export function layOutCurve({ points, target, marks }: Chart, width: number, mon
     floor: points[index]?.floor.toNumber() ?? 0,
   }));
 
-  const levels = [target, ...drawn.flatMap(({ balance, floor }) => [balance, floor])];
+  const levels = [target ?? balances[0] ?? 0, ...drawn.flatMap(({ balance, floor }) => [balance, floor])];
   const [low, high] = [Math.min(...levels), Math.max(...levels)];
   const y = (amount: number): number =>
     MARGIN + ((high - amount) / (high - low)) * (CHART_HEIGHT - 2 * MARGIN);
