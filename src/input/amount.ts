@@ -1,4 +1,5 @@
 import { Decimal } from '@/domain/money';
+import type { Currency } from '@/domain/records';
 
 export type Parsed<Value> = { ok: true; value: Value } | { ok: false; message: string };
 export type Sign = 'profit' | 'loss';
@@ -7,8 +8,19 @@ export type SignChoice = Sign | 'none';
 const MINUS = /[-\u2010-\u2015\u2212]/g;
 /** Direction marks and zero-width spaces come along with text copied from a web page. */
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const MARKS = '(?:US|CA?|AU?)\\$|\\$ ?(?:US|CA|AU)D?|USD[TC]?|EUR|GBP|CZK|CAD|AUD|CHF|Kč|[$€£]';
-const CURRENCY = new RegExp(`^(${MARKS})|(${MARKS})$`, 'i');
+/** How each currency is written. A bare $ is any dollar. */
+const MARKS: Record<Currency, RegExp> = {
+  USD: /US\$|\$ ?USD?|USD[TC]?/,
+  CAD: /CA?\$|\$ ?CAD?|CAD/,
+  AUD: /AU?\$|\$ ?AUD?|AUD/,
+  EUR: /€|EUR/,
+  GBP: /£|GBP/,
+  CZK: /Kč|CZK/,
+  CHF: /CHF/,
+};
+const DOLLARS: Currency[] = ['USD', 'CAD', 'AUD'];
+const ANY_MARK = [...Object.values(MARKS), /\$/].map(({ source }) => source).join('|');
+const CURRENCY = new RegExp(`^(${ANY_MARK})|(${ANY_MARK})$`, 'i');
 /** Arabic-Indic and Persian digits, which normalisation leaves alone. Each run starts at a multiple of 16. */
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Western (1,000,000) or Indian (10,00,000) grouping, with one kind of mark. */
@@ -32,6 +44,13 @@ export function tidy(text: string): string {
 }
 
 const withoutCurrency = (text: string): string => text.replace(CURRENCY, '').trim();
+
+/** The first mark in a text that is of another currency. */
+export function foreignMarkIn(text: string, currency: Currency): string | undefined {
+  const own = new RegExp(`^(${MARKS[currency].source})$`, 'i');
+  const marks = tidy(text).match(new RegExp(ANY_MARK, 'gi'));
+  return marks?.find((mark) => (mark === '$' ? !DOLLARS.includes(currency) : !own.test(mark)));
+}
 
 /** The sign that leads an amount, or the minus that ends one. A plus at the end only begins a sum. */
 export function statedSign(text: string): Sign | null {

@@ -2,8 +2,9 @@ import type * as z from 'zod';
 
 import { dateField, percentField, signedAmountField } from '@/domain/fields';
 import { Decimal } from '@/domain/money';
+import type { Currency } from '@/domain/records';
 
-import { parseAmount, type Sign, type SignChoice, tidy } from './amount';
+import { foreignMarkIn, parseAmount, type Sign, type SignChoice, tidy } from './amount';
 
 export type Problems<Name extends string> = Partial<Record<Name, string>>;
 
@@ -31,8 +32,11 @@ export interface FieldReader<Name extends string> {
   count<Value>(name: Name, field: z.ZodType<Value>, text: string): Value | undefined;
 }
 
-/** Reads a form's text with the same field rules that the store applies. */
-export function createFieldReader<Name extends string>(decimalSign: string): FieldReader<Name> {
+/** Reads a form's text with the same field rules that the store applies. Amounts must be in `currency`, if given. */
+export function createFieldReader<Name extends string>(
+  decimalSign: string,
+  currency?: Currency,
+): FieldReader<Name> {
   const reader: FieldReader<Name> = {
     problems: {},
     hasProblems: () => Object.keys(reader.problems).length > 0,
@@ -46,6 +50,8 @@ export function createFieldReader<Name extends string>(decimalSign: string): Fie
       return problem ? reader.refuse(name, problem.message) : data;
     },
     amount(name, field, text) {
+      const mark = currency && foreignMarkIn(text, currency);
+      if (mark) return reader.refuse(name, `This account is in ${currency}, not ${mark}: convert it first`);
       const parsed = parseAmount(text, decimalSign);
       return parsed.ok ? reader.value(name, field, parsed.value) : reader.refuse(name, parsed.message);
     },
