@@ -49,6 +49,11 @@ export function canLock(drawdownType: DrawdownType | null | undefined): boolean 
   return drawdownType === 'locking' || drawdownType === 'intradayTrailing';
 }
 
+/** Where the floor stands before any trade. It takes a plan as stored or as parsed. */
+export function startingFloorOf(plan: Record<'accountSize' | 'maxDrawdown', Decimal | string>): Decimal {
+  return Decimal.sub(plan.accountSize, plan.maxDrawdown);
+}
+
 /** Rules that span fields. It takes a part of a plan, so that a form can check whatever is valid so far. */
 export function planConflicts(plan: Partial<Plan>): PlanProblems {
   const { accountSize, maxDrawdown, drawdownType, lockLevel, dailyLoss, dailyBasis } = plan;
@@ -59,7 +64,7 @@ export function planConflicts(plan: Partial<Plan>): PlanProblems {
   if (percentProblem) problems.dailyLoss = percentProblem;
 
   if (accountSize && maxDrawdown) {
-    const startingFloor = new Decimal(accountSize).minus(maxDrawdown);
+    const startingFloor = startingFloorOf({ accountSize, maxDrawdown });
     if (startingFloor.lte(0)) problems.maxDrawdown = 'Must be smaller than the account size';
     else if (lockLevel && startingFloor.gte(lockLevel)) {
       problems.lockLevel = 'Must be above the starting floor (account size less max drawdown)';
