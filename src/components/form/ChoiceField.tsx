@@ -1,13 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { feelChoice } from '@/services/haptics';
-import { radii, space, type Tone, tones } from '@/theme';
+import type { Tone } from '@/theme';
 
-import { Touch } from '../Button';
-import { Icon } from '../Icon';
 import { Row } from '../layout';
-import { Text } from '../Text';
+import { Chip } from './Chip';
 import { Field, type FieldProps } from './Field';
 
 export interface Option<Value> {
@@ -45,46 +41,19 @@ export function ChoiceField<Value>({
     <Field {...field}>
       {() => (
         <Row wrap role="radiogroup" aria-label={field.label}>
-          {options.map(({ label, tone = 'accent', ...option }) => {
-            const isChosen = option.value === value;
-            return (
-              <Touch
-                key={label}
-                role="radio"
-                aria-label={label}
-                aria-checked={isChosen}
-                onPress={() => {
-                  feelChoice();
-                  onChoose(option.value);
-                }}
-                style={[
-                  styles.chip,
-                  fills && styles.filling,
-                  { backgroundColor: tones[tone][isChosen ? 'text' : 'wash'] },
-                ]}
-              >
-                {isChosen && fills && <Icon name="check" tone="inverse" size={16} />}
-                <Text variant="label" tone={isChosen ? 'inverse' : tone}>
-                  {label}
-                </Text>
-              </Touch>
-            );
-          })}
+          {options.map((option) => (
+            <Chip
+              key={option.label}
+              role="radio"
+              label={option.label}
+              tone={option.tone}
+              fills={fills}
+              isChosen={option.value === value}
+              onPress={() => onChoose(option.value)}
+            />
+          ))}
         </Row>
       )}
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    maxWidth: '100%',
-    paddingHorizontal: 14,
-    paddingVertical: space.xs,
-    borderRadius: radii.pill,
-  },
-  filling: { flexGrow: 1, minWidth: '28%', paddingHorizontal: space.sm },
-});
