@@ -9,7 +9,8 @@ import { Touch } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Caption } from './Text';
 
-export const TAB_BAR_CLEARANCE = 104;
+/** From the home bar to the top of the tab bar, at its largest text. */
+export const TAB_BAR_CLEARANCE = 80;
 
 interface FloatingTabsProps {
   tabs: { name: string; title: string; icon: IconName }[];

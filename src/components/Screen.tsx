@@ -12,6 +12,7 @@ import { TAB_BAR_CLEARANCE } from './FloatingTabs';
 import { KeyboardStickyView } from './keyboard';
 import { Column, Row } from './layout';
 import { Caption, Text } from './Text';
+import { Toast } from './Toast';
 
 /** A `tab` has no way back; a `page` goes back; a `sheet` closes. */
 type Kind = 'tab' | 'page' | 'sheet';
@@ -63,8 +64,19 @@ function Header({ kind, title, subtitle, action }: Omit<ScreenProps, 'children'>
   );
 }
 
+function useBottomClearance(kind: Kind): number {
+  return useSafeAreaInsets().bottom + (kind === 'tab' ? TAB_BAR_CLEARANCE : 0);
+}
+
 /** The backdrop, the header and the pinned footer. Its child is whatever scrolls between them. */
-export function Screen({ kind = 'page', footer, children, ...header }: ScreenProps): ReactNode {
+export function Screen({
+  kind = 'page',
+  isForm = false,
+  footer,
+  children,
+  ...header
+}: ScreenProps & { isForm?: boolean }): ReactNode {
+  const clearance = useBottomClearance(kind);
   const insets = useSafeAreaInsets();
   // An iOS sheet already starts below the status bar. Android's fills the screen.
   const paddingTop = kind === 'sheet' && Platform.OS === 'ios' ? 0 : insets.top;
@@ -79,6 +91,7 @@ export function Screen({ kind = 'page', footer, children, ...header }: ScreenPro
       <View style={[styles.column, { paddingTop }]}>
         <Header kind={kind} {...header} />
         {children}
+        <Toast isInForm={isForm} clearance={footer ? 0 : clearance} />
         {footer ? (
           <KeyboardStickyView offset={{ opened: insets.bottom }}>
             <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
@@ -91,8 +104,7 @@ export function Screen({ kind = 'page', footer, children, ...header }: ScreenPro
 
 /** The gutters of scrolling content, with room at its end for the home bar and the tab bar. */
 export function useContentStyle(kind: Kind = 'page'): StyleProp<ViewStyle> {
-  const { bottom } = useSafeAreaInsets();
-  return [styles.content, { paddingBottom: bottom + (kind === 'tab' ? TAB_BAR_CLEARANCE : space.xl) }];
+  return [styles.content, { paddingBottom: useBottomClearance(kind) + space.xl }];
 }
 
 export function ScrollScreen({

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Tells a phone's screen reader. A browser's hears `role="alert"` instead, which phones ignore. */
 export function announce(words: string): void {
   AccessibilityInfo.announceForAccessibility(words);
+}
+
+/** A browser cannot tell, and react-native-web always answers yes. */
+export async function hasScreenReader(): Promise<boolean> {
+  return Platform.OS !== 'web' && AccessibilityInfo.isScreenReaderEnabled();
 }
 
 export function useAnnouncement(words: string | null): void {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import { use } from 'react';
 
 import { type Question, useAsk } from '@/components/Dialog';
@@ -6,6 +7,9 @@ import { ShieldContext } from '@/components/TapShield';
 import { feelSaved } from '@/services/haptics';
 import type { Change, SaveOptions, SaveResult } from '@/state/store';
 import { useStore } from '@/state/StoreContext';
+import { undoOf } from '@/state/undo';
+
+import { SetLastSaveContext } from './LastSave';
 
 const REFUSALS: Record<Exclude<SaveResult, 'saved' | 'needsUnlock'>, Question> = {
   writeFailed: {
@@ -18,7 +22,7 @@ const REFUSALS: Record<Exclude<SaveResult, 'saved' | 'needsUnlock'>, Question> =
   invalid: {
     title: 'Not saved',
     message:
-      'A figure is outside what the app can store: amounts are under a billion, with at most 2 decimals. Your earlier data is intact.',
+      'A figure is outside what the app can store: amounts are under a billion, with at most 2 decimals. Or another tab has changed the same record. Your earlier data is intact.',
     yes: 'OK',
   },
   unreadable: {
@@ -50,6 +54,7 @@ export function useSave(): Save {
   const { store } = useStore();
   const ask = useAsk();
   const shieldTaps = use(ShieldContext);
+  const setLastSave = use(SetLastSaveContext);
 
   return async (change, asked) => {
     let options = asked;
@@ -60,6 +65,7 @@ export function useSave(): Save {
       if (result === 'needsUnlock' || !(await ask(REFUSALS[result])) || !REFUSALS[result].no) return false;
       if (result === 'unreadable') options = { ...options, overwriteUnreadable: true };
     }
+    setLastSave(null);
     feelSaved();
     shieldTaps();
     return true;
@@ -70,13 +76,24 @@ export function useSave(): Save {
 export interface Proposal {
   change: Change;
   questions?: (Question | null)[];
+  /** What was done, in one line. Once it is written, the toast says so and offers Undo. */
+  done?: string;
 }
 
 export function useAskAndSave(): (proposal: Proposal) => Promise<boolean> {
   const save = useSave();
   const ask = useAsk();
-  return async ({ change, questions }) => {
+  const setLastSave = use(SetLastSaveContext);
+  const { key: routeKey } = useRoute();
+  return async ({ change, questions, done }) => {
     for (const question of questions ?? []) if (question && !(await ask(question))) return false;
-    return save(change);
+    let undo: Change | undefined;
+    const isSaved = await save((before) => {
+      const after = change(before);
+      undo = undoOf(before, after);
+      return after;
+    });
+    if (isSaved && done && undo) setLastSave({ done, undo, routeKey });
+    return isSaved;
   };
 }

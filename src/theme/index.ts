@@ -8,6 +8,7 @@ export const colours = {
   outline: '#8791A8',
   track: 'rgba(98,112,156,0.18)',
   breach: '#4A1015',
+  toast: '#222A44',
   scrim: 'rgba(34,42,68,0.5)',
   backdrop: ['#F2F4F9', '#E0EDF4', '#F5F7FF'],
 } as const;

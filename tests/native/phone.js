@@ -20,13 +20,15 @@ export const upToDate = (overrides) => challenge({ confirmedTo: '2027-01-11', ..
 const NOW = new Date('2027-01-12T14:00:00Z');
 const PATIENT = { timeout: 10_000 };
 
-export async function launch(initialUrl, data) {
+/** `overrides` puts a test's own screens at some routes. */
+export async function launch(initialUrl, data, overrides = {}) {
   if (data) await AsyncStorage.setItem(DOCUMENT_KEY, documentText(data));
   jest.useFakeTimers({ now: NOW });
-  renderRouter('./app', { initialUrl });
+  renderRouter({ appDir: './app', overrides }, { initialUrl });
   await act(async () => {});
 }
 
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const stored = async () => JSON.parse(await AsyncStorage.getItem(DOCUMENT_KEY));
 export const find = (name, role = 'button') => screen.findByRole(role, { name }, PATIENT);
 const press = (element) => act(async () => void fireEvent.press(element));

@@ -67,7 +67,7 @@ const Frame = memo(function Frame({
   }, [page]);
 
   return (
-    <Screen {...screen}>
+    <Screen isForm {...screen}>
       <KeyboardAwareScrollView ref={scroll} bottomOffset={KEYBOARD_GAP} keyboardShouldPersistTaps="handled">
         <View ref={content} collapsable={false} style={contentStyle}>
           <FormContext value={form}>

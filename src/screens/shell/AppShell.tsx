@@ -7,11 +7,14 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { DialogFrame, DialogProvider, type Question } from '@/components/Dialog';
 import { KeyboardProvider } from '@/components/keyboard';
 import { TapShield } from '@/components/TapShield';
+import { LastSaveProvider } from '@/editing/LastSave';
 import { DISCLAIMER } from '@/format/words';
 import { changeSettings } from '@/state/changes';
 import { StoreProvider, useStore } from '@/state/StoreContext';
 import { colours } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
+
+import { UndoOffer } from './UndoOffer';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -28,8 +31,10 @@ const SHEET: NativeStackNavigationOptions = { presentation: 'modal' };
 
 const FIRST_LAUNCH: Question = { title: 'Before you start', message: DISCLAIMER, yes: 'I understand' };
 
-const withDialogs = ({ children }: { children: ReactNode }): ReactElement => (
-  <DialogProvider>{children}</DialogProvider>
+const withOverlays = ({ children }: { children: ReactNode }): ReactElement => (
+  <DialogProvider>
+    <UndoOffer>{children}</UndoOffer>
+  </DialogProvider>
 );
 
 function Navigator(): ReactNode {
@@ -43,7 +48,7 @@ function Navigator(): ReactNode {
       question={records.settings.disclaimerAcceptedAt ? null : FIRST_LAUNCH}
       onAnswer={() => store.remember(changeSettings({ disclaimerAcceptedAt: new Date().toISOString() }))}
     >
-      <Stack screenOptions={PAGE} screenLayout={withDialogs}>
+      <Stack screenOptions={PAGE} screenLayout={withOverlays}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="challenge/[id]/log" options={SHEET} />
         <Stack.Screen name="challenge/[id]/match" options={SHEET} />
@@ -59,7 +64,9 @@ export function AppShell(): ReactNode {
     <KeyboardProvider preload={false}>
       <StatusBar style="dark" />
       <TapShield>
-        <StoreProvider>{(fontsLoaded || fontError) && <Navigator />}</StoreProvider>
+        <StoreProvider>
+          <LastSaveProvider>{(fontsLoaded || fontError) && <Navigator />}</LastSaveProvider>
+        </StoreProvider>
       </TapShield>
     </KeyboardProvider>
   );
