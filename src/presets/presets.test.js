@@ -1,6 +1,8 @@
 import { planSchema } from '@/domain/plan';
+import { evaluateChallenge } from '@/engine';
 import cases from '@tests/fixtures/engine.json';
 import releasedIds from '@tests/fixtures/released-plan-ids.json';
+import { entries, START } from '@tests/support/builders';
 
 import { findPlan, firmPresets, plansOf } from '.';
 import firms from './firms.json';
@@ -15,20 +17,24 @@ test.each(firms)('$name fits the schema', (firm) => {
 test('each firm has all its plans, each with an id of its own', () => {
   expect(Object.fromEntries(firmPresets.map((firm) => [firm.id, plansOf(firm).length]))).toEqual({
     apex: 16,
-    topstep: 6,
+    topstep: 11,
     myfundedfutures: 20,
     ftmo: 20,
     fundednext: 30,
-    fundingpips: 60,
+    fundingpips: 75,
     the5ers: 49,
     breakout: 17,
     hyrotrader: 26,
   });
-  expect(new Set(plans.map(({ id }) => id)).size).toBe(244);
+  expect(new Set(plans.map(({ id }) => id)).size).toBe(264);
 });
 
 test('every id that a stored challenge may hold still finds its plan', () => {
   expect(releasedIds.filter((id) => !findPlan(id))).toEqual([]);
+});
+
+test('every plan is among the guarded ids', () => {
+  expect(plans.map(({ id }) => id).filter((id) => !releasedIds.includes(id))).toEqual([]);
 });
 
 test('every plan is whole, and one that the form would accept', () => {
@@ -77,6 +83,28 @@ test.each([
   ['ftmo-1-step-12345.67-1', { profitTarget: '1234.57', maxDrawdown: '1234.56', dailyLoss: '370.37' }],
   ['the5ers-high-stakes-new-30000-1', { maxDrawdown: '2400', dailyLoss: '4' }],
   ['myfundedfutures-signature-5000-1', { drawdownType: 'static', lockLevel: null, maxDrawdown: '250' }],
+  [
+    'topstep-static-25000-1',
+    {
+      maxDrawdown: '1000',
+      drawdownType: 'static',
+      dailyLoss: '500',
+      dailyAction: 'pause',
+      timeLimitDays: 90,
+    },
+  ],
+  [
+    'topstep-freedom-250000-1',
+    {
+      profitTarget: '15000',
+      maxDrawdown: '10000',
+      lockLevel: '250000',
+      dailyLoss: '5000',
+      timeLimitDays: 90,
+    },
+  ],
+  ['fundingpips-2-step-standard-10-target-5000-2', { profitTarget: '250', dailyLoss: '5', minDays: 3 }],
+  ['fundingpips-1-step-100000-1', { profitTarget: '10000', maxDrawdown: '6000', dailyLoss: '3', minDays: 3 }],
 ])('%s', (planId, rules) => {
   expect(findPlan(planId).rules).toMatchObject(rules);
 });
@@ -84,4 +112,18 @@ test.each([
 test('only a programme of percentages takes another size', () => {
   const ids = ['topstep-combine-60000-1', 'apex-eod-rithmic-60000-1', 'the5ers-bootcamp-60000-1'];
   expect(ids.filter(findPlan)).toEqual([]);
+});
+
+test.each([
+  ['topstep-static-50000-1', ['1500', '1500'], '0.75', '1000'],
+  ['fundingpips-2-step-standard-10-target-100000-1', ['3000', '3000', '2139'], '0.8139', '1861'],
+])('%s is short of its target where the nearest other plan passes', (planId, days, progress, needed) => {
+  const { blockers, targetProgress, profitNeeded } = evaluateChallenge({
+    rules: findPlan(planId).rules,
+    startDate: START,
+    entries: entries(days),
+    today: entries(days).at(-1).date,
+    warningPct: 25,
+  });
+  expect([blockers, `${targetProgress}`, `${profitNeeded}`]).toEqual([['target'], progress, needed]);
 });

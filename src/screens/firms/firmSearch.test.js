@@ -12,7 +12,7 @@ test.each([
   ['$6,000', ['fundednext']],
   ['Stellar', ['fundednext']],
   ['trailing', ['apex', 'topstep', 'myfundedfutures', 'ftmo']],
-  ['static futures', ['myfundedfutures']],
+  ['static futures', ['topstep', 'myfundedfutures']],
   ['фирма', []],
 ])('a search for "%s"', (query, ids) => {
   expect(searchFirms(query).map(({ id }) => id)).toEqual(ids);
