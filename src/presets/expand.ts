@@ -53,7 +53,7 @@ function amountFor(figure: Terms['maxDrawdown'], size: string, kind: 'limit' | '
 
 function dailyRules(terms: Terms, size: string): Pick<Plan, 'dailyLoss' | 'dailyBasis' | 'dailyAction'> {
   const { dailyLoss, dailyBasis, dailyAction } = terms;
-  if (dailyLoss === null) return { dailyLoss, dailyBasis: 'fixed', dailyAction: 'breach' };
+  if (dailyLoss === null) return { dailyLoss, dailyBasis: 'fixed', dailyAction };
   const limit =
     dailyBasis === 'fixed'
       ? amountFor(dailyLoss, size, 'limit')

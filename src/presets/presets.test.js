@@ -62,7 +62,15 @@ test.each([
   ['breakout-classic-100000-1', 'breakout-daily-limit'],
   ['hyrotrader-one-step-8-5000-1', 'hyrotrader-day-cap'],
 ])('%s has the rules of the worked example %s', (planId, caseId) => {
-  expect(findPlan(planId).rules).toMatchObject(cases.find(({ id }) => id === caseId).rules);
+  const { dailyAction, ...rules } = cases.find(({ id }) => id === caseId).rules;
+  expect(findPlan(planId).rules).toMatchObject(rules.dailyLoss ? { ...rules, dailyAction } : rules);
+});
+
+test('a daily limit only pauses at a futures firm, even one that the trader adds', () => {
+  for (const firm of firmPresets.filter(({ market }) => market === 'futures')) {
+    const actions = [firm.terms, ...plansOf(firm).map(({ rules }) => rules)].map((each) => each.dailyAction);
+    expect(new Set(actions)).toEqual(new Set(['pause']));
+  }
 });
 
 test.each([
