@@ -50,8 +50,41 @@ test('TopStep 50K in plain sentences', () => {
     'To pass, make $3,000 and trade on at least 2 days.',
     'Your best day may be at most 55% of your net profit.',
     'The trading day resets at 17:00 Chicago time.',
+    'A holiday that closes the futures market is not a trading day.',
   ]);
 });
+
+const sentencesAbout = (topic, planId, edits) =>
+  describePlan({ ...findPlan(planId).rules, ...edits }, money).filter((sentence) => topic.test(sentence));
+
+test.each([
+  ['ftmo-2-step-100000-1', ['A day counts only if you open a position on it.']],
+  ['fundednext-stellar-lite-5000-2', ['A day counts only if you open a position on it.']],
+  [
+    'the5ers-high-stakes-new-25000-1',
+    ['A day counts only if it makes $125 or more, and only once it has ended.'],
+  ],
+  ['fundingpips-2-step-flex-95-5000-1', ['A day counts only if it makes $25 or more.']],
+  ['ftmo-1-step-100000-1', []],
+])('%s says which days count, if it counts any', (planId, sentences) => {
+  expect(sentencesAbout(/^A day counts/, planId)).toEqual(sentences);
+});
+
+test.each([
+  ['apex-eod-tradovate-50000-1', 1],
+  ['apex-intraday-tradovate-50000-1', 0],
+  ['topstep-static-50000-1', 0],
+])('%s speaks of a short session only if it shares a daily limit', (planId, count) => {
+  expect(sentencesAbout(/short holiday session/, planId)).toHaveLength(count);
+});
+
+test.each(['topstep-combine-50000-1', 'ftmo-2-step-100000-1', 'the5ers-pro-growth-5000-1'])(
+  '%s with no target says nothing of passing',
+  (planId) => {
+    const passing = /target|pass|at least|minimum|day counts|best day|consistency/;
+    expect(sentencesAbout(passing, planId, { profitTarget: null })).toEqual(['There is no profit target.']);
+  },
+);
 
 test('two presets read the same only when their limits are the same', () => {
   const seen = new Map();

@@ -35,12 +35,13 @@ function dailySentence({ dailyLoss, dailyBasis, dailyAction, dailyStart }: Plan,
   return `Your daily loss limit is ${limit}. Hitting it ${result}.`;
 }
 
-function targetSentence({ profitTarget, minDays, minDayProfit }: Plan, money: Money): string {
-  if (!profitTarget) return 'There is no profit target.';
-  const target = `To pass, make ${money.plain(profitTarget)}`;
-  if (minDays === 0) return `${target}. There is no minimum number of days.`;
-  const days = `${target} and trade on at least ${counted(minDays, 'day')}.`;
-  return minDayProfit ? `${days} A day counts only if it makes ${money.plain(minDayProfit)} or more.` : days;
+function dayCountSentence({ minDayProfit, dayCounting }: Plan, money: Money): string | null {
+  const conditions = [
+    dayCounting === 'opening' && 'if you open a position on it',
+    minDayProfit && `if it makes ${money.plain(minDayProfit)} or more`,
+    dayCounting === 'reset' && 'once it has ended',
+  ].filter(Boolean);
+  return conditions.length > 0 ? `A day counts only ${conditions.join(', and only ')}.` : null;
 }
 
 function consistencySentence({ consistencyPct, consistencyBasis }: Plan): string {
@@ -53,17 +54,30 @@ function consistencySentence({ consistencyPct, consistencyBasis }: Plan): string
   }[consistencyBasis];
 }
 
+function passSentences(plan: Plan, money: Money): (string | null)[] {
+  const { profitTarget, minDays } = plan;
+  if (!profitTarget) return ['There is no profit target.'];
+  const target = `To pass, make ${money.plain(profitTarget)}`;
+  const targetAndDays =
+    minDays === 0
+      ? [`${target}. There is no minimum number of days.`]
+      : [`${target} and trade on at least ${counted(minDays, 'day')}.`, dayCountSentence(plan, money)];
+  return [...targetAndDays, consistencySentence(plan)];
+}
+
 /** Any plan in plain sentences. The directory, the form and the Gauge all use it, so words follow numbers. */
 export function describePlan(plan: Plan, money: Money): string[] {
-  const { touchBreaches, timeLimitDays, inactivityDays, rollover, weekends } = plan;
+  const { dailyLoss, touchBreaches, timeLimitDays, inactivityDays, rollover, weekends, holidays } = plan;
   return [
     floorSentence(plan, money),
     dailySentence(plan, money),
+    dailyLoss &&
+      holidays === 'futuresJoined' &&
+      "A loss on a short holiday session also counts against the next session's daily limit.",
     touchBreaches
       ? 'Landing exactly on a limit counts as hitting it.'
       : 'A limit is hit only when you go past it.',
-    targetSentence(plan, money),
-    consistencySentence(plan),
+    ...passSentences(plan, money),
     timeLimitDays && `You have ${counted(timeLimitDays, 'calendar day')}, and the start date is day 1.`,
     inactivityDays &&
       `The firm may close the account after ${counted(inactivityDays, 'day')} without a trade.`,
@@ -71,6 +85,7 @@ export function describePlan(plan: Plan, money: Money): string[] {
       ? `The trading day resets at ${rollover.time} ${zoneName(rollover.zone)} time.`
       : 'The trading day resets at midnight on your phone.',
     weekends && 'Saturday and Sunday are trading days too.',
+    holidays !== 'none' && 'A holiday that closes the futures market is not a trading day.',
   ].filter((sentence) => typeof sentence === 'string');
 }
 

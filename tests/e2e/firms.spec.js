@@ -1,3 +1,6 @@
+import { addDays } from '@/domain/dates';
+
+import { START } from '../support/builders';
 import { expect, test } from './trader';
 
 const PASS = { verdict: 'Safe to request pass' };
@@ -17,11 +20,14 @@ const JOURNEYS = [
 
 for (const [firm, choices, days, ending] of JOURNEYS) {
   test(`${firm} from creation to a ${ending === PASS ? 'pass' : 'breach'}`, async ({ trader }) => {
-    await trader.launch();
+    const lastDay = addDays(START, days.length - 1);
+    await trader.launch({ now: `${lastDay}T15:00:00Z` });
     await trader.createPreset(firm, choices);
-    await trader.logDays('2027-01-04', days.slice(0, -1));
+    await trader.logDays(START, days.slice(0, -1));
     await trader.seesFigures({ verdict: /^Not yet: (profit target|minimum)|^Not safe: best day/ });
     await trader.log(days.at(-1));
+    // It counts a day only after its reset.
+    if (firm === 'The5%ers') await trader.returnAt(`${lastDay}T22:01:00Z`);
     await trader.seesFigures(ending);
     expect((await trader.stored()).challenges[0].status).toBe('active');
   });
