@@ -1,5 +1,5 @@
+import { withNumbers } from '@/domain/numbering';
 import type { Challenge } from '@/domain/records';
-import { attemptNumberOf } from '@/policy/attempts';
 import { findFirm, findPlan, hasPhases, type PresetPlan } from '@/presets';
 
 import { type Money, moneyIn } from './money';
@@ -25,9 +25,9 @@ export interface ChallengeName {
 export function nameOf(challenges: Challenge[], challenge: Challenge): ChallengeName {
   const { nickname, presetId, firmName, planId, rules, currency } = challenge;
   const plan = findPlan(planId);
-  const attempt = attemptNumberOf(challenges, challenge);
+  const number = challenge.number ?? withNumbers(challenges)[challenges.indexOf(challenge)]?.number;
   const account = `${findFirm(presetId)?.shortName ?? firmName} ${moneyIn(currency).size(rules.accountSize)}`;
-  const title = (nickname || account) + (attempt ? `\u00a0#${attempt}` : '');
+  const title = (nickname || account) + (number ? `\u00a0#${number}` : '');
   return {
     title,
     detail: dotted(nickname && account, plan?.programme, phaseName(plan)),

@@ -1,4 +1,5 @@
 import { costItemOf } from '@/domain/ledger';
+import { numberIfFree, withNumbers } from '@/domain/numbering';
 import type { Challenge, LedgerItem } from '@/domain/records';
 
 import { inOrder, putChallenge, putLedgerItem, removeLedgerItem } from './changes';
@@ -17,8 +18,10 @@ export function putChallengeAndCost(challenge: Challenge, cost: Cost | null): Ch
     const item = cost && { ...cost, challengeId, note: '', ...old, amount: cost.amount, date };
     // An earlier start brings in sessions that the trader never confirmed as idle.
     const confirmedTo = before && startDate < before.startDate ? null : challenge.confirmedTo;
+    const number = numberIfFree(records.challenges, challenge);
     return inOrder(
-      putChallenge({ ...challenge, confirmedTo, costItemId: item?.id ?? null }),
+      putChallenge({ ...challenge, number, confirmedTo, costItemId: item?.id ?? null }),
+      (latest) => ({ ...latest, challenges: withNumbers(latest.challenges) }),
       item ? putLedgerItem(item) : old && removeLedgerItem(old),
     )(records);
   };
