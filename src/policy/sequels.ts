@@ -8,7 +8,7 @@ import { firmDateOf } from '@/state/firmClock';
 import { type ChallengeView, viewOf } from '@/state/selectors';
 import type { Change } from '@/state/store';
 
-import { carriedRules } from './carryEdits';
+import { transferableEdits } from './ruleEdits';
 import { hasEnded } from './status';
 
 /** How each kind leaves the challenge before it: archived with this outcome, or as it is. */
@@ -57,7 +57,7 @@ export function templateOf({ kind, source }: Sequel): Challenge {
   return {
     ...source,
     planId: next.id,
-    rules: { ...next.rules, ...carriedRules(source.rules, preset.rules, next.rules) },
+    rules: { ...next.rules, ...transferableEdits(source.rules, preset.rules, next.rules) },
   };
 }
 

@@ -1,5 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { type ReactNode, useReducer } from 'react';
 
 import { Button } from '@/components/Button';
 import type { Question } from '@/components/Dialog';
@@ -9,29 +8,20 @@ import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
 import { questionAbout } from '@/editing/cautions';
-import { type Edit, useDraft } from '@/editing/useDraft';
 import { useForm } from '@/editing/useForm';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
-import { useDecimalSign } from '@/input/decimalSign';
 import type { ChallengeResult } from '@/policy/sequels';
-import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
 import { standingAfter } from '@/state/selectors';
 import type { Change } from '@/state/store';
 import { useStore } from '@/state/StoreContext';
 
-import { type ChallengeDraft, currenciesFor, readChallenge } from './challengeDraft';
-import type { Purpose } from './DetailsCard';
+import { type ChallengeDraft, readChallenge } from './challengeDraft';
 import { FirmStep } from './FirmStep';
-import { customOrigin, type Origin, presetOrigin } from './origin';
+import { formReducer, type FormState } from './formState';
 import { PlanStep } from './PlanStep';
-import type { RulesDraft } from './rulesDraft';
 import { RulesStep } from './RulesStep';
-import type { PlanSelection } from '../plans/selection';
 import type { ChallengeProps } from '../shared/forChallenge';
-
-/** Step 2 only looks at a firm: the draft changes once a plan is picked. */
-export type Step = 'firm' | { firm: FirmPreset; selection: PlanSelection } | 'rules';
 
 const STARTED_TODAY: Question = {
   title: 'Did it start today?',
@@ -44,75 +34,34 @@ interface ChallengeFormProps {
   id: string;
   title: string;
   subtitle?: string;
-  purpose: Purpose;
-  initial: { draft: ChallengeDraft; step: Step };
+  opening: FormState;
   editing?: ChallengeProps;
   clock: Clock;
   changeFor(result: ChallengeResult): Change;
   onSaved(draft: ChallengeDraft): void;
 }
 
-export function ChallengeForm({
-  id,
-  title,
-  subtitle,
-  purpose,
-  initial,
-  editing,
-  clock,
-  changeFor,
-  onSaved,
-}: ChallengeFormProps): ReactNode {
+export function ChallengeForm(props: ChallengeFormProps): ReactNode {
+  const { id, title, subtitle, opening, editing, clock, changeFor, onSaved } = props;
   const { records } = useStore();
-  const decimalSign = useDecimalSign();
-  const [draft, edit] = useDraft(() => initial.draft);
-  const [step, setStep] = useState(initial.step);
-  // The Custom rules while a preset is picked, and the other way round.
-  const [putAside, setPutAside] = useState<Origin>(() => customOrigin(editing?.challenge, decimalSign));
-  const { refusals, isSaving, submit } = useForm({ ...draft, carried: null });
+  const [state, dispatch] = useReducer(formReducer, opening);
+  const { draft, step } = state;
+  const { refusals, isSaving, submit } = useForm(draft);
 
-  const editRules = useLatestCallback<Edit<RulesDraft>>((changes) =>
-    edit({ rules: { ...draft.rules, ...changes } }),
-  );
-
-  const { presetId, planId, currency } = draft;
-  const money = moneyIn(currency);
-  const reading = readChallenge(draft, clock, decimalSign, editing?.challenge.startDate);
+  const money = moneyIn(draft.currency);
+  const reading = readChallenge(draft, clock, state.decimalSign, editing?.challenge.startDate);
   const change = reading.result && changeFor(reading.result);
   const after = change && standingAfter(change, records, id, clock);
 
-  function adopt(origin: Origin): void {
-    const { firmName, rules, carried } = draft;
-    if (!origin.presetId !== !presetId) setPutAside({ presetId, planId, firmName, rules, carried });
-    edit({ ...origin, currency: currenciesFor(origin.presetId).includes(currency) ? currency : 'USD' });
-    setStep('rules');
-  }
-
-  function pickFirm(firm?: FirmPreset): void {
-    if (firm === findFirm(presetId)) setStep('rules');
-    else if (firm) setStep({ firm, selection: {} });
-    else adopt(putAside);
-  }
-
-  function pickPlan(firm: FirmPreset, plan: PresetPlan): void {
-    adopt(presetOrigin(firm, plan, presetId ? draft : putAside, decimalSign, money));
-  }
-
-  const changeFirm = useCallback(() => setStep('firm'), []);
-  const changePlan = useCallback(() => {
-    const firm = findFirm(presetId);
-    if (firm) setStep({ firm, selection: { programme: findPlan(planId)?.programme } });
-  }, [presetId, planId]);
-
-  const save = useLatestCallback(() => {
+  function save(): void {
     const mayBeOlder = draft.isTrading && draft.startDate === null;
-    const areRulesNew = !editing || draft.rules !== initial.draft.rules;
+    const areRulesNew = !editing || draft.rules !== opening.draft.rules;
     const questions = [
       mayBeOlder ? STARTED_TODAY : null,
       areRulesNew ? questionAbout(reading.cautions) : null,
     ];
     void submit(change && { change, questions }, () => onSaved(draft));
-  });
+  }
 
   const newBreach = editing && !editing.standing.breach && after?.breach;
   return (
@@ -122,9 +71,9 @@ export function ChallengeForm({
       refusals={refusals}
       isSaving={isSaving}
       symbol={money.symbol}
-      page={typeof step === 'string' ? step : 'plan'}
+      page={step.name}
       footer={
-        step === 'rules' && (
+        step.name === 'rules' && (
           <>
             {newBreach && (
               <Notice
@@ -139,32 +88,32 @@ export function ChallengeForm({
         )
       }
     >
-      {step === 'firm' && <FirmStep onPick={pickFirm} />}
-      {typeof step === 'object' && (
+      {step.name === 'firm' && <FirmStep dispatch={dispatch} />}
+      {step.name === 'plan' && (
         <>
           <Card>
-            <FoldedStep name="Firm" choice={step.firm.name} onChange={changeFirm} />
+            <FoldedStep
+              name="Firm"
+              choice={step.firm.name}
+              onChange={() => dispatch({ type: 'changeFirm' })}
+            />
           </Card>
           <PlanStep
             firm={step.firm}
             money={money}
             initial={step.selection}
-            onPick={(plan) => pickPlan(step.firm, plan)}
+            onPick={(plan) => dispatch({ type: 'pickPlan', firm: step.firm, plan })}
           />
         </>
       )}
-      {step === 'rules' && (
+      {step.name === 'rules' && (
         <RulesStep
-          purpose={purpose}
-          draft={draft}
+          state={state}
           reading={reading}
           after={after}
           editing={editing}
           clock={clock}
-          edit={edit}
-          editRules={editRules}
-          onChangeFirm={changeFirm}
-          onChangePlan={changePlan}
+          dispatch={dispatch}
         />
       )}
     </FormScreen>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CalendarField } from '@/components/form/CalendarField';
@@ -6,22 +6,16 @@ import { ChoiceField, optionsOf, YES_OR_NO } from '@/components/form/ChoiceField
 import { AmountField, TextField } from '@/components/form/TextField';
 import { Card, Column, Row } from '@/components/layout';
 import type { Clock } from '@/domain/clock';
-import type { Edit } from '@/editing/useDraft';
 import { dayName } from '@/format/dates';
 
 import { type ChallengeDraft, type ChallengeReading, currenciesFor } from './challengeDraft';
-
-export type Purpose = 'new' | 'again' | 'edit';
+import type { FormDispatch, FormState } from './formState';
 
 const COST_TYPES = optionsOf({ reset: 'A reset', fee: 'A new fee' });
 
-type CurrencyFieldProps = Pick<ChallengeDraft, 'presetId' | 'currency'> & { onEdit: Edit<ChallengeDraft> };
+type CurrencyFieldProps = Pick<ChallengeDraft, 'presetId' | 'currency'> & { dispatch: FormDispatch };
 
-const CurrencyField = memo(function CurrencyField({
-  presetId,
-  currency,
-  onEdit,
-}: CurrencyFieldProps): ReactNode {
+function CurrencyField({ presetId, currency, dispatch }: CurrencyFieldProps): ReactNode {
   const options = currenciesFor(presetId).map((code) => ({ value: code, label: code }));
   if (options.length === 1) return null;
   return (
@@ -29,29 +23,23 @@ const CurrencyField = memo(function CurrencyField({
       label="Currency"
       options={options}
       value={currency}
-      onChoose={(chosen) => onEdit({ currency: chosen })}
+      onChoose={(chosen) => dispatch({ type: 'editDetails', changes: { currency: chosen } })}
     />
   );
-});
+}
 
 interface DetailsCardProps {
-  purpose: Purpose;
-  draft: ChallengeDraft;
+  state: FormState;
   reading: ChallengeReading;
   lastDay: string | null | undefined;
   clock: Clock;
-  onEdit: Edit<ChallengeDraft>;
+  dispatch: FormDispatch;
 }
 
-export function DetailsCard({
-  purpose,
-  draft,
-  reading,
-  lastDay,
-  clock,
-  onEdit,
-}: DetailsCardProps): ReactNode {
+export function DetailsCard({ state, reading, lastDay, clock, dispatch }: DetailsCardProps): ReactNode {
+  const { purpose, draft } = state;
   const { problems, startText, latestStart, parts } = reading;
+  const onEdit = (changes: Partial<ChallengeDraft>): void => dispatch({ type: 'editDetails', changes });
   return (
     <Card>
       <CalendarField
@@ -101,7 +89,7 @@ export function DetailsCard({
           onChoose={(isTrading) => onEdit({ isTrading })}
         />
       )}
-      <CurrencyField presetId={draft.presetId} currency={draft.currency} onEdit={onEdit} />
+      <CurrencyField presetId={draft.presetId} currency={draft.currency} dispatch={dispatch} />
     </Card>
   );
 }

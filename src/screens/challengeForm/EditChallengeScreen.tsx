@@ -2,16 +2,14 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
 import { goBack } from '@/components/Screen';
-import { costItemOf } from '@/domain/ledger';
-import { amountText } from '@/input/amount';
 import { useDecimalSign } from '@/input/decimalSign';
 import type { ChallengeResult } from '@/policy/sequels';
 import { putChallengeAndCost } from '@/state/cost';
 import type { Change } from '@/state/store';
 import { useStore } from '@/state/StoreContext';
 
-import { challengeDraftOf } from './challengeDraft';
 import { ChallengeForm } from './ChallengeForm';
+import { openEdit } from './openings';
 import type { ChallengeProps } from '../shared/forChallenge';
 
 export function EditChallengeScreen(view: ChallengeProps): ReactNode {
@@ -19,11 +17,7 @@ export function EditChallengeScreen(view: ChallengeProps): ReactNode {
   const { ledger } = useStore().records;
   const decimalSign = useDecimalSign();
   const [costId] = useState(() => randomUUID());
-  const [draft] = useState(() => ({
-    ...challengeDraftOf(challenge, decimalSign),
-    startDate: challenge.startDate,
-    cost: amountText(costItemOf(ledger, challenge)?.amount, decimalSign),
-  }));
+  const [opening] = useState(() => openEdit(challenge, ledger, decimalSign));
 
   function changeFor({ details, cost }: ChallengeResult): Change {
     return putChallengeAndCost({ ...challenge, ...details }, cost && { ...cost, id: costId });
@@ -34,8 +28,7 @@ export function EditChallengeScreen(view: ChallengeProps): ReactNode {
       id={challenge.id}
       title="Edit rules"
       subtitle={name.whole}
-      purpose="edit"
-      initial={{ draft, step: 'rules' }}
+      opening={opening}
       editing={view}
       clock={clock}
       changeFor={changeFor}

@@ -4,10 +4,11 @@ import { ActionRow } from '@/components/ActionRow';
 import { Card, Section } from '@/components/layout';
 import { FirmTile } from '@/components/Tile';
 import { MARKET_NAMES } from '@/format/words';
-import { type FirmPreset, firmPresets } from '@/presets';
+import { firmPresets } from '@/presets';
 
-/** `onPick` gets no firm for Custom. */
-export function FirmStep({ onPick }: { onPick(firm?: FirmPreset): void }): ReactNode {
+import type { FormDispatch } from './formState';
+
+export function FirmStep({ dispatch }: { dispatch: FormDispatch }): ReactNode {
   return (
     <Section title="1. Pick your firm">
       <Card>
@@ -17,10 +18,15 @@ export function FirmStep({ onPick }: { onPick(firm?: FirmPreset): void }): React
             label={firm.name}
             detail={MARKET_NAMES[firm.market]}
             icon={<FirmTile name={firm.name} />}
-            onPress={() => onPick(firm)}
+            onPress={() => dispatch({ type: 'pickFirm', firm })}
           />
         ))}
-        <ActionRow label="Custom" detail="Any other firm or rules" icon="sliders" onPress={() => onPick()} />
+        <ActionRow
+          label="Custom"
+          detail="Any other firm or rules"
+          icon="sliders"
+          onPress={() => dispatch({ type: 'pickCustom' })}
+        />
       </Card>
     </Section>
   );

@@ -1,21 +1,18 @@
-import { type ComponentProps, memo, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { Fold } from '@/components/Fold';
 import { ChoiceField, type Option, optionsOf } from '@/components/form/ChoiceField';
 import { AmountField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
 import { canLock, type DrawdownType } from '@/domain/plan';
-import type { Edit } from '@/editing/useDraft';
 import { zoneName } from '@/format/dates';
 import { DRAWDOWN_NAMES } from '@/format/words';
 
-import type { ChosenRule, RuleProblems, RulesDraft, TypedRule } from './rulesDraft';
+import type { FormDispatch } from './formState';
+import type { ChosenRule, RulesDraft, RulesReading, TypedRule } from './rulesDraft';
 
-export interface RuleFieldsProps {
-  rules: RulesDraft;
-  problems: RuleProblems;
-  cautions: RuleProblems;
-  onEdit: Edit<RulesDraft>;
+interface FormProps {
+  form: { rules: RulesDraft; reading: RulesReading; dispatch: FormDispatch };
 }
 
 const NONE = { placeholder: 'None' };
@@ -115,66 +112,69 @@ const ZONES = [
   'Asia/Dubai',
 ];
 
-interface RuleProps<Rule extends keyof RulesDraft> extends Pick<RuleFieldsProps, 'onEdit'> {
+interface RuleProps<Rule> extends FormProps {
   rule: Rule;
-  value: RulesDraft[Rule];
-  problem?: string;
-  caution?: string;
   hint?: string;
 }
 
-/** The props that tie a field to one rule. They are plain values, so a keystroke draws only its own field. */
-export function bind<Rule extends keyof RulesDraft>(form: RuleFieldsProps, rule: Rule): RuleProps<Rule> {
-  return {
-    rule,
-    value: form.rules[rule],
-    problem: form.problems[rule],
-    caution: form.cautions[rule],
-    onEdit: form.onEdit,
-  };
-}
-
-export const Typed = memo(function Typed({
+/** It hands its field plain values, so a keystroke draws no field but its own. */
+export function Typed({
   rule,
-  onEdit,
-  ...field
+  form,
+  unit,
+  placeholder,
 }: RuleProps<TypedRule> & { unit?: string; placeholder?: string }): ReactNode {
-  return <AmountField {...TYPED[rule]} {...field} onChangeText={(text) => onEdit({ [rule]: text })} />;
-});
-
-const Chosen = memo(function Chosen({ rule, onEdit, ...field }: RuleProps<keyof typeof CHOSEN>): ReactNode {
-  return <ChoiceField {...CHOSEN[rule]} {...field} onChoose={(value) => onEdit({ [rule]: value })} />;
-});
-
-const ZoneField = memo(function ZoneField({ value, problem, onEdit }: RuleProps<'rolloverZone'>): ReactNode {
-  const zones = [...new Set([...ZONES, value ?? 'UTC'])].map((zone) => ({
-    value: zone,
-    label: zoneName(zone),
-  }));
+  const { rules, reading, dispatch } = form;
+  const field = TYPED[rule];
   return (
-    <ChoiceField
-      label="The firm's day resets on the clock of"
-      hint={value === undefined ? 'Futures firms usually reset at 18:00 New York.' : undefined}
-      options={[...zones, { value: null, label: 'This phone, at midnight' }]}
-      value={value}
-      problem={problem}
-      onChoose={(rolloverZone) => onEdit({ rolloverZone })}
+    <AmountField
+      {...field}
+      unit={unit ?? field.unit}
+      placeholder={placeholder ?? field.placeholder}
+      value={rules[rule]}
+      problem={reading.problems[rule]}
+      caution={reading.cautions[rule]}
+      onChangeText={(text) => dispatch({ type: 'editRules', changes: { [rule]: text } })}
     />
   );
-});
+}
 
-function ResetFields(form: RuleFieldsProps): ReactNode {
+function Chosen({ rule, form, hint }: RuleProps<keyof typeof CHOSEN>): ReactNode {
+  const { rules, reading, dispatch } = form;
+  return (
+    <ChoiceField
+      {...CHOSEN[rule]}
+      hint={hint}
+      value={rules[rule]}
+      problem={reading.problems[rule]}
+      onChoose={(value) => dispatch({ type: 'editRules', changes: { [rule]: value } })}
+    />
+  );
+}
+
+function ResetFields({ form }: FormProps): ReactNode {
+  const { rules, reading, dispatch } = form;
+  const chosen = rules.rolloverZone;
+  const zones = [...new Set([...ZONES, chosen ?? 'UTC'])].map((value) => ({ value, label: zoneName(value) }));
   return (
     <>
-      <ZoneField {...bind(form, 'rolloverZone')} />
-      {form.rules.rolloverZone ? <Typed {...bind(form, 'rollover')} /> : null}
+      <ChoiceField
+        label="The firm's day resets on the clock of"
+        hint={chosen === undefined ? 'Futures firms usually reset at 18:00 New York.' : undefined}
+        options={[...zones, { value: null, label: 'This phone, at midnight' }]}
+        value={chosen}
+        problem={reading.problems.rolloverZone}
+        onChoose={(rolloverZone) => dispatch({ type: 'editRules', changes: { rolloverZone } })}
+      />
+      {chosen ? <Typed rule="rollover" form={form} /> : null}
     </>
   );
 }
 
 /** A preset knows when its day resets. Custom rules must say, so there the question is in plain view. */
-export function RuleFields({ isCustom, ...form }: RuleFieldsProps & { isCustom: boolean }): ReactNode {
-  const { rules, problems } = form;
+export function RuleFields({ isCustom, form }: FormProps & { isCustom: boolean }): ReactNode {
+  const { rules } = form;
+  const { problems } = form.reading;
   const { drawdownType } = rules;
   const foldedProblem =
     problems.minDayProfit ??
@@ -184,37 +184,38 @@ export function RuleFields({ isCustom, ...form }: RuleFieldsProps & { isCustom: 
   return (
     <>
       <Card gap="lg">
-        <Typed {...bind(form, 'maxDrawdown')} />
-        <Chosen {...bind(form, 'drawdownType')} hint={drawdownType && DRAWDOWN_HINTS[drawdownType]} />
+        <Typed rule="maxDrawdown" form={form} />
+        <Chosen rule="drawdownType" form={form} hint={drawdownType && DRAWDOWN_HINTS[drawdownType]} />
         {canLock(drawdownType) && (
           <Typed
-            {...bind(form, 'lockLevel')}
+            rule="lockLevel"
+            form={form}
             placeholder={drawdownType === 'locking' ? undefined : 'Never stops'}
           />
         )}
       </Card>
       <Card gap="lg">
-        <Typed {...bind(form, 'dailyLoss')} unit={rules.dailyBasis === 'fixed' ? undefined : '%'} />
-        <Chosen {...bind(form, 'dailyBasis')} />
-        {isCustom && <ResetFields {...form} />}
+        <Typed rule="dailyLoss" form={form} unit={rules.dailyBasis === 'fixed' ? undefined : '%'} />
+        <Chosen rule="dailyBasis" form={form} />
+        {isCustom && <ResetFields form={form} />}
       </Card>
       <Card gap="lg">
-        <Typed {...bind(form, 'profitTarget')} />
-        <Typed {...bind(form, 'minDays')} />
-        <Typed {...bind(form, 'consistencyPct')} />
+        <Typed rule="profitTarget" form={form} />
+        <Typed rule="minDays" form={form} />
+        <Typed rule="consistencyPct" form={form} />
       </Card>
       <Fold title="More rules" mustShow={Boolean(foldedProblem)}>
-        <Chosen {...bind(form, 'touchBreaches')} hint="At most firms it counts as a hit." />
-        <Chosen {...bind(form, 'dailyAction')} />
-        <Chosen {...bind(form, 'dailyStart')} />
-        <Chosen {...bind(form, 'weekends')} />
-        <Chosen {...bind(form, 'holidays')} />
-        <Chosen {...bind(form, 'dayCounting')} />
-        <Chosen {...bind(form, 'consistencyBasis')} />
-        <Typed {...bind(form, 'minDayProfit')} />
-        <Typed {...bind(form, 'timeLimitDays')} />
-        <Typed {...bind(form, 'inactivityDays')} />
-        {!isCustom && <ResetFields {...form} />}
+        <Chosen rule="touchBreaches" form={form} hint="At most firms it counts as a hit." />
+        <Chosen rule="dailyAction" form={form} />
+        <Chosen rule="dailyStart" form={form} />
+        <Chosen rule="weekends" form={form} />
+        <Chosen rule="holidays" form={form} />
+        <Chosen rule="dayCounting" form={form} />
+        <Chosen rule="consistencyBasis" form={form} />
+        <Typed rule="minDayProfit" form={form} />
+        <Typed rule="timeLimitDays" form={form} />
+        <Typed rule="inactivityDays" form={form} />
+        {!isCustom && <ResetFields form={form} />}
       </Fold>
     </>
   );

@@ -5,17 +5,16 @@ import { FoldedStep } from '@/components/form/FoldedStep';
 import { TextField } from '@/components/form/TextField';
 import { Card, Divider, Section } from '@/components/layout';
 import type { Clock } from '@/domain/clock';
-import type { Edit } from '@/editing/useDraft';
 import type { Standing } from '@/engine';
 import { moneyIn } from '@/format/money';
 import { planName } from '@/format/names';
 import { findFirm, findPlan, type FirmPreset } from '@/presets';
 
-import type { ChallengeDraft, ChallengeReading } from './challengeDraft';
-import { DetailsCard, type Purpose } from './DetailsCard';
-import { CarriedNotice, EditOutlook, KeyNumbers, PlanInWords } from './previews';
-import { bind, RuleFields, Typed } from './RuleFields';
-import type { RulesDraft } from './rulesDraft';
+import type { ChallengeReading } from './challengeDraft';
+import { DetailsCard } from './DetailsCard';
+import type { FormDispatch, FormState } from './formState';
+import { EditOutlook, KeyNumbers, PlanInWords, TransferNotice } from './previews';
+import { RuleFields, Typed } from './RuleFields';
 import { Verification } from '../plans/Verification';
 import type { ChallengeProps } from '../shared/forChallenge';
 
@@ -31,37 +30,36 @@ function FirmNotes({ firm, clock }: { firm: FirmPreset; clock: Clock }): ReactNo
 }
 
 interface RulesStepProps {
-  purpose: Purpose;
-  draft: ChallengeDraft;
+  state: FormState;
   reading: ChallengeReading;
   after: Standing | null;
   editing: ChallengeProps | undefined;
   clock: Clock;
-  edit: Edit<ChallengeDraft>;
-  editRules: Edit<RulesDraft>;
-  onChangeFirm(): void;
-  onChangePlan(): void;
+  dispatch: FormDispatch;
 }
 
 /** Step 3. What only the trader knows comes first, since Save is in reach from the start. */
-export function RulesStep(props: RulesStepProps): ReactNode {
-  const { purpose, draft, reading, after, editing, clock, edit, editRules, onChangeFirm, onChangePlan } =
-    props;
-  const { plan, parts, problems, cautions } = reading;
+export function RulesStep({ state, reading, after, editing, clock, dispatch }: RulesStepProps): ReactNode {
+  const { draft } = state;
+  const { plan, parts, problems } = reading;
   const firm = findFirm(draft.presetId);
   const preset = findPlan(draft.planId);
   const money = moneyIn(draft.currency);
-  const fields = { rules: draft.rules, problems, cautions, onEdit: editRules };
+  const form = { rules: draft.rules, reading, dispatch };
 
   return (
     <>
       <Card gap="sm">
-        <FoldedStep name="Firm" choice={firm?.name ?? 'Custom'} onChange={onChangeFirm} />
+        <FoldedStep
+          name="Firm"
+          choice={firm?.name ?? 'Custom'}
+          onChange={() => dispatch({ type: 'changeFirm' })}
+        />
         {firm && (
           <FoldedStep
             name="Plan"
             choice={planName(parts.accountSize ?? '0', preset, money)}
-            onChange={onChangePlan}
+            onChange={() => dispatch({ type: 'changePlan' })}
           />
         )}
         <Divider />
@@ -71,25 +69,24 @@ export function RulesStep(props: RulesStepProps): ReactNode {
             <TextField
               label="Firm name"
               value={draft.firmName}
-              onChangeText={(firmName) => edit({ firmName })}
+              onChangeText={(firmName) => dispatch({ type: 'editDetails', changes: { firmName } })}
               problem={problems.firmName}
             />
-            <Typed {...bind(fields, 'accountSize')} />
+            <Typed rule="accountSize" form={form} />
           </>
         )}
       </Card>
-      {draft.carried && <CarriedNotice edits={draft.carried} />}
+      {state.editTransfer && <TransferNotice {...state.editTransfer} />}
       {editing && <EditOutlook view={editing} plan={plan} after={after} />}
       <DetailsCard
-        purpose={purpose}
-        draft={draft}
+        state={state}
         reading={reading}
         lastDay={after?.lastDay}
         clock={clock}
-        onEdit={edit}
+        dispatch={dispatch}
       />
       <Section title="Rules">
-        <RuleFields isCustom={!firm} {...fields} />
+        <RuleFields isCustom={!firm} form={form} />
         {plan && <PlanInWords plan={plan} money={money} fresh={editing ? null : after} />}
       </Section>
       {firm && <FirmNotes firm={firm} clock={clock} />}

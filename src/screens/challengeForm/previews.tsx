@@ -12,7 +12,7 @@ import type { Money } from '@/format/money';
 import { keyFigures } from '@/format/planFigures';
 import { describePlan } from '@/format/planSentences';
 
-import type { CarriedEdits } from './origin';
+import type { EditTransfer } from './origin';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { Outlook } from '../shared/Outlook';
 
@@ -37,17 +37,17 @@ export function KeyNumbers({ plan, money }: PlanProps): ReactNode {
   );
 }
 
-export function CarriedNotice({ edits: { kept, dropped } }: { edits: CarriedEdits }): ReactNode {
+export function TransferNotice({ applied, replaced }: EditTransfer): ReactNode {
   return (
     <>
-      {kept.length > 0 && (
-        <Notice icon="edit-2" text="Your edits carry over">
-          <Bullets lines={kept} />
+      {applied.length > 0 && (
+        <Notice icon="edit-2" text="Your edits apply here too">
+          <Bullets lines={applied} />
         </Notice>
       )}
-      {dropped.length > 0 && (
+      {replaced.length > 0 && (
         <Notice tone="warning" icon="edit-2" text="This plan has its own figures in place of these edits">
-          <Bullets lines={dropped} />
+          <Bullets lines={replaced} />
         </Notice>
       )}
     </>

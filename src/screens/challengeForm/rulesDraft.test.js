@@ -1,9 +1,9 @@
 import { moneyIn } from '@/format/money';
-import { carriedRules } from '@/policy/carryEdits';
+import { transferableEdits } from '@/policy/ruleEdits';
 import { findPlan, firmPresets, plansOf } from '@/presets';
 import { plan } from '@tests/support/builders';
 
-import { carriedEditsOf } from './origin';
+import { editTransferOf } from './origin';
 import { readRules, rulesDraftOf } from './rulesDraft';
 
 const money = moneyIn('USD');
@@ -54,17 +54,17 @@ test('a percent sign is welcome, and a hidden lock level is dropped', () => {
 test('the next phase keeps edits to shared rules, and its own target', () => {
   const [first, second] = [1, 2].map((phase) => findPlan(`ftmo-2-step-100000-${phase}`).rules);
   const own = { ...first, dailyLoss: '4000', profitTarget: '9000' };
-  expect({ ...second, ...carriedRules(own, first, second) }).toEqual({ ...second, dailyLoss: '4000' });
-  expect(carriedEditsOf(own, first, second, money)).toEqual({
-    kept: [expect.stringContaining('$4,000')],
-    dropped: [expect.stringContaining('$9,000')],
+  expect({ ...second, ...transferableEdits(own, first, second) }).toEqual({ ...second, dailyLoss: '4000' });
+  expect(editTransferOf(own, first, second, money)).toEqual({
+    applied: [expect.stringContaining('$4,000')],
+    replaced: [expect.stringContaining('$9,000')],
   });
 });
 
-test('a percentage limit is not carried to a plan with a fixed one of its own', () => {
+test('a percentage limit does not move to a plan with a fixed one of its own', () => {
   const [from, to] = [100000, 50000].map((size) => findPlan(`ftmo-1-step-${size}-1`).rules);
   const own = { ...from, dailyLoss: '2', dailyBasis: 'startOfDayBalance' };
-  expect({ ...to, ...carriedRules(own, from, to) }).toEqual(to);
+  expect({ ...to, ...transferableEdits(own, from, to) }).toEqual(to);
 });
 
 test('a percentage of the account size is an amount, and a daily limit of 0 is none', () => {

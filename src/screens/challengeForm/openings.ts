@@ -1,0 +1,57 @@
+// The state in which the form opens, for each way into it.
+import { costItemOf } from '@/domain/ledger';
+import type { Challenge, LedgerItem } from '@/domain/records';
+import { moneyIn } from '@/format/money';
+import { amountText } from '@/input/amount';
+import { type Sequel, templateOf } from '@/policy/sequels';
+import { findFirm, findPlan } from '@/presets';
+
+import { type ChallengeDraft, challengeDraftOf } from './challengeDraft';
+import { formReducer, type FormState, type Purpose } from './formState';
+import { customOrigin, editTransferOf } from './origin';
+import { type PlanSelection, selectedPlan } from '../plans/selection';
+
+function openAtRules(
+  purpose: Purpose,
+  template: Challenge | undefined,
+  decimalSign: string,
+  details?: Partial<ChallengeDraft>,
+): FormState {
+  const draft = { ...challengeDraftOf(template, decimalSign), ...details };
+  return {
+    purpose,
+    decimalSign,
+    draft,
+    step: { name: 'rules' },
+    putAside: customOrigin(template, decimalSign),
+  };
+}
+
+/** With as much as was chosen in the directory. */
+export function openNew(firmId: string | undefined, chosen: PlanSelection, decimalSign: string): FormState {
+  const blank = openAtRules('new', undefined, decimalSign);
+  const firm = findFirm(firmId);
+  if (!firm) return { ...blank, step: { name: 'firm' } };
+  const plan = selectedPlan(firm, chosen);
+  if (plan) return formReducer(blank, { type: 'pickPlan', firm, plan });
+  const selection = {
+    programme: chosen.programme,
+    size: selectedPlan(firm, { ...chosen, phase: '1' })?.size,
+  };
+  return { ...blank, step: { name: 'plan', firm, selection } };
+}
+
+export function openSequel(sequel: Sequel, decimalSign: string): FormState {
+  const { kind, source } = sequel;
+  const template = templateOf(sequel);
+  const [from, to] = [source, template].map(({ planId }) => findPlan(planId)?.rules);
+  return {
+    ...openAtRules(kind === 'again' ? kind : 'new', template, decimalSign),
+    editTransfer: from && to && editTransferOf(source.rules, from, to, moneyIn(source.currency)),
+  };
+}
+
+export function openEdit(challenge: Challenge, ledger: LedgerItem[], decimalSign: string): FormState {
+  const cost = amountText(costItemOf(ledger, challenge)?.amount, decimalSign);
+  return openAtRules('edit', challenge, decimalSign, { startDate: challenge.startDate, cost });
+}
