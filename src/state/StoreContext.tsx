@@ -1,12 +1,4 @@
-import {
-  createContext,
-  type ReactNode,
-  use,
-  useEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, type ReactNode, use, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { device } from '@/storage/device';
 import { createDocumentStorage } from '@/storage/documentStorage';
@@ -21,12 +13,11 @@ const StoreContext = createContext<StoreValue | null>(null);
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
   const [store] = useState(() => createStore(createDocumentStorage(device, () => new Date())));
   const snapshot = useSyncExternalStore(store.subscribe, store.snapshot);
-  const value = useMemo(() => snapshot && { ...snapshot, store }, [snapshot, store]);
   useEffect(() => {
     void store.load();
     return device.watch?.(store.load);
   }, [store]);
-  return value && <StoreContext value={value}>{children}</StoreContext>;
+  return snapshot && <StoreContext value={{ ...snapshot, store }}>{children}</StoreContext>;
 }
 
 export function useStore(): StoreValue {

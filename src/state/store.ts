@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { passesFreeLimit } from '@/domain/freeLimit';
 import { NO_RECORDS, type Records } from '@/domain/records';
 import { documentText } from '@/storage/document';
@@ -10,6 +12,8 @@ export interface Snapshot {
   records: Records;
   /** Why the stored document could not be read. While it is set, `records` are empty and are not stored. */
   readProblem: string | null;
+  /** `records` come from the spare copy, which may be behind. The next save ends this. */
+  isSpare?: boolean;
 }
 
 export interface SaveOptions {
@@ -39,7 +43,7 @@ export interface Store {
 export function createStore(storage: DocumentStorage): Store {
   const listeners = new Set<() => void>();
   let current: Snapshot | null = null;
-  let unreadableText: string | null = null;
+  let unopenedTexts: string[] = [];
   let unwritten: Change[] = [];
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -49,18 +53,19 @@ export function createStore(storage: DocumentStorage): Store {
     return result;
   }
 
-  function publish(records: Records, readProblem: string | null = null): void {
-    current = { records, readProblem };
+  function publish(snapshot: Snapshot): void {
+    current = snapshot;
     listeners.forEach((listener) => listener());
   }
 
   const latest = (): Records => current?.records ?? NO_RECORDS;
+  const isDocumentOpen = (): boolean => current?.readProblem === null && !current.isSpare;
 
   async function read(): Promise<ReadResult> {
     const result = await storage.read();
     const records = unwritten.reduce((all, change) => change(all), result.ok ? result.records : NO_RECORDS);
-    unreadableText = result.ok ? null : result.text;
-    publish(records, result.ok ? null : result.cause);
+    unopenedTexts = result.unopenedTexts ?? [];
+    publish({ records, readProblem: result.ok ? null : result.cause, isSpare: result.isSpare });
     return result;
   }
 
@@ -70,31 +75,35 @@ export function createStore(storage: DocumentStorage): Store {
     if (!replacesAll && !passesFreeLimit(latest(), records)) return 'needsUnlock';
     if (!replacesAll && !fits(latest(), records, text)) return 'full';
     try {
-      if (unreadableText !== null) await storage.setAside(unreadableText);
+      for (const unopened of unopenedTexts) await storage.setAside(unopened);
       await storage.write(text);
     } catch {
       return 'writeFailed';
     }
-    unreadableText = null;
+    unopenedTexts = [];
     unwritten = [];
-    publish(records);
+    publish({ records, readProblem: null });
     return 'saved';
   }
 
   async function save(change: Change, options: SaveOptions): Promise<SaveResult> {
-    if (current?.readProblem !== null) {
+    if (!isDocumentOpen()) {
+      const seen = current;
       const stored = await read();
-      if (!stored.ok && !options.overwriteUnreadable) return 'unreadable';
-      if (stored.ok && options.replacesAll && stored.records.challenges.length > 0) return 'recovered';
+      if ((!stored.ok || stored.isUnanswered) && !options.overwriteUnreadable) return 'unreadable';
+      // Agreeing to build on the spare is not agreeing to start afresh.
+      if (!stored.ok && seen?.isSpare) return 'unreadable';
+      const hasUnseenData = latest().challenges.length > 0 && !isEqual(latest(), seen?.records);
+      if (hasUnseenData && (options.replacesAll || seen?.isSpare)) return 'recovered';
     }
     return write(change(latest()), options);
   }
 
   async function remember(change: Change): Promise<boolean> {
     const records = change(latest());
-    if (current?.readProblem === null && (await write(records)) === 'saved') return true;
+    if (isDocumentOpen() && (await write(records)) === 'saved') return true;
     unwritten.push(change);
-    publish(records, current?.readProblem);
+    publish({ readProblem: null, ...current, records });
     return false;
   }
 
@@ -108,7 +117,7 @@ export function createStore(storage: DocumentStorage): Store {
     save: (change, options = {}) => inTurn(() => save(change, options)),
     remember: (change) => inTurn(() => remember(change)),
     async unreadableTexts() {
-      const texts = new Set([unreadableText, ...(await storage.readSetAside())]);
+      const texts = new Set([...unopenedTexts, ...(await storage.readSetAside())]);
       return [...texts].filter((text) => text !== null);
     },
     deleteSetAside: () => inTurn(storage.deleteSetAside),

@@ -28,6 +28,7 @@ const MAX_RECORDS = 25_000;
 export class UnreadableError extends Error {}
 
 export const TOO_MUCH_DATA = 'It holds more data than this app can store (2 MB).';
+export const NEWER_VERSION = 'It comes from a newer version of the app. Update the app.';
 
 function listOf<Item>(record: z.ZodType<Item>): z.ZodType<Item[]> {
   // Compiled, the same schema checks a long list about ten times faster.
@@ -64,9 +65,7 @@ export function parseJson(text: string): unknown {
 export function recordsFrom(json: unknown): Records {
   const version = versionSchema.safeParse(json).data?.schemaVersion;
   if (version === undefined) throw new UnreadableError("It is not this app's data.");
-  if (version > DOCUMENT_VERSION) {
-    throw new UnreadableError('It comes from a newer version of the app. Update the app.');
-  }
+  if (version > DOCUMENT_VERSION) throw new UnreadableError(NEWER_VERSION);
 
   const records = checked(recordsSchema, json);
   const problem = integrityProblem(records);

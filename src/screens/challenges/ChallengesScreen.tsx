@@ -17,6 +17,7 @@ import { space } from '@/theme';
 import { AdBox } from './AdBox';
 import { ChallengeCard } from './ChallengeCard';
 import { ReadProblem } from './ReadProblem';
+import { SpareNotice } from './SpareNotice';
 import { NetRow } from '../shared/NetRow';
 
 const ARCHIVE_HEADER = 'archive';
@@ -34,6 +35,7 @@ export function ChallengesScreen(): ReactNode {
 
   const header = (
     <Column gap="md">
+      <SpareNotice />
       <NetRow
         label="Net across all challenges"
         challenges={records.challenges}
