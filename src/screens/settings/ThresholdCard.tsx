@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -15,6 +16,8 @@ export function ThresholdCard(): ReactNode {
   const stored = useStore().records.settings.warningPct;
   const save = useSave();
   const [typed, setTyped] = useState<string | null>(null);
+  // A tab stays mounted, so an unsaved figure would look as if it held on return.
+  if (!useIsFocused() && typed !== null) setTyped(null);
 
   const text = typed ?? String(stored);
   const read = createFieldReader<'threshold'>(useDecimalSign());
