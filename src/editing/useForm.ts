@@ -25,8 +25,11 @@ export interface Form {
   submit(proposal: Proposal | null, afterwards?: () => void): Promise<void>;
 }
 
-/** What every form shares: one save at a time, and a question before any change to its `values` is dropped. */
-export function useForm(values: unknown): Form {
+/**
+ * What every form shares: one save at a time, and a question before any change to its `values` is dropped.
+ * While there is a `stepBack`, Back does that instead of leaving.
+ */
+export function useForm(values: unknown, stepBack?: () => void): Form {
   const [openedWith] = useState(values);
   const [refusals, setRefusals] = useState(0);
   const [isSaving, setSaving] = useState(false);
@@ -36,8 +39,10 @@ export function useForm(values: unknown): Form {
   const askAndSave = useAskAndSave();
   const ask = useAsk();
 
-  usePreventRemove(!isEqual(values, openedWith), async ({ data: { action } }) => {
-    if (stage.current === 'saved' || (await ask(DISCARD))) navigation.dispatch(action);
+  const isChanged = !isEqual(values, openedWith);
+  usePreventRemove(isChanged || stepBack !== undefined, async ({ data: { action } }) => {
+    if (stage.current !== 'saved' && stepBack) stepBack();
+    else if (stage.current === 'saved' || (await ask(DISCARD))) navigation.dispatch(action);
   });
 
   const showProblems = (isShown: boolean): void => setRefusals((count) => (isShown ? count + 1 : 0));

@@ -10,11 +10,15 @@ const PARTNERS: Partial<Record<keyof Plan, keyof Plan>> = {
   lockLevel: 'drawdownType',
 };
 
-/** What transfers from one preset to another: the trader's own value of each rule that the two share. */
+function agreeOn(rule: keyof Plan, first: Plan, second: Plan): boolean {
+  return [rule, PARTNERS[rule] ?? rule].every((each) => isEqual(first[each], second[each]));
+}
+
+function rulesWhere(plan: Plan, isWanted: (rule: keyof Plan) => boolean): Partial<Plan> {
+  return Object.fromEntries(Object.entries(plan).filter(([rule]) => isWanted(rule as keyof Plan)));
+}
+
+/** The trader's edits to one preset that suit another: those to the rules that the two share. */
 export function transferableEdits(own: Plan, from: Plan, to: Plan): Partial<Plan> {
-  const isShared = (rule: keyof Plan): boolean => isEqual(from[rule], to[rule]);
-  const shared = (Object.keys(to) as (keyof Plan)[]).filter(
-    (rule) => isShared(rule) && isShared(PARTNERS[rule] ?? rule),
-  );
-  return Object.fromEntries(shared.map((rule) => [rule, own[rule]]));
+  return rulesWhere(own, (rule) => !agreeOn(rule, own, from) && agreeOn(rule, from, to));
 }

@@ -65,7 +65,7 @@ export function templateOf({ kind, source }: Sequel): Challenge {
 export interface ChallengeResult {
   details: Pick<
     Challenge,
-    'presetId' | 'planId' | 'firmName' | 'nickname' | 'rules' | 'startDate' | 'currency'
+    'presetId' | 'planId' | 'firmName' | 'nickname' | 'rules' | 'startDate' | 'currency' | 'isJoinedMidway'
   >;
   cost: Omit<Cost, 'id'> | null;
   /** It starts today, by the phone or by the firm, and has had no trade. */

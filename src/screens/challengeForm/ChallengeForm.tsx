@@ -45,8 +45,12 @@ export function ChallengeForm(props: ChallengeFormProps): ReactNode {
   const { id, title, subtitle, opening, editing, clock, changeFor, onSaved } = props;
   const { records } = useStore();
   const [state, dispatch] = useReducer(formReducer, opening);
-  const { draft, step } = state;
-  const { refusals, isSaving, submit } = useForm(draft);
+  const { draft } = state;
+  const [step, previousStep] = state.steps;
+  const { refusals, isSaving, submit } = useForm(
+    draft,
+    previousStep && (() => dispatch({ type: 'stepBack' })),
+  );
 
   const money = moneyIn(draft.currency);
   const reading = readChallenge(draft, clock, state.decimalSign, editing?.challenge.startDate);

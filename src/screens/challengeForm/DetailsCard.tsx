@@ -16,11 +16,13 @@ const COST_TYPES = optionsOf({ reset: 'A reset', fee: 'A new fee' });
 type CurrencyFieldProps = Pick<ChallengeDraft, 'presetId' | 'currency'> & { dispatch: FormDispatch };
 
 function CurrencyField({ presetId, currency, dispatch }: CurrencyFieldProps): ReactNode {
-  const options = currenciesFor(presetId).map((code) => ({ value: code, label: code }));
+  const codes = [...new Set([...currenciesFor(presetId), currency])];
+  const options = codes.map((code) => ({ value: code, label: code }));
   if (options.length === 1) return null;
   return (
     <ChoiceField
       label="Currency"
+      hint="Only a label: nothing is converted."
       options={options}
       value={currency}
       onChoose={(chosen) => dispatch({ type: 'editDetails', changes: { currency: chosen } })}

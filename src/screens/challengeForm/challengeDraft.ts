@@ -75,7 +75,16 @@ export function readChallenge(
     return { ...reading, result: null };
   }
   const result = {
-    details: { presetId, planId, firmName, nickname, rules: rules.plan, startDate, currency },
+    details: {
+      presetId,
+      planId,
+      firmName,
+      nickname,
+      rules: rules.plan,
+      startDate,
+      currency,
+      ...(draft.isTrading && { isJoinedMidway: true }),
+    },
     cost: amount === null ? null : { type: draft.costType, amount },
     isUntraded: !draft.isTrading && startDate >= earlierOf(...todays),
   };

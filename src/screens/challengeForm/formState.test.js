@@ -1,10 +1,12 @@
 import { findFirm, findPlan } from '@/presets';
+import { presetChallenge } from '@tests/support/scenes';
 
 import { formReducer } from './formState';
-import { openNew } from './openings';
+import { openEdit, openNew } from './openings';
 
 const BLANK = openNew(undefined, {}, '.');
 const [TOPSTEP_50, TOPSTEP_100] = [50000, 100000].map((size) => `topstep-combine-${size}-1`);
+const FTMO = 'ftmo-2-step-100000-1';
 
 const run = (opening, ...actions) => actions.flat().reduce(formReducer, opening);
 const rules = (changes) => ({ type: 'editRules', changes });
@@ -35,5 +37,44 @@ test('another plan takes the edits to rules that it shares, and lists the rest',
       applied: [expect.stringContaining('30%')],
       replaced: [expect.stringContaining('$1,750')],
     },
+  });
+});
+
+test('another size and back loses no edit, and takes those made meanwhile', () => {
+  const edited = run(BLANK, plan(TOPSTEP_50), rules({ maxDrawdown: '1750' }));
+  expect(run(edited, plan(TOPSTEP_100), plan(TOPSTEP_50)).draft).toEqual(edited.draft);
+  expect(run(edited, plan(FTMO), plan('apex-eod-rithmic-50000-1'), plan(TOPSTEP_50)).draft).toEqual(
+    edited.draft,
+  );
+  expect(run(edited, plan(TOPSTEP_100), rules({ minDays: '5' }), plan(TOPSTEP_50)).draft.rules).toMatchObject(
+    { maxDrawdown: '1750', minDays: '5' },
+  );
+});
+
+test("another firm leaves stored amounts in their currency, and a new challenge takes the firm's", () => {
+  const stored = openEdit(presetChallenge(FTMO, { currency: 'EUR' }), [], '.');
+  expect(run(stored, plan(TOPSTEP_50)).draft.currency).toBe('EUR');
+  expect(run(BLANK, plan(FTMO), details({ currency: 'EUR' }), plan(TOPSTEP_50)).draft.currency).toBe('USD');
+});
+
+describe('Back', () => {
+  const EDITING = openEdit(presetChallenge(TOPSTEP_50), [], '.');
+  const [CHANGE_FIRM, CHANGE_PLAN] = [{ type: 'changeFirm' }, { type: 'changePlan' }];
+  const pathOut = (state) => [
+    state.steps[0].name,
+    ...(state.steps.length > 1 ? pathOut(run(state, { type: 'stepBack' })) : []),
+  ];
+
+  test.each([
+    ['rules plan firm', BLANK, [firm('topstep'), plan(TOPSTEP_50)]],
+    ['rules plan firm', BLANK, [firm('topstep'), plan(TOPSTEP_50), CHANGE_PLAN, plan(TOPSTEP_100)]],
+    ['rules firm', BLANK, [CUSTOM]],
+    ['plan firm', BLANK, [firm('topstep'), CHANGE_FIRM, firm('ftmo')]],
+    ['rules plan', openNew('topstep', {}, '.'), [plan(TOPSTEP_50)]],
+    ['plan firm rules', EDITING, [CHANGE_FIRM, firm('ftmo')]],
+    ['rules', EDITING, [CHANGE_FIRM, firm('topstep')]],
+    ['rules', EDITING, [CHANGE_PLAN, plan(TOPSTEP_100)]],
+  ])('goes through %s', (path, opening, actions) => {
+    expect(pathOut(run(opening, actions)).join(' ')).toBe(path);
   });
 });

@@ -1,3 +1,4 @@
+import type { Plan } from '@/domain/plan';
 import { moneyIn } from '@/format/money';
 import { transferableEdits } from '@/policy/ruleEdits';
 import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
@@ -16,15 +17,17 @@ export interface FormState {
   purpose: Purpose;
   decimalSign: string;
   draft: ChallengeDraft;
-  step: Step;
-  /** The Custom rules while a preset is picked, and the other way round. */
-  putAside: Origin;
+  /** The step on show, then those that Back leads to. */
+  steps: [Step, ...Step[]];
+  /** Each plan, and the Custom rules, as the trader left them. The latest is first. */
+  visited: Origin[];
   editTransfer?: EditTransfer;
 }
 
 export type FormAction =
   | { type: 'editDetails'; changes: Partial<ChallengeDraft> }
   | { type: 'editRules'; changes: Partial<RulesDraft> }
+  | { type: 'stepBack' }
   | { type: 'changeFirm' }
   | { type: 'changePlan' }
   | { type: 'pickFirm'; firm: FirmPreset }
@@ -33,32 +36,48 @@ export type FormAction =
 
 export type FormDispatch = (action: FormAction) => void;
 
-const goTo = (state: FormState, step: Step): FormState => ({ ...state, step });
-const showRules = (state: FormState): FormState => goTo(state, { name: 'rules' });
+const goTo = (state: FormState, step: Step): FormState => ({ ...state, steps: [step, ...state.steps] });
+
+function planStepOf({ presetId, planId }: Origin): Step | undefined {
+  const firm = findFirm(presetId);
+  return firm && { name: 'plan', firm, selection: { programme: findPlan(planId)?.programme } };
+}
+
+/** From the rules, Back climbs as far as the step on which the form opened. */
+function showRules(state: FormState): FormState {
+  const above = [planStepOf(state.draft), { name: 'firm' } as const].filter((step) => step !== undefined);
+  const top = above.findIndex(({ name }) => name === state.steps.at(-1)?.name);
+  return { ...state, steps: [{ name: 'rules' }, ...above.slice(0, top + 1)] };
+}
 
 function adopt(state: FormState, origin: Origin, editTransfer?: EditTransfer): FormState {
   const { presetId, planId, firmName, rules, currency } = state.draft;
-  const isOffered = currenciesFor(origin.presetId).includes(currency);
+  // Stored amounts stay in their currency, whatever the new firm sells.
+  const keepsCurrency = state.purpose === 'edit' || currenciesFor(origin.presetId).includes(currency);
   return showRules({
     ...state,
-    draft: { ...state.draft, ...origin, currency: isOffered ? currency : 'USD' },
-    putAside: !origin.presetId === !presetId ? state.putAside : { presetId, planId, firmName, rules },
+    draft: { ...state.draft, ...origin, currency: keepsCurrency ? currency : 'USD' },
+    visited: [{ presetId, planId, firmName, rules }, ...state.visited],
     editTransfer,
   });
 }
 
-/** A preset plan, with whatever the trader had changed in the one before. */
+/** A preset plan, with whatever the trader had changed in it before, and in the last plan. */
 function adoptPlan(state: FormState, firm: FirmPreset, plan: PresetPlan): FormState {
   const { draft, decimalSign } = state;
   const money = moneyIn(draft.currency);
-  const before = draft.presetId ? draft : state.putAside;
-  const from = findPlan(before.planId)?.rules;
-  const own = from && { ...from, ...readRules(before.rules, decimalSign, money).parts };
-  const rules = { ...plan.rules, ...(own && transferableEdits(own, from, plan.rules)) };
+  const origins = [draft, ...state.visited];
+  function asEdited({ id, rules }: PresetPlan): Plan {
+    const origin = origins.find(({ planId }) => planId === id);
+    return { ...rules, ...(origin && readRules(origin.rules, decimalSign, money).parts) };
+  }
+  const last = findPlan(origins.find(({ planId }) => planId)?.planId) ?? plan;
+  const own = asEdited(last);
+  const rules = { ...asEdited(plan), ...transferableEdits(own, last.rules, plan.rules) };
   return adopt(
     state,
     { presetId: firm.id, firmName: firm.name, planId: plan.id, rules: rulesDraftOf(rules, decimalSign) },
-    own && plan.id !== before.planId ? editTransferOf(own, from, plan.rules, money) : undefined,
+    editTransferOf({ preset: last.rules, own }, { preset: plan.rules, own: rules }, money),
   );
 }
 
@@ -69,19 +88,26 @@ export function formReducer(state: FormState, action: FormAction): FormState {
       return { ...state, draft: { ...draft, ...action.changes } };
     case 'editRules':
       return { ...state, draft: { ...draft, rules: { ...draft.rules, ...action.changes } } };
-    case 'changeFirm':
-      return goTo(state, { name: 'firm' });
-    case 'changePlan': {
-      const firm = findFirm(draft.presetId);
-      const selection = { programme: findPlan(draft.planId)?.programme };
-      return firm ? goTo(state, { name: 'plan', firm, selection }) : state;
+    case 'stepBack': {
+      const [, previous, ...earlier] = state.steps;
+      return previous ? { ...state, steps: [previous, ...earlier] } : state;
     }
-    case 'pickFirm':
-      if (action.firm.id === draft.presetId) return showRules(state);
-      return goTo(state, { name: 'plan', firm: action.firm, selection: {} });
-    case 'pickCustom':
-      return draft.presetId ? adopt(state, state.putAside) : showRules(state);
+    case 'changeFirm':
+      return state.steps[1]?.name === 'firm' && state.steps[0].name === 'plan'
+        ? formReducer(state, { type: 'stepBack' })
+        : goTo(state, { name: 'firm' });
+    case 'changePlan':
+      return goTo(state, planStepOf(draft) ?? { name: 'firm' });
+    case 'pickFirm': {
+      const isUnchanged =
+        state.steps[1]?.name === 'rules' && draft.planId && action.firm.id === draft.presetId;
+      return isUnchanged ? showRules(state) : goTo(state, { name: 'plan', firm: action.firm, selection: {} });
+    }
+    case 'pickCustom': {
+      const custom = draft.presetId && state.visited.find(({ presetId }) => !presetId);
+      return custom ? adopt(state, custom) : showRules(state);
+    }
     case 'pickPlan':
-      return adoptPlan(state, action.firm, action.plan);
+      return action.plan.id === draft.planId ? showRules(state) : adoptPlan(state, action.firm, action.plan);
   }
 }

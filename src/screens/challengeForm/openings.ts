@@ -22,8 +22,8 @@ function openAtRules(
     purpose,
     decimalSign,
     draft,
-    step: { name: 'rules' },
-    putAside: customOrigin(template, decimalSign),
+    steps: [{ name: 'rules' }],
+    visited: [customOrigin(template, decimalSign)],
   };
 }
 
@@ -31,23 +31,26 @@ function openAtRules(
 export function openNew(firmId: string | undefined, chosen: PlanSelection, decimalSign: string): FormState {
   const blank = openAtRules('new', undefined, decimalSign);
   const firm = findFirm(firmId);
-  if (!firm) return { ...blank, step: { name: 'firm' } };
+  if (!firm) return { ...blank, steps: [{ name: 'firm' }] };
   const plan = selectedPlan(firm, chosen);
   if (plan) return formReducer(blank, { type: 'pickPlan', firm, plan });
   const selection = {
     programme: chosen.programme,
     size: selectedPlan(firm, { ...chosen, phase: '1' })?.size,
   };
-  return { ...blank, step: { name: 'plan', firm, selection } };
+  return { ...blank, steps: [{ name: 'plan', firm, selection }] };
 }
 
 export function openSequel(sequel: Sequel, decimalSign: string): FormState {
   const { kind, source } = sequel;
   const template = templateOf(sequel);
-  const [from, to] = [source, template].map(({ planId }) => findPlan(planId)?.rules);
+  const [from, to] = [source, template].map(({ planId, rules }) => {
+    const preset = findPlan(planId)?.rules;
+    return preset && { preset, own: rules };
+  });
   return {
     ...openAtRules(kind === 'again' ? kind : 'new', template, decimalSign),
-    editTransfer: from && to && editTransferOf(source.rules, from, to, moneyIn(source.currency)),
+    editTransfer: from && to && editTransferOf(from, to, moneyIn(source.currency)),
   };
 }
 

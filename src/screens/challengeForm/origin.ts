@@ -19,10 +19,12 @@ export function customOrigin(own: Challenge | undefined, decimalSign: string): O
 /** The trader's edits to one preset, as sentences, by what became of them on another. */
 export type EditTransfer = Record<'applied' | 'replaced', string[]>;
 
-export function editTransferOf(own: Plan, from: Plan, to: Plan, money: Money): EditTransfer {
-  const edits = transferableEdits(own, from, to);
+type EditedPreset = Record<'preset' | 'own', Plan>;
+
+export function editTransferOf(from: EditedPreset, to: EditedPreset, money: Money): EditTransfer {
+  const edits = transferableEdits(from.own, from.preset, to.preset);
   return {
-    applied: differingSentences({ ...to, ...edits }, to, money),
-    replaced: differingSentences(own, { ...from, ...edits }, money),
+    applied: differingSentences(to.own, to.preset, money),
+    replaced: differingSentences(from.own, { ...from.preset, ...edits }, money),
   };
 }

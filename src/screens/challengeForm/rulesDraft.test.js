@@ -55,7 +55,9 @@ test('the next phase keeps edits to shared rules, and its own target', () => {
   const [first, second] = [1, 2].map((phase) => findPlan(`ftmo-2-step-100000-${phase}`).rules);
   const own = { ...first, dailyLoss: '4000', profitTarget: '9000' };
   expect({ ...second, ...transferableEdits(own, first, second) }).toEqual({ ...second, dailyLoss: '4000' });
-  expect(editTransferOf(own, first, second, money)).toEqual({
+  expect(
+    editTransferOf({ preset: first, own }, { preset: second, own: { ...second, dailyLoss: '4000' } }, money),
+  ).toEqual({
     applied: [expect.stringContaining('$4,000')],
     replaced: [expect.stringContaining('$9,000')],
   });
