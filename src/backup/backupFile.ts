@@ -60,10 +60,14 @@ export function packUnreadable(texts: string[], clock: Clock): OutgoingFile {
   );
 }
 
-/** Finder and Explorer put it in a folder when they zip it again, and Finder adds copies under __MACOSX. */
+const baseName = (path: string): string => path.replace(/.*[\\/]/, '').toLowerCase();
+
+/** Finder and Explorer put it in a folder when they zip it again, and a Mac adds a "._" twin of each file. */
 function contentOf(zip: Uint8Array): Uint8Array {
-  const jsonFiles = filesIn(zip).filter(({ name }) => /\.json$/i.test(name) && !name.includes('__MACOSX'));
-  const named = jsonFiles.filter(({ name }) => name.split(/[\\/]/).at(-1)?.toLowerCase() === CONTENT_NAME);
+  const jsonFiles = filesIn(zip).filter(
+    ({ name }) => /^(?!\._).*\.json$/.test(baseName(name)) && !name.includes('__MACOSX'),
+  );
+  const named = jsonFiles.filter(({ name }) => baseName(name) === CONTENT_NAME);
   const [file, another] = named.length > 0 ? named : jsonFiles;
   if (!file) throw new UnreadableError('The zip has no backup in it.');
   if (another) throw new UnreadableError('The zip has more than one backup in it.');
