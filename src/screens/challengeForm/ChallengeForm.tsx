@@ -62,7 +62,7 @@ export function ChallengeForm(props: ChallengeFormProps): ReactNode {
     const areRulesNew = !editing || draft.rules !== opening.draft.rules;
     const questions = [
       mayBeOlder ? STARTED_TODAY : null,
-      areRulesNew ? questionAbout(reading.cautions) : null,
+      areRulesNew ? questionAbout(Object.values(reading.cautions).map(({ message }) => message)) : null,
     ];
     void submit(change && { change, questions }, () => onSaved(draft));
   }

@@ -4,6 +4,7 @@ import { Bullets } from '@/components/Bullets';
 import { FoldedStep } from '@/components/form/FoldedStep';
 import { TextField } from '@/components/form/TextField';
 import { Card, Divider, Section } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
 import type { Standing } from '@/engine';
 import { moneyIn } from '@/format/money';
@@ -14,7 +15,8 @@ import type { ChallengeReading } from './challengeDraft';
 import { DetailsCard } from './DetailsCard';
 import type { FormDispatch, FormState } from './formState';
 import { EditOutlook, KeyNumbers, PlanInWords, TransferNotice } from './previews';
-import { RuleFields, Typed } from './RuleFields';
+import { RuleFields } from './RuleFields';
+import { RemedyButton, Typed } from './RuleInputs';
 import { Verification } from '../plans/Verification';
 import type { ChallengeProps } from '../shared/forChallenge';
 
@@ -46,6 +48,7 @@ export function RulesStep({ state, reading, after, editing, clock, dispatch }: R
   const preset = findPlan(draft.planId);
   const money = moneyIn(draft.currency);
   const form = { rules: draft.rules, reading, dispatch };
+  const sizeCaution = preset && reading.cautions.accountSize;
 
   return (
     <>
@@ -61,6 +64,11 @@ export function RulesStep({ state, reading, after, editing, clock, dispatch }: R
             choice={planName(parts.accountSize ?? '0', preset, money)}
             onChange={() => dispatch({ type: 'changePlan' })}
           />
+        )}
+        {sizeCaution && (
+          <Notice isNews tone="warning" icon="alert-triangle" text={sizeCaution.message}>
+            {sizeCaution.remedy && <RemedyButton {...sizeCaution.remedy} dispatch={dispatch} />}
+          </Notice>
         )}
         <Divider />
         {preset && <KeyNumbers plan={{ ...preset.rules, ...parts }} money={money} />}

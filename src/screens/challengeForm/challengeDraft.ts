@@ -2,7 +2,6 @@ import type { Clock } from '@/domain/clock';
 import { earlierOf, laterOf } from '@/domain/dates';
 import { amountField, currencyField, firmNameField, nicknameField } from '@/domain/fields';
 import type { Challenge, Currency } from '@/domain/records';
-import { moneyIn } from '@/format/money';
 import { withoutSign } from '@/input/amount';
 import { createFieldReader, type Problems } from '@/input/fieldReader';
 import type { ChallengeResult } from '@/policy/sequels';
@@ -59,8 +58,8 @@ export function readChallenge(
   storedStart = '',
 ): ChallengeReading {
   const { presetId, planId, currency } = draft;
-  const rules = readRules(draft.rules, decimalSign, moneyIn(currency));
-  const read = createFieldReader<keyof DetailProblems>(decimalSign);
+  const rules = readRules(draft.rules, decimalSign, currency);
+  const read = createFieldReader<keyof DetailProblems>(decimalSign, currency);
 
   const todays = [clock.date, firmDateOf({ rollover: rules.parts.rollover ?? null }, clock)] as const;
   const startText = draft.startDate ?? earlierOf(...todays);

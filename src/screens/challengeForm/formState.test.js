@@ -3,6 +3,7 @@ import { presetChallenge } from '@tests/support/scenes';
 
 import { formReducer } from './formState';
 import { openEdit, openNew } from './openings';
+import { readRules } from './rulesDraft';
 
 const BLANK = openNew(undefined, {}, '.');
 const [TOPSTEP_50, TOPSTEP_100] = [50000, 100000].map((size) => `topstep-combine-${size}-1`);
@@ -77,4 +78,45 @@ describe('Back', () => {
   ])('goes through %s', (path, opening, actions) => {
     expect(pathOut(run(opening, actions)).join(' ')).toBe(path);
   });
+});
+
+describe('the account size', () => {
+  const cautionsOf = ({ draft }) => readRules(draft.rules, '.', 'USD').cautions;
+  const mended = (state) =>
+    run(state, { type: 'acceptRemedy', texts: cautionsOf(state).accountSize.remedy.texts });
+  const AMOUNTS = {
+    maxDrawdown: '2000',
+    drawdownType: 'locking',
+    lockLevel: '50100',
+    profitTarget: '6%',
+    dailyLoss: '1000',
+  };
+  const resized = (from, to) =>
+    run(BLANK, CUSTOM, rules({ accountSize: from }), rules(AMOUNTS), rules({ accountSize: to }));
+
+  test('of 80 on a preset becomes the 80K plan', () => {
+    expect(mended(run(BLANK, plan('ftmo-2-step-80-2'))).draft).toMatchObject({
+      planId: 'ftmo-2-step-80000-2',
+      rules: { accountSize: '80000', maxDrawdown: '8000' },
+    });
+  });
+
+  test('once changed, offers to scale the amounts that were not typed again', () => {
+    const state = run(resized('50K', '100000'), rules({ dailyLoss: '1500' }));
+    expect(cautionsOf(state).accountSize.message).toMatch(/did not: max drawdown, lock level\.$/);
+    expect(mended(state).draft.rules).toMatchObject({
+      maxDrawdown: '4000',
+      lockLevel: '100100',
+      profitTarget: '6%',
+      dailyLoss: '1500',
+    });
+    expect(cautionsOf(mended(state))).toEqual({});
+  });
+
+  test.each(['', '50', '5000', '500000', '50K'])(
+    'corrected from "%s" to suit the amounts draws no caution',
+    (typo) => {
+      expect(cautionsOf(resized(typo, '50000'))).toEqual({});
+    },
+  );
 });

@@ -5,8 +5,8 @@ import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets'
 
 import { type ChallengeDraft, currenciesFor } from './challengeDraft';
 import { type EditTransfer, editTransferOf, type Origin } from './origin';
-import { readRules, type RulesDraft, rulesDraftOf } from './rulesDraft';
-import type { PlanSelection } from '../plans/selection';
+import { readRules, type RulesDraft, rulesDraftOf, withRuleChanges } from './rulesDraft';
+import { type PlanSelection, selectedPlan } from '../plans/selection';
 
 /** Step 2 only looks at a firm: the draft changes once a plan is picked. */
 export type Step = { name: 'firm' | 'rules' } | { name: 'plan'; firm: FirmPreset; selection: PlanSelection };
@@ -27,6 +27,7 @@ export interface FormState {
 export type FormAction =
   | { type: 'editDetails'; changes: Partial<ChallengeDraft> }
   | { type: 'editRules'; changes: Partial<RulesDraft> }
+  | { type: 'acceptRemedy'; texts: Record<string, string> }
   | { type: 'stepBack' }
   | { type: 'changeFirm' }
   | { type: 'changePlan' }
@@ -65,11 +66,10 @@ function adopt(state: FormState, origin: Origin, editTransfer?: EditTransfer): F
 /** A preset plan, with whatever the trader had changed in it before, and in the last plan. */
 function adoptPlan(state: FormState, firm: FirmPreset, plan: PresetPlan): FormState {
   const { draft, decimalSign } = state;
-  const money = moneyIn(draft.currency);
   const origins = [draft, ...state.visited];
   function asEdited({ id, rules }: PresetPlan): Plan {
     const origin = origins.find(({ planId }) => planId === id);
-    return { ...rules, ...(origin && readRules(origin.rules, decimalSign, money).parts) };
+    return { ...rules, ...(origin && readRules(origin.rules, decimalSign, draft.currency).parts) };
   }
   const last = findPlan(origins.find(({ planId }) => planId)?.planId) ?? plan;
   const own = asEdited(last);
@@ -77,7 +77,7 @@ function adoptPlan(state: FormState, firm: FirmPreset, plan: PresetPlan): FormSt
   return adopt(
     state,
     { presetId: firm.id, firmName: firm.name, planId: plan.id, rules: rulesDraftOf(rules, decimalSign) },
-    editTransferOf({ preset: last.rules, own }, { preset: plan.rules, own: rules }, money),
+    editTransferOf({ preset: last.rules, own }, { preset: plan.rules, own: rules }, moneyIn(draft.currency)),
   );
 }
 
@@ -87,7 +87,21 @@ export function formReducer(state: FormState, action: FormAction): FormState {
     case 'editDetails':
       return { ...state, draft: { ...draft, ...action.changes } };
     case 'editRules':
-      return { ...state, draft: { ...draft, rules: { ...draft.rules, ...action.changes } } };
+      return { ...state, draft: { ...draft, rules: withRuleChanges(draft.rules, action.changes) } };
+    case 'acceptRemedy': {
+      // A preset's amounts come from its size, so another size is another plan.
+      const [firm, preset] = [findFirm(draft.presetId), findPlan(draft.planId)];
+      const resized = {
+        programme: preset?.programme,
+        size: action.texts.accountSize,
+        phase: `${preset?.phase}`,
+      };
+      const plan = firm && selectedPlan(firm, resized);
+      return formReducer(
+        state,
+        plan ? { type: 'pickPlan', firm, plan } : { type: 'editRules', changes: action.texts },
+      );
+    }
     case 'stepBack': {
       const [, previous, ...earlier] = state.steps;
       return previous ? { ...state, steps: [previous, ...earlier] } : state;

@@ -7,13 +7,13 @@ import { editTransferOf } from './origin';
 import { readRules, rulesDraftOf } from './rulesDraft';
 
 const money = moneyIn('USD');
-const read = (changes) => readRules({ ...rulesDraftOf(plan(), '.'), ...changes }, '.', money);
+const read = (changes) => readRules({ ...rulesDraftOf(plan(), '.'), ...changes }, '.', 'USD');
 
 test.each(['.', ','])(
   'every preset passes through the form unchanged where the decimal sign is "%s"',
   (sign) => {
     for (const { rules } of firmPresets.flatMap(plansOf)) {
-      expect(readRules(rulesDraftOf(rules, sign), sign, money).plan).toEqual(rules);
+      expect(readRules(rulesDraftOf(rules, sign), sign, 'USD').plan).toEqual(rules);
     }
   },
 );
@@ -31,6 +31,8 @@ test.each([
   [{ rolloverZone: undefined }, 'rolloverZone', /Choose when/],
   [{ dailyLoss: '50000' }, 'dailyLoss', /smaller than the account/],
   [{ consistencyPct: 'forty' }, 'consistencyPct', /^Enter a percentage/],
+  [{ rolloverZone: 'UTC', rollover: '18am' }, 'rollover', /24-hour/],
+  [{ maxDrawdown: '€2000' }, 'maxDrawdown', /in USD, not €/],
   [{ minDays: '1.5' }, 'minDays', /whole number/],
   [{ timeLimitDays: 'soon' }, 'timeLimitDays', /whole number/],
   [{ rolloverZone: 'UTC', rollover: '25:00' }, 'rollover', /24-hour/],
@@ -43,6 +45,10 @@ test.each([
   ['1800', '18:00'],
   ['930', '09:30'],
   ['0.30', '00:30'],
+  ['6pm', '18:00'],
+  ['5:30 P.M.', '17:30'],
+  ['12am', '00:00'],
+  ['12 pm', '12:00'],
 ])('a reset time of %s', (rollover, time) => {
   expect(read({ rolloverZone: 'UTC', rollover }).plan.rollover).toEqual({ time, zone: 'UTC' });
 });
@@ -77,14 +83,38 @@ test('a percentage of the account size is an amount, and a daily limit of 0 is n
 });
 
 test.each([
-  [{ dailyLoss: '2500' }, /above the max drawdown/],
-  [{ dailyLoss: '3' }, /\$3, not 3%, which would be \$1,500/],
-  [{ maxDrawdown: '48000' }, /looks like the floor. Did you mean \$2,000/],
-  [{ profitTarget: '53000' }, /Did you mean \$3,000/],
-])('%j is allowed, with a caution', (changes, caution) => {
+  [{ dailyLoss: '2500' }, /above the max drawdown/, 'Use $250'],
+  [{ dailyLoss: '49000' }, /above the max drawdown/, 'Use $1,000'],
+  [{ dailyLoss: '3' }, /\$3, not 3%/, 'Use $1,500 (3%)'],
+  [{ dailyLoss: '0.03', dailyBasis: 'startOfDayBalance' }, /0.03%, which is unusually low/, 'Use 3%'],
+  [{ maxDrawdown: '10' }, /\$10, not 10%/, 'Use $5,000 (10%)'],
+  [{ maxDrawdown: '200' }, /unusually low/, 'Use $2,000'],
+  [{ maxDrawdown: '20000' }, /unusually high. Did you mean \$2,000/, 'Use $2,000'],
+  [{ maxDrawdown: '48000' }, /unusually high/, 'Use $2,000'],
+  [{ profitTarget: '53000' }, /unusually high/, 'Use $3,000'],
+  [{ profitTarget: '30000' }, /unusually high/, 'Use $3,000'],
+  [{ profitTarget: '40000' }, /unusually high/, 'Use $4,000'],
+  [{ profitTarget: '3000000' }, /unusually high.$/, undefined],
+  [{ lockLevel: '500000', drawdownType: 'locking' }, /unusually high/, 'Use $50,000'],
+  [{ consistencyPct: '0.4' }, /0.4%, which is unusually low/, 'Use 40%'],
+])('%j is allowed, with a caution', (changes, message, offer) => {
   const reading = read(changes);
+  const [rule] = Object.keys(changes);
   expect(reading.plan).toEqual(plan(changes));
-  expect(reading.cautions).toEqual({ [Object.keys(changes)[0]]: expect.stringMatching(caution) });
+  expect(Object.keys(reading.cautions)).toEqual([rule]);
+  expect(reading.cautions[rule].message).toMatch(message);
+  expect(reading.cautions[rule].remedy?.label).toBe(offer);
+});
+
+test('a refused lock level is offered the level that it implies', () => {
+  const { cautions } = read({ drawdownType: 'locking', lockLevel: '100' });
+  expect(cautions.lockLevel.remedy.texts).toEqual({ lockLevel: '50100' });
+});
+
+test('a reset in the morning is questioned only on an American clock', () => {
+  const { cautions } = read({ rolloverZone: 'America/New_York', rollover: '6:00' });
+  expect(cautions.rollover.remedy).toEqual({ label: 'Use 18:00', texts: { rollover: '18:00' } });
+  expect(read({ rolloverZone: 'Asia/Dubai', rollover: '3:00' }).cautions).toEqual({});
 });
 
 test('no preset draws a caution', () => {

@@ -1,20 +1,29 @@
+import * as z from 'zod';
+
 import { amountField, timeField } from '@/domain/fields';
-import { Decimal, percentOf } from '@/domain/money';
+import { percentOf } from '@/domain/money';
 import { canLock, type DrawdownType, type Plan, planConflicts, planFields } from '@/domain/plan';
-import { unlikelyRules } from '@/engine';
-import { type Money, percent } from '@/format/money';
-import { amountText, tidy } from '@/input/amount';
+import type { Currency } from '@/domain/records';
+import { isWholeAccount, SIZED_RULES, type SizedRules } from '@/engine';
+import { moneyIn } from '@/format/money';
+import { amountText, parseAmount, tidy } from '@/input/amount';
 import { createFieldReader, hasPercentSign, type Problems } from '@/input/fieldReader';
 
-export type ChosenRule =
-  | 'dailyBasis'
-  | 'touchBreaches'
-  | 'dailyAction'
-  | 'consistencyBasis'
-  | 'dailyStart'
-  | 'weekends'
-  | 'dayCounting'
-  | 'holidays';
+import { cautionsAbout, type RuleCautions } from './ruleCautions';
+
+/** The rules that are a choice with a default. Parsing picks them out of a plan or a draft. */
+const choices = z.object(planFields).pick({
+  dailyBasis: true,
+  touchBreaches: true,
+  dailyAction: true,
+  consistencyBasis: true,
+  dailyStart: true,
+  weekends: true,
+  dayCounting: true,
+  holidays: true,
+});
+
+export type ChosenRule = keyof z.infer<typeof choices>;
 export type TypedRule = Exclude<keyof Plan, ChosenRule | 'drawdownType'>;
 
 /** A plan as the form holds it. `rollover` is the typed time of day, and a null zone is the phone's midnight. */
@@ -22,6 +31,8 @@ export type RulesDraft = Record<TypedRule, string> &
   Pick<Plan, ChosenRule> & {
     drawdownType: DrawdownType | undefined;
     rolloverZone: string | null | undefined;
+    /** What the account size read when each amount was set. */
+    sizeWhenSet: SizedRules;
   };
 
 export type RuleProblems = Problems<keyof RulesDraft>;
@@ -30,49 +41,48 @@ export type RuleProblems = Problems<keyof RulesDraft>;
 export function rulesDraftOf(plan: Plan | undefined, decimalSign: string): RulesDraft {
   const amount = (value?: string | null): string => amountText(value, decimalSign);
   return {
+    ...choices.parse({ dailyBasis: 'fixed', ...plan }),
     accountSize: amount(plan?.accountSize),
     dailyLoss: amount(plan?.dailyLoss),
-    dailyBasis: plan?.dailyBasis ?? 'fixed',
     maxDrawdown: amount(plan?.maxDrawdown),
     drawdownType: plan?.drawdownType,
     lockLevel: amount(plan?.lockLevel),
     profitTarget: amount(plan?.profitTarget),
     minDays: String(plan?.minDays ?? 0),
     consistencyPct: amount(plan?.consistencyPct),
-    touchBreaches: planFields.touchBreaches.parse(plan?.touchBreaches),
-    dailyAction: planFields.dailyAction.parse(plan?.dailyAction),
-    consistencyBasis: planFields.consistencyBasis.parse(plan?.consistencyBasis),
-    dailyStart: planFields.dailyStart.parse(plan?.dailyStart),
-    weekends: planFields.weekends.parse(plan?.weekends),
-    dayCounting: planFields.dayCounting.parse(plan?.dayCounting),
-    holidays: planFields.holidays.parse(plan?.holidays),
     minDayProfit: amount(plan?.minDayProfit),
     timeLimitDays: String(plan?.timeLimitDays ?? ''),
     inactivityDays: String(plan?.inactivityDays ?? ''),
     rollover: plan?.rollover?.time ?? '',
     rolloverZone: plan && (plan.rollover?.zone ?? null),
+    sizeWhenSet: Object.fromEntries(SIZED_RULES.map((rule) => [rule, amount(plan?.accountSize)])),
   };
 }
 
-/** A number pad has no colon, so "1800", "18.00" and "18" all mean 18:00. */
-function clockText(text: string): string {
-  const [, hours, minutes = '00'] = /^(\d{1,2}?)(?:[:.,]?(\d\d))?$/.exec(tidy(text)) ?? [];
-  return hours ? `${hours.padStart(2, '0')}:${minutes}` : text;
+export function withRuleChanges(draft: RulesDraft, changes: Partial<RulesDraft>): RulesDraft {
+  const sizes = SIZED_RULES.map((rule) => [
+    rule,
+    rule in changes ? draft.accountSize : draft.sizeWhenSet[rule],
+  ]);
+  return { ...draft, ...changes, sizeWhenSet: Object.fromEntries(sizes) };
 }
 
-function cautionsAbout(parts: Partial<Plan>, money: Money): RuleProblems {
-  const names = { maxDrawdown: 'max drawdown', dailyLoss: 'daily limit', profitTarget: 'profit target' };
-  const cautions = unlikelyRules(parts).map(({ rule, kind, meant }) => {
-    const figure = parts[rule] ?? '0';
-    const typed = `The ${names[rule]} is ${money.plain(figure)}`;
-    const caution = {
-      percentage: `${typed}, not ${percent(figure)}, which would be ${money.plain(meant)}.`,
-      level: `${typed}, which looks like ${rule === 'maxDrawdown' ? 'the floor' : 'a balance'}. Did you mean ${money.plain(meant)}?`,
-      aboveDrawdown: `The daily limit is above the max drawdown of ${money.plain(meant)}.`,
-    }[kind];
-    return [rule, caution];
+/** A number pad has no colon, so "1800", "18.00" and "18" all mean 18:00, as does "6pm". */
+function clockText(text: string): string {
+  const [, hours, minutes = '00', half] =
+    /^(\d{1,2}?)(?:[:.,]?(\d\d))? ?(?:([ap])\.?m?\.?)?$/.exec(tidy(text).toLowerCase()) ?? [];
+  if (!hours || (half && Number(hours) > 12)) return text;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : hours;
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+}
+
+/** An amount that was typed as a percentage follows the size by itself. */
+function sizesWhenSet(draft: RulesDraft, decimalSign: string): SizedRules {
+  const sizes = SIZED_RULES.filter((rule) => draft.sizeWhenSet[rule] !== draft.accountSize).map((rule) => {
+    const size = parseAmount(draft.sizeWhenSet[rule] ?? '', decimalSign);
+    return [rule, size.ok && !hasPercentSign(draft[rule]) ? size.value : undefined];
   });
-  return Object.fromEntries(cautions);
+  return Object.fromEntries(sizes);
 }
 
 export interface RulesReading {
@@ -81,22 +91,12 @@ export interface RulesReading {
   /** The rules that could be read so far. */
   parts: Partial<Plan>;
   problems: RuleProblems;
-  cautions: RuleProblems;
+  cautions: RuleCautions;
 }
 
-export function readRules(draft: RulesDraft, decimalSign: string, money: Money): RulesReading {
-  const read = createFieldReader<keyof RulesDraft>(decimalSign);
-  const {
-    dailyBasis,
-    touchBreaches,
-    dailyAction,
-    consistencyBasis,
-    dailyStart,
-    weekends,
-    dayCounting,
-    holidays,
-    rolloverZone: zone,
-  } = draft;
+export function readRules(draft: RulesDraft, decimalSign: string, currency: Currency): RulesReading {
+  const read = createFieldReader<keyof RulesDraft>(decimalSign, currency);
+  const { dailyBasis, rolloverZone: zone } = draft;
   const accountSize = read.amount('accountSize', amountField, draft.accountSize);
 
   /** An amount, or a percentage of the account size. */
@@ -110,8 +110,8 @@ export function readRules(draft: RulesDraft, decimalSign: string, money: Money):
     if (read.isNone(draft.dailyLoss)) return null;
     if (dailyBasis !== 'fixed') return read.percent('dailyLoss', draft.dailyLoss);
     const limit = sum('dailyLoss', 'limit');
-    const isWholeAccount = limit && accountSize && new Decimal(limit).gte(accountSize);
-    return isWholeAccount ? read.refuse('dailyLoss', 'Must be smaller than the account size') : limit;
+    const isTooLarge = limit && accountSize && isWholeAccount(limit, accountSize);
+    return isTooLarge ? read.refuse('dailyLoss', 'Must be smaller than the account size') : limit;
   }
 
   function rollover(): Plan['rollover'] | undefined {
@@ -122,9 +122,9 @@ export function readRules(draft: RulesDraft, decimalSign: string, money: Money):
   }
 
   const all: { [Rule in keyof Plan]: Plan[Rule] | undefined } = {
+    ...choices.parse(draft),
     accountSize,
     dailyLoss: dailyLoss(),
-    dailyBasis,
     maxDrawdown: sum('maxDrawdown', 'limit'),
     drawdownType: read.value('drawdownType', planFields.drawdownType, draft.drawdownType),
     lockLevel: canLock(draft.drawdownType)
@@ -134,17 +134,10 @@ export function readRules(draft: RulesDraft, decimalSign: string, money: Money):
     minDays: read.count('minDays', planFields.minDays, draft.minDays.trim() || '0'),
     consistencyPct:
       draft.consistencyPct.trim() === '' ? null : read.percent('consistencyPct', draft.consistencyPct),
-    touchBreaches,
-    dailyAction,
-    consistencyBasis,
     minDayProfit: read.optionalAmount('minDayProfit', amountField, draft.minDayProfit),
     timeLimitDays: read.count('timeLimitDays', planFields.timeLimitDays, draft.timeLimitDays),
     inactivityDays: read.count('inactivityDays', planFields.inactivityDays, draft.inactivityDays),
     rollover: rollover(),
-    dailyStart,
-    weekends,
-    dayCounting,
-    holidays,
   };
 
   const parts: Partial<Plan> = Object.fromEntries(
@@ -153,5 +146,6 @@ export function readRules(draft: RulesDraft, decimalSign: string, money: Money):
   const problems = { ...planConflicts(parts), ...read.problems };
   // Each part is undefined only where a problem has been noted.
   const plan = Object.keys(problems).length === 0 ? (parts as Plan) : null;
-  return { plan, parts, problems, cautions: cautionsAbout(parts, money) };
+  const cautions = cautionsAbout(parts, sizesWhenSet(draft, decimalSign), moneyIn(currency), decimalSign);
+  return { plan, parts, problems, cautions };
 }
