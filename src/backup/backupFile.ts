@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { Clock } from '@/domain/clock';
 import { instantField } from '@/domain/fields';
-import { NO_RECORDS, type Records } from '@/domain/records';
+import type { Records } from '@/domain/records';
 import {
   bytesIn,
   checked,
@@ -14,6 +14,7 @@ import {
   TOO_MUCH_DATA,
   UnreadableError,
 } from '@/storage/document';
+import { leanText } from '@/storage/leanText';
 
 import { extract, filesIn } from './zip';
 
@@ -93,8 +94,6 @@ export async function unpackBackup(file: IncomingFile): Promise<Backup> {
   const isZip = strFromU8(bytes.subarray(0, 2), true) === 'PK';
   const json = parseJson(decodeText(isZip ? contentOf(bytes) : bytes));
   const records = recordsFrom(json);
-  // Settings differ by a few bytes between phones, which must not shut out the backup of a full store.
-  if (bytesIn(documentText({ ...records, settings: NO_RECORDS.settings })) > MAX_BYTES)
-    throw new UnreadableError(TOO_MUCH_DATA);
+  if (bytesIn(leanText(records)) > MAX_BYTES) throw new UnreadableError(TOO_MUCH_DATA);
   return { ...checked(exportedAtSchema, json), records };
 }

@@ -2,9 +2,8 @@ import isEqual from 'fast-deep-equal';
 
 import { passesFreeLimit } from '@/domain/freeLimit';
 import { NO_RECORDS, type Records } from '@/domain/records';
-import { documentText } from '@/storage/document';
 import type { DocumentStorage, ReadResult } from '@/storage/documentStorage';
-import { fits, readsBack } from '@/storage/writeChecks';
+import { readsBack, textToStore } from '@/storage/writeChecks';
 
 export type Change = (records: Records) => Records;
 
@@ -70,10 +69,10 @@ export function createStore(storage: DocumentStorage): Store {
   }
 
   async function write(records: Records, { replacesAll }: SaveOptions = {}): Promise<SaveResult> {
-    const text = documentText(records);
     if (!readsBack(latest(), records)) return 'invalid';
     if (!replacesAll && !passesFreeLimit(latest(), records)) return 'needsUnlock';
-    if (!replacesAll && !fits(latest(), records, text)) return 'full';
+    const text = textToStore(latest(), records, replacesAll);
+    if (text === null) return 'full';
     try {
       for (const unopened of unopenedTexts) await storage.setAside(unopened);
       await storage.write(text);

@@ -11,6 +11,10 @@ import {
 } from '@/domain/records';
 
 import { bytesIn, documentText, FULL_BYTES, MAX_BYTES } from './document';
+import { leanText } from './leanText';
+
+/** A restore keeps this phone's settings, which must not shut out the backup of a store that is full to the byte. */
+const SETTINGS_BYTES = 50;
 
 function changedIn<Item>(before: Item[], after: Item[]): Item[] {
   if (before === after) return [];
@@ -47,9 +51,11 @@ function countOf({ challenges, entries, checkpoints, ledger }: Records): number 
   return challenges.length + entries.length + checkpoints.length + ledger.length;
 }
 
-/** A full store takes no more records, but those that it has can still be marked, corrected and deleted. */
-export function fits(before: Records, after: Records, text: string): boolean {
-  const bytes = bytesIn(text);
-  const limit = countOf(after) > countOf(before) ? FULL_BYTES : MAX_BYTES;
-  return bytes <= limit || bytes <= bytesIn(documentText(before));
+/** Null if it does not fit. A full store takes no more records, but can still mark, correct and delete its own. */
+export function textToStore(before: Records, after: Records, isRestore = false): string | null {
+  const text = documentText(after);
+  if (bytesIn(text) <= FULL_BYTES) return text;
+  if (!isRestore && countOf(after) > countOf(before)) return null;
+  const lean = leanText(after);
+  return bytesIn(lean) <= MAX_BYTES + (isRestore ? SETTINGS_BYTES : 0) ? lean : null;
 }
