@@ -24,3 +24,8 @@ export function netsOf(challenges: Challenge[], ledger: LedgerItem[]): Map<Curre
 export function costItemOf(ledger: LedgerItem[], { id, costItemId }: Challenge): LedgerItem | undefined {
   return ledger.find((item) => item.id === costItemId && item.challengeId === id && isCost(item));
 }
+
+/** A challenge's fees and resets, apart from the one that is its cost. */
+export function otherCostsOf(ledger: LedgerItem[], { id, costItemId }: Challenge): LedgerItem[] {
+  return ledger.filter((item) => item.id !== costItemId && item.challengeId === id && isCost(item));
+}

@@ -17,6 +17,15 @@ const ENDINGS = { nextPhase: 'passed', again: 'failed', duplicate: null } as con
 export interface Sequel {
   kind: keyof typeof ENDINGS;
   source: Challenge;
+  /** The challenge whose rules it starts from. */
+  basis: Challenge;
+}
+
+/** The evaluation that earned an account which has no plan of its own. */
+function evaluationBehind(challenge: Challenge, challenges: Challenge[]): Challenge {
+  const others = challenges.filter((each) => each !== challenge);
+  const before = challenge.planId ? undefined : others.find(({ id }) => id === challenge.followsId);
+  return before && outcomeOf(before) === 'passed' ? evaluationBehind(before, others) : challenge;
 }
 
 /** The one sequel that would replace a challenge, if any. An archived one leads on only once. */
@@ -41,7 +50,8 @@ export function sequelOf(
   const source = records.challenges.find(({ id }) => id === sourceId);
   const kind =
     source && (asked === 'duplicate' ? asked : successionOf(records, viewOf(records, source, clock)));
-  return kind && kind === asked ? { kind, source } : undefined;
+  if (!kind || kind !== asked) return undefined;
+  return { kind, source, basis: kind === 'again' ? evaluationBehind(source, records.challenges) : source };
 }
 
 /** The challenge that a sequel archives, which frees its slot. */
@@ -50,15 +60,15 @@ export function replacedBy(sequel: Sequel | undefined): string | undefined {
 }
 
 /** The challenge whose plan, rules and names a sequel starts with. */
-export function templateOf({ kind, source }: Sequel): Challenge {
-  const preset = findPlan(source.planId);
-  const next = kind === 'nextPhase' && findPlan(preset?.nextPlanId);
-  if (!preset || !next) return source;
-  return {
-    ...source,
-    planId: next.id,
-    rules: { ...next.rules, ...transferableEdits(source.rules, preset.rules, next.rules) },
-  };
+export function templateOf({ kind, source, basis }: Sequel): Challenge {
+  const template = { ...basis, nickname: source.nickname };
+  const preset = findPlan(basis.planId);
+  // After a failure in any phase, the firm sends the trader back to the first.
+  const planIds = { nextPhase: preset?.nextPlanId, again: preset?.id.replace(/\d$/, '1'), duplicate: null };
+  const next = findPlan(planIds[kind]);
+  if (!preset || !next) return template;
+  const rules = { ...next.rules, ...transferableEdits(basis.rules, preset.rules, next.rules) };
+  return { ...template, planId: next.id, rules };
 }
 
 /** What the challenge form gathers. */
@@ -76,6 +86,7 @@ export function createChallenge(
   { id, details, cost, isUntraded, sequel }: ChallengeResult & { id: string; sequel?: Sequel },
   clock: Clock,
 ): Change {
+  const outcome = sequel && ENDINGS[sequel.kind];
   const challenge: Challenge = {
     id,
     ...details,
@@ -85,9 +96,11 @@ export function createChallenge(
     confirmedTo: null,
     costItemId: null,
     followsId: replacedBy(sequel) ?? null,
+    // To the trader, what follows a pass is the same account.
+    number:
+      outcome === 'passed' && details.nickname === sequel?.source.nickname ? sequel.source.number : undefined,
   };
   const firmDate = firmDateOf(details.rules, clock);
-  const outcome = sequel && ENDINGS[sequel.kind];
   return inOrder(
     putChallengeAndCost(challenge, cost && { ...cost, id }),
     // An account bought in the evening has already missed a session, which is not one to log.

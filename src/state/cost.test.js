@@ -19,3 +19,10 @@ test('the cost is one linked item, whose date follows the start', () => {
     expect(removal(twice)).toMatchObject({ ledger: [feed], challenges: [{ costItemId: null }] });
   }
 });
+
+test('a date set by hand stays when the start moves', () => {
+  const own = challenge({ costItemId: 'item' });
+  const data = records({ challenges: [own], ledger: [ledgerItem({ date: '2026-12-20' })] });
+  const cost = { id: 'unused', type: 'fee', amount: '150' };
+  expect(putChallengeAndCost({ ...own, startDate: '2027-01-06' }, cost)(data).ledger).toEqual(data.ledger);
+});

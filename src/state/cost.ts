@@ -8,13 +8,13 @@ import type { Change } from './store';
 /** `id` and `type` are for an item that does not exist yet. */
 export type Cost = Pick<LedgerItem, 'id' | 'type' | 'amount'>;
 
-/** Saves a challenge with the one ledger item that is its cost, whose date follows the start date. */
+/** Saves a challenge with the one ledger item that is its cost, dated at the start unless it was moved. */
 export function putChallengeAndCost(challenge: Challenge, cost: Cost | null): Change {
   return (records) => {
     const { id: challengeId, startDate } = challenge;
     const before = records.challenges.find(({ id }) => id === challengeId);
     const old = before && costItemOf(records.ledger, before);
-    const date = old && before.startDate === startDate ? old.date : startDate;
+    const date = old && old.date !== before.startDate ? old.date : startDate;
     const item = cost && { ...cost, challengeId, note: '', ...old, amount: cost.amount, date };
     // An earlier start brings in sessions that the trader never confirmed as idle.
     const confirmedTo = before && startDate < before.startDate ? null : challenge.confirmedTo;

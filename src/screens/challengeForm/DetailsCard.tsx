@@ -5,8 +5,10 @@ import { CalendarField } from '@/components/form/CalendarField';
 import { ChoiceField, optionsOf, YES_OR_NO } from '@/components/form/ChoiceField';
 import { AmountField, TextField } from '@/components/form/TextField';
 import { Card, Column, Row } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
 import { dayName } from '@/format/dates';
+import { moneyIn } from '@/format/money';
 
 import { type ChallengeDraft, type ChallengeReading, currenciesFor } from './challengeDraft';
 import type { FormDispatch, FormState } from './formState';
@@ -39,8 +41,9 @@ interface DetailsCardProps {
 }
 
 export function DetailsCard({ state, reading, lastDay, clock, dispatch }: DetailsCardProps): ReactNode {
-  const { purpose, draft } = state;
+  const { purpose, draft, otherCosts } = state;
   const { problems, startText, latestStart, parts } = reading;
+  const paid = otherCosts?.map(moneyIn(draft.currency).plain).join(', ');
   const onEdit = (changes: Partial<ChallengeDraft>): void => dispatch({ type: 'editDetails', changes });
   return (
     <Card>
@@ -73,6 +76,7 @@ export function DetailsCard({ state, reading, lastDay, clock, dispatch }: Detail
           />
         </Column>
       </Row>
+      {paid ? <Notice text={`Cost adds to the fees already recorded: ${paid}.`} /> : null}
       {purpose === 'again' && (
         <ChoiceField
           fills

@@ -33,7 +33,7 @@ export function NewChallengeScreen(): ReactNode {
   const [id] = useState(() => randomUUID());
   const [sequel] = useState(() => sequelOf(records, params.from, params.sequel, clock));
   const [opening] = useState(() =>
-    sequel ? openSequel(sequel, decimalSign) : openNew(params.firm, params, decimalSign),
+    sequel ? openSequel(sequel, records.ledger, decimalSign) : openNew(params.firm, params, decimalSign),
   );
 
   // This only spares the trader a form that could not be saved: the store checks again when it is.

@@ -22,6 +22,8 @@ export interface FormState {
   /** Each plan, and the Custom rules, as the trader left them. The latest is first. */
   visited: Origin[];
   editTransfer?: EditTransfer;
+  /** The amounts that the ledger already holds, which Cost would add to. */
+  otherCosts?: string[];
 }
 
 export type FormAction =

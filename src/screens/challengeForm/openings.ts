@@ -1,5 +1,5 @@
 // The state in which the form opens, for each way into it.
-import { costItemOf } from '@/domain/ledger';
+import { costItemOf, otherCostsOf } from '@/domain/ledger';
 import type { Challenge, LedgerItem } from '@/domain/records';
 import { moneyIn } from '@/format/money';
 import { amountText } from '@/input/amount';
@@ -41,20 +41,25 @@ export function openNew(firmId: string | undefined, chosen: PlanSelection, decim
   return { ...blank, steps: [{ name: 'plan', firm, selection }] };
 }
 
-export function openSequel(sequel: Sequel, decimalSign: string): FormState {
-  const { kind, source } = sequel;
+export function openSequel(sequel: Sequel, ledger: LedgerItem[], decimalSign: string): FormState {
+  const { kind, source, basis } = sequel;
   const template = templateOf(sequel);
-  const [from, to] = [source, template].map(({ planId, rules }) => {
+  const [from, to] = [basis, template].map(({ planId, rules }) => {
     const preset = findPlan(planId)?.rules;
     return preset && { preset, own: rules };
   });
+  const fee = costItemOf(ledger, source) ?? otherCostsOf(ledger, source).find(({ type }) => type === 'fee');
+  const cost = kind === 'duplicate' ? amountText(fee?.amount, decimalSign) : '';
   return {
-    ...openAtRules(kind === 'again' ? kind : 'new', template, decimalSign),
+    ...openAtRules(kind === 'again' ? kind : 'new', template, decimalSign, { cost }),
     editTransfer: from && to && editTransferOf(from, to, moneyIn(source.currency)),
   };
 }
 
 export function openEdit(challenge: Challenge, ledger: LedgerItem[], decimalSign: string): FormState {
   const cost = amountText(costItemOf(ledger, challenge)?.amount, decimalSign);
-  return openAtRules('edit', challenge, decimalSign, { startDate: challenge.startDate, cost });
+  return {
+    ...openAtRules('edit', challenge, decimalSign, { startDate: challenge.startDate, cost }),
+    otherCosts: otherCostsOf(ledger, challenge).map(({ amount }) => amount),
+  };
 }
