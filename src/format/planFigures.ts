@@ -53,8 +53,19 @@ export function firmFigures(firm: FirmPreset): PlanFigure[] {
   ];
 }
 
+/** "Static", or the way that the floor trails and where it stops. */
+function floorKind(type: DrawdownType, stop: string | null): string {
+  if (type === 'static') return DRAWDOWN_NAMES.static;
+  return `${DRAWDOWN_NAMES[type]}, ${stop ? `stops at ${stop}` : 'never stops'}`;
+}
+
+function stopAtAnySize(lockAboveSize: string, money: Money): string {
+  if (lockAboveSize === 'target') return 'the target balance';
+  return lockAboveSize === '0' ? 'the account size' : `the account size + ${money.plain(lockAboveSize)}`;
+}
+
 /** What tells a programme from its neighbours, in the percentages or the amounts that its firm quotes. */
-export function programmeFigures({ plans, scaledTo }: Programme, money: Money): PlanFigure[] {
+export function programmeFigures({ plans, scaledTo, terms }: Programme, money: Money): PlanFigure[] {
   const phases = [...new Set(plans.map(({ phase }) => phase))];
   const across = (rule: AmountRule, some = plans): string =>
     scaledTo || phases.length > 1
@@ -70,24 +81,43 @@ export function programmeFigures({ plans, scaledTo }: Programme, money: Money): 
       plans.filter((plan) => plan.phase === phase),
     ),
   );
-  const types = new Set(plans.map(({ rules }) => DRAWDOWN_NAMES[rules.drawdownType].toLowerCase()));
+  const kind = floorKind(
+    terms.drawdownType,
+    terms.lockAboveSize && stopAtAnySize(terms.lockAboveSize, money),
+  );
   return [
     { label: 'Target', value: targets.join(', ') },
     { label: 'Daily limit', value: across('dailyLoss').toLowerCase() },
-    { label: 'Drawdown', value: [across('maxDrawdown'), ...types].join(', ') },
+    { label: 'Drawdown', value: `${across('maxDrawdown')}, ${kind.charAt(0).toLowerCase()}${kind.slice(1)}` },
   ];
+}
+
+function dailyLimitOf({ dailyLoss, dailyBasis }: Plan, money: Money): string {
+  if (dailyLoss === null) return 'None';
+  return dailyBasis === 'fixed' ? money.plain(dailyLoss) : percent(dailyLoss);
 }
 
 /** The numbers to compare with the firm's dashboard. */
 export function keyFigures(plan: Plan, money: Money): PlanFigure[] {
-  const { profitTarget, dailyLoss, dailyBasis, maxDrawdown, drawdownType } = plan;
-  const daily = dailyLoss && (dailyBasis === 'fixed' ? money.plain(dailyLoss) : percent(dailyLoss));
+  const drawdown = `${money.plain(plan.maxDrawdown)}, ${DRAWDOWN_NAMES[plan.drawdownType].toLowerCase()}`;
   return [
-    { label: 'Target', value: profitTarget ? money.plain(profitTarget) : 'None' },
-    { label: 'Daily limit', value: daily ?? 'None' },
-    {
-      label: 'Drawdown',
-      value: `${money.plain(maxDrawdown)}, ${DRAWDOWN_NAMES[drawdownType].toLowerCase()}`,
-    },
+    { label: 'Target', value: plan.profitTarget ? money.plain(plan.profitTarget) : 'None' },
+    { label: 'Daily limit', value: dailyLimitOf(plan, money) },
+    { label: 'Drawdown', value: drawdown },
   ];
+}
+
+/** The columns in which plans of one size are compared. */
+export function columnFigures(plan: Plan, money: Money): PlanFigure[] {
+  return [
+    { label: 'Drawdown', value: money.plain(plan.maxDrawdown) },
+    { label: 'Daily', value: dailyLimitOf(plan, money) },
+    { label: 'Target', value: plan.profitTarget ? money.plain(plan.profitTarget) : 'None' },
+    { label: 'Consistency', value: plan.consistencyPct ? percent(plan.consistencyPct) : 'None' },
+    { label: 'Days', value: plan.minDays > 0 ? `${plan.minDays}+` : 'Any' },
+  ];
+}
+
+export function floorKindOf({ drawdownType, lockLevel }: Plan, money: Money): string {
+  return floorKind(drawdownType, lockLevel && money.plain(lockLevel));
 }

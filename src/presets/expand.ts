@@ -19,8 +19,12 @@ export interface Programme {
   id: string;
   name: string;
   isRetired: boolean;
-  /** One for each size sold and each phase. */
-  plans: PresetPlan[];
+  /** The sizes sold. */
+  sizes: string[];
+  /** Those of its largest tier. Tiers differ only in their figures. */
+  terms: Terms;
+  /** One for each size sold and each phase, worked out on first use. */
+  readonly plans: PresetPlan[];
   /** Its phases at any size. Null unless all its terms are percentages. */
   scaledTo: ((size: string) => PresetPlan[]) | null;
 }
@@ -100,9 +104,11 @@ export function expandProgrammes(firm: FirmSource): Programme[] {
     const id = `${firm.id}-${largest.id}`;
     const listed = firm.programmes.filter((each) => each.name === name);
     const tiers = listed.map(termsOf);
+    const sizes = tiers.flatMap((tier) => tier.sizes.map(String));
+    let plans: PresetPlan[] | undefined;
 
     function plansAt(size: string): PresetPlan[] {
-      const terms = tiers.find(({ sizes }) => Decimal.max(...sizes).gte(size)) ?? termsOf(largest);
+      const terms = tiers.find((tier) => Decimal.max(...tier.sizes).gte(size)) ?? termsOf(largest);
       return terms.targets.map((target, index) => ({
         id: `${id}-${size}-${index + 1}`,
         programme: name,
@@ -117,7 +123,11 @@ export function expandProgrammes(firm: FirmSource): Programme[] {
       id,
       name,
       isRetired: listed.some(({ retired }) => retired),
-      plans: tiers.flatMap(({ sizes }) => sizes.map(String).flatMap(plansAt)),
+      sizes,
+      terms: termsOf(largest),
+      get plans() {
+        return (plans ??= sizes.flatMap(plansAt));
+      },
       scaledTo: tiers.every(isAllPercentages) ? plansAt : null,
     };
   });

@@ -17,8 +17,11 @@ const terms = z.strictObject({
   targets: z.array(figure).min(1).max(3),
   maxDrawdown: figureBySize,
   drawdownType: planFields.drawdownType,
-  /** How far above the account size the floor stops. */
-  lockAboveSize: z.union([figure, z.literal('target')]).nullable(),
+  /** How far above the account size the floor stops: dollars, or the target. */
+  lockAboveSize: z
+    .string()
+    .regex(/^(\d+|target)$/)
+    .nullable(),
   dailyLoss: figureBySize.nullable(),
   dailyBasis: planFields.dailyBasis,
   dailyAction: planFields.dailyAction.unwrap(),
@@ -40,6 +43,8 @@ export const firmSourceSchema = z.strictObject({
   name: text,
   /** What traders call it, where the name is too long for a card. */
   shortName: text.optional(),
+  /** Other names that the search should find it by. */
+  aliases: z.array(text).optional(),
   market: z.enum(['futures', 'forex', 'crypto']),
   verifiedOn: dateField,
   evidence: text,

@@ -1,7 +1,8 @@
 import type { DrawdownType } from '@/domain/plan';
-import { moneyIn } from '@/format/money';
 import { DRAWDOWN_NAMES } from '@/format/words';
-import { type FirmPreset, firmPresets, plansOf, type PresetPlan } from '@/presets';
+import { type FirmPreset, firmPresets, type Programme, programmesOf } from '@/presets';
+
+import { searchable, searchWords } from './query';
 
 /** A locking floor trails at the end of the day too, until it locks. */
 const ALSO_CALLED: Partial<Record<DrawdownType, string>> = {
@@ -9,37 +10,42 @@ const ALSO_CALLED: Partial<Record<DrawdownType, string>> = {
   locking: 'EOD end-of-day trailing',
 };
 
-const searchable = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]/g, '');
-
-type Matcher = (word: { typed: string; bare: string }) => boolean;
-
-function matcherFor(firm: FirmPreset, { programme, size, rules }: PresetPlan): Matcher {
-  const type = rules.drawdownType;
-  const names = [
-    firm.name,
-    firm.market,
-    programme,
-    `${DRAWDOWN_NAMES[type]} drawdown`,
-    ALSO_CALLED[type] ?? '',
-  ];
-  const text = names.map(searchable).join(' ');
-  const sizes = [size, moneyIn('USD').size(size).toLowerCase()];
-  // A size is matched from its start, so that 50K finds neither 150K nor 250K.
-  return ({ typed, bare }) => text.includes(bare) || sizes.some((each) => each.startsWith(typed));
+/** Names match anywhere, as "pips" does. Tags match from their start, so that "daily" misses "nodaily". */
+function vocabularyOf(
+  firm: FirmPreset,
+  { name, sizes, terms }: Programme,
+): { names: string; tags: string[] } {
+  const { drawdownType: type, targets } = terms;
+  const names = [firm.name, ...(firm.aliases ?? []), firm.market, name];
+  const floorNames = [`${DRAWDOWN_NAMES[type]} drawdown`, ALSO_CALLED[type] ?? ''];
+  const ruleTags = (rule: unknown, ...tags: string[]): string[] =>
+    tags.map((tag) => (rule ? tag : `no${tag}`));
+  const phaseCounts = [targets.length, ['one', 'two', 'three'][targets.length - 1]];
+  return {
+    names: [...names, ...floorNames].map(searchable).join(' '),
+    tags: [
+      ...sizes,
+      ...phaseCounts.flatMap((count) => [`${count}steps`, `${count}phases`]),
+      ...ruleTags(terms.dailyLoss, 'dailylimit', 'dailylosslimit', 'dll'),
+      ...ruleTags(terms.consistencyPct, 'consistency'),
+      ...ruleTags(terms.minDays, 'minimum'),
+      ...ruleTags(terms.timeLimitDays, 'timelimit'),
+      ...['loss', 'limits', 'rules', 'trading', 'days'],
+    ],
+  };
 }
 
-let index: { firm: FirmPreset; plans: Matcher[] }[] | undefined;
+/** The programmes that have part of every word, ignoring case and punctuation. It expands no plan. */
+export function searchProgrammes(text: string): { firm: FirmPreset; programme: Programme }[] {
+  const words = searchWords(text);
+  return firmPresets
+    .flatMap((firm) => programmesOf(firm).map((programme) => ({ firm, programme })))
+    .filter(({ firm, programme }) => {
+      const { names, tags } = vocabularyOf(firm, programme);
+      return words.every((word) => names.includes(word) || tags.some((tag) => tag.startsWith(word)));
+    });
+}
 
-/** The firms with a plan that has part of every word, ignoring case and punctuation. */
-export function searchFirms(query: string): FirmPreset[] {
-  index ??= firmPresets.map((firm) => ({ firm, plans: plansOf(firm).map((plan) => matcherFor(firm, plan)) }));
-  const words = [...new Set(query.toLowerCase().replace(/[$,]/g, '').split(/\s+/))].map((typed) => ({
-    typed,
-    bare: searchable(typed),
-  }));
-  return index.filter(({ plans }) => plans.some((has) => words.every(has))).map(({ firm }) => firm);
+export function searchFirms(text: string): FirmPreset[] {
+  return [...new Set(searchProgrammes(text).map(({ firm }) => firm))];
 }
