@@ -51,3 +51,25 @@ test('the directory finds a firm, explains it and starts a challenge with it', a
   await trader.saveAndReturn();
   await trader.seesFigures({ floor: '$47,500.00' });
 });
+
+test("Apex's two Intraday programmes say where the floor stops", async ({ trader }) => {
+  await trader.launch({ path: '/firm/apex' });
+  await expect(trader.option('Intraday, Tradovate')).toHaveText(/never stops/);
+  await expect(trader.option('Intraday, Rithmic or WealthCharts')).toHaveText(/stops at the target balance/);
+});
+
+test("a programme's rules open in sight", async ({ trader }) => {
+  await trader.launch({ path: '/firm/apex' });
+  for (const programme of [
+    'EOD, Rithmic or WealthCharts',
+    'Intraday, Rithmic or WealthCharts',
+    'EOD, Tradovate',
+  ]) {
+    await trader.choose(programme);
+    await expect(trader.option('50K')).toBeInViewport({ ratio: 1 });
+    await trader.choose('50K');
+    for (const sentence of ['You start with', 'A holiday that closes']) {
+      await expect(trader.text(sentence)).toBeInViewport({ ratio: 1 });
+    }
+  }
+});

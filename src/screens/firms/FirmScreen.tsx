@@ -1,12 +1,13 @@
 import { openURL } from 'expo-linking';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
 
 import { ActionRow } from '@/components/ActionRow';
 import { Bullets } from '@/components/Bullets';
 import { Button } from '@/components/Button';
 import { useAsk } from '@/components/Dialog';
-import { Card, Row, Section } from '@/components/layout';
+import { Card, Column, Row, Section } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { ScrollScreen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -15,6 +16,7 @@ import { describePlan } from '@/format/planSentences';
 import { MARKET_NAMES } from '@/format/words';
 import { findFirm } from '@/presets';
 import { useClock } from '@/state/useClock';
+import { space } from '@/theme';
 
 import { ProgrammeList } from '../plans/ProgrammeList';
 import { type PlanSelection, selectedPlan } from '../plans/selection';
@@ -28,6 +30,8 @@ export function FirmScreen(): ReactNode {
   const [clock] = useClock();
   const [selection, setSelection] = useState<PlanSelection>({});
   const ask = useAsk();
+  const scroll = useRef<ScrollView>(null);
+  const [programmesTop, setProgrammesTop] = useState(0);
   if (!firm) return <MissingScreen what="firm" />;
 
   const rules = selectedPlan(firm, selection)?.rules;
@@ -36,8 +40,14 @@ export function FirmScreen(): ReactNode {
       ask({ title: 'No browser could be opened', message: `The address is ${firm.site}`, yes: 'OK' }),
     );
 
+  async function reveal(top: number): Promise<void> {
+    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+    scroll.current?.scrollTo({ y: programmesTop + top, animated });
+  }
+
   return (
     <ScrollScreen
+      ref={scroll}
       title={firm.name}
       footer={
         <Button
@@ -59,15 +69,24 @@ export function FirmScreen(): ReactNode {
           onPress={openSite}
         />
       </Card>
-      <Section title="Programmes">
-        <ProgrammeList firm={firm} money={money} selection={selection} onChange={setSelection}>
+      <Text variant="section" role="heading" style={{ marginTop: space.md, paddingLeft: space.sm }}>
+        Programmes
+      </Text>
+      <Column onLayout={(event) => setProgrammesTop(event.nativeEvent.layout.y)}>
+        <ProgrammeList
+          firm={firm}
+          money={money}
+          selection={selection}
+          onChange={setSelection}
+          onUnfold={reveal}
+        >
           {rules && (
             <Bullets
               lines={[`You start with ${money.plain(rules.accountSize)}.`, ...describePlan(rules, money)]}
             />
           )}
         </ProgrammeList>
-      </Section>
+      </Column>
       <Section title="Notes">
         <Card>
           <Bullets lines={firm.notes} />

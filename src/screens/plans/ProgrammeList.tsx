@@ -19,6 +19,8 @@ interface ChoiceProps {
   money: Money;
   selection: PlanSelection;
   onChange(selection: PlanSelection): void;
+  /** Given the top of the chosen programme within the list, as it opens and whenever it grows. */
+  onUnfold?(top: number): void;
   /** Shown under the chosen programme's sizes. */
   children?: ReactNode;
 }
@@ -28,7 +30,7 @@ function ProgrammeRow({ programme, children, ...choice }: ChoiceProps & { progra
   const isChosen = choice.selection.programme === name;
   const figures = programmeFigures(programme, choice.money).map(({ label, value }) => `${label} ${value}`);
   return (
-    <Card style={styles.row}>
+    <Card style={styles.row} onLayout={(event) => isChosen && choice.onUnfold?.(event.nativeEvent.layout.y)}>
       <Touch
         role="radio"
         aria-label={name}
