@@ -80,3 +80,41 @@ describe('numbers', () => {
     expect(numbersIn(after)).toEqual({ a: 1, b: 2, a2: 1, b2: 2 });
   });
 });
+
+describe('the next account', () => {
+  const nextAfter = (planId) =>
+    templateOf(sequelTo('nextAccount', presetChallenge(planId, { status: 'passed' })));
+
+  test('follows a pass with no next plan, Custom included, and archives it', () => {
+    expect(sequelTo('nextAccount', presetChallenge(PHASE_1, { status: 'passed' }))).toBeUndefined();
+    expect(sequelTo('nextAccount', challenge())).toBeUndefined();
+    expect(
+      start('nextAccount', 'a', 'b', records({ challenges: [challenge({ status: 'passed' })] })).challenges,
+    ).toMatchObject([
+      { status: 'archived', outcome: 'passed' },
+      { status: 'active', followsId: 'a', rules: plan({ profitTarget: null }) },
+    ]);
+  });
+
+  test.each([PHASE_2, 'apex-eod-rithmic-50000-1', 'topstep-combine-50000-1'])(
+    'after %s keeps the size and the reset, and nothing of the evaluation',
+    (planId) => {
+      const { accountSize, rollover } = findPlan(planId).rules;
+      expect(nextAfter(planId)).toMatchObject({
+        planId: null,
+        rules: {
+          accountSize,
+          rollover,
+          profitTarget: null,
+          minDays: 0,
+          consistencyPct: null,
+          timeLimitDays: null,
+        },
+      });
+    },
+  );
+
+  test('has the size that was sold, where the last phase traded less', () => {
+    expect(nextAfter('the5ers-bootcamp-100000-3').rules.accountSize).toBe('100000');
+  });
+});

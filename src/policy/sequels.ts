@@ -1,5 +1,6 @@
-// Creating a challenge, on its own or from another: its next phase, a new attempt or a duplicate.
+// Creating a challenge, on its own or from another: its next phase or account, a new attempt or a duplicate.
 import type { Clock } from '@/domain/clock';
+import type { Plan } from '@/domain/plan';
 import { type Challenge, outcomeOf, type Records } from '@/domain/records';
 import { findPlan } from '@/presets';
 import { confirmIdle, editChallenge, inOrder } from '@/state/changes';
@@ -12,7 +13,16 @@ import { transferableEdits } from './ruleEdits';
 import { hasEnded } from './status';
 
 /** How each kind leaves the challenge before it: archived with this outcome, or as it is. */
-const ENDINGS = { nextPhase: 'passed', again: 'failed', duplicate: null } as const;
+const ENDINGS = { nextPhase: 'passed', nextAccount: 'passed', again: 'failed', duplicate: null } as const;
+
+const NOTHING_TO_PASS: Partial<Plan> = {
+  profitTarget: null,
+  minDays: 0,
+  minDayProfit: null,
+  consistencyPct: null,
+  consistencyBasis: 'netProfit',
+  timeLimitDays: null,
+};
 
 export interface Sequel {
   kind: keyof typeof ENDINGS;
@@ -36,7 +46,7 @@ export function successionOf(
   const { id, status, planId } = challenge;
   if (status === 'archived' && challenges.some(({ followsId }) => followsId === id)) return null;
   const outcome = outcomeOf(challenge);
-  if (outcome === 'passed') return findPlan(planId)?.nextPlanId ? 'nextPhase' : null;
+  if (outcome === 'passed') return findPlan(planId)?.nextPlanId ? 'nextPhase' : 'nextAccount';
   return outcome === 'failed' || hasEnded(standing) ? 'again' : null;
 }
 
@@ -63,6 +73,11 @@ export function replacedBy(sequel: Sequel | undefined): string | undefined {
 export function templateOf({ kind, source, basis }: Sequel): Challenge {
   const template = { ...basis, nickname: source.nickname };
   const preset = findPlan(basis.planId);
+  if (kind === 'nextAccount') {
+    // A phase may trade less than the size that was sold.
+    const accountSize = preset?.size ?? basis.rules.accountSize;
+    return { ...template, planId: null, rules: { ...basis.rules, ...NOTHING_TO_PASS, accountSize } };
+  }
   // After a failure in any phase, the firm sends the trader back to the first.
   const planIds = { nextPhase: preset?.nextPlanId, again: preset?.id.replace(/\d$/, '1'), duplicate: null };
   const next = findPlan(planIds[kind]);

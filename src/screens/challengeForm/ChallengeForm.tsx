@@ -1,13 +1,11 @@
 import { type ReactNode, useReducer } from 'react';
 
 import { Button } from '@/components/Button';
-import type { Question } from '@/components/Dialog';
 import { FoldedStep } from '@/components/form/FoldedStep';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
-import { questionAbout } from '@/editing/cautions';
 import { useForm } from '@/editing/useForm';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
@@ -21,14 +19,8 @@ import { FirmStep } from './FirmStep';
 import { formReducer, type FormState } from './formState';
 import { PlanStep } from './PlanStep';
 import { RulesStep } from './RulesStep';
+import { saveQuestions } from './saveQuestions';
 import type { ChallengeProps } from '../shared/forChallenge';
-
-const STARTED_TODAY: Question = {
-  title: 'Did it start today?',
-  message: 'Missing days and any time limit count from that date.',
-  yes: 'Yes, today',
-  no: 'Change the date',
-};
 
 interface ChallengeFormProps {
   id: string;
@@ -58,12 +50,7 @@ export function ChallengeForm(props: ChallengeFormProps): ReactNode {
   const after = change && standingAfter(change, records, id, clock);
 
   function save(): void {
-    const mayBeOlder = draft.isTrading && draft.startDate === null;
-    const areRulesNew = !editing || draft.rules !== opening.draft.rules;
-    const questions = [
-      mayBeOlder ? STARTED_TODAY : null,
-      areRulesNew ? questionAbout(Object.values(reading.cautions).map(({ message }) => message)) : null,
-    ];
+    const questions = saveQuestions(state, opening, reading);
     void submit(change && { change, questions }, () => onSaved(draft));
   }
 

@@ -20,6 +20,7 @@ type Params = PlanSelection & { firm?: string; from?: string; sequel?: string };
 
 const WORDS: Record<Sequel['kind'], { title: string; subtitle(source: string): string }> = {
   nextPhase: { title: 'Next phase', subtitle: (source) => `Saving archives ${source} as passed` },
+  nextAccount: { title: 'Next account', subtitle: (source) => `Saving archives ${source} as passed` },
   again: { title: 'Start again', subtitle: (source) => `Saving archives ${source} as failed` },
   duplicate: { title: 'Duplicate', subtitle: (source) => `The same rules as ${source}` },
 };

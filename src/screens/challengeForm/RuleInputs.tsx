@@ -22,7 +22,7 @@ const TYPED: Record<TypedRule, Omit<ComponentProps<typeof AmountField>, 'value' 
   maxDrawdown: { label: 'Max drawdown' },
   lockLevel: { label: 'Lock level', hint: 'The account value at which the floor stops rising.' },
   dailyLoss: { label: 'Daily loss limit', ...NONE },
-  profitTarget: { label: 'Profit target' },
+  profitTarget: { label: 'Profit target', ...NONE },
   minDays: { label: 'Minimum trading days', ...DAYS },
   consistencyPct: {
     label: 'Consistency',

@@ -58,7 +58,7 @@ export function RulesStep({ state, reading, after, editing, clock, dispatch }: R
           choice={firm?.name ?? 'Custom'}
           onChange={() => dispatch({ type: 'changeFirm' })}
         />
-        {firm && (
+        {preset && (
           <FoldedStep
             name="Plan"
             choice={planName(parts.accountSize ?? '0', preset, money)}
@@ -73,16 +73,14 @@ export function RulesStep({ state, reading, after, editing, clock, dispatch }: R
         <Divider />
         {preset && <KeyNumbers plan={{ ...preset.rules, ...parts }} money={money} />}
         {!firm && (
-          <>
-            <TextField
-              label="Firm name"
-              value={draft.firmName}
-              onChangeText={(firmName) => dispatch({ type: 'editDetails', changes: { firmName } })}
-              problem={problems.firmName}
-            />
-            <Typed rule="accountSize" form={form} />
-          </>
+          <TextField
+            label="Firm name"
+            value={draft.firmName}
+            onChangeText={(firmName) => dispatch({ type: 'editDetails', changes: { firmName } })}
+            problem={problems.firmName}
+          />
         )}
+        {!preset && <Typed rule="accountSize" form={form} />}
       </Card>
       {state.editTransfer && <TransferNotice {...state.editTransfer} />}
       {editing && <EditOutlook view={editing} plan={plan} after={after} />}
@@ -94,10 +92,16 @@ export function RulesStep({ state, reading, after, editing, clock, dispatch }: R
         dispatch={dispatch}
       />
       <Section title="Rules">
+        {state.purpose === 'nextAccount' && (
+          <Notice
+            tone="warning"
+            text="These are your last account's limits. Check them on your new dashboard."
+          />
+        )}
         <RuleFields isCustom={!firm} form={form} />
         {plan && <PlanInWords plan={plan} money={money} fresh={editing ? null : after} />}
       </Section>
-      {firm && <FirmNotes firm={firm} clock={clock} />}
+      {firm && preset && <FirmNotes firm={firm} clock={clock} />}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { findFirm, findPlan } from '@/presets';
+import { ledgerItem } from '@tests/support/builders';
 import { presetChallenge } from '@tests/support/scenes';
 
 import { formReducer } from './formState';
-import { openEdit, openNew } from './openings';
+import { openEdit, openNew, openSequel } from './openings';
 import { readRules } from './rulesDraft';
+import { saveQuestions } from './saveQuestions';
 
 const BLANK = openNew(undefined, {}, '.');
 const [TOPSTEP_50, TOPSTEP_100] = [50000, 100000].map((size) => `topstep-combine-${size}-1`);
@@ -119,4 +121,39 @@ describe('the account size', () => {
       expect(cautionsOf(resized(typo, '50000'))).toEqual({});
     },
   );
+});
+
+function opened(kind, planId, ledger = []) {
+  const source = presetChallenge(planId);
+  return openSequel({ kind, source, basis: source }, ledger, '.');
+}
+
+test('only a duplicate opens with the fee of its source', () => {
+  const ledger = [ledgerItem({ amount: '540' })];
+  expect(['duplicate', 'nextPhase'].map((kind) => opened(kind, FTMO, ledger).draft.cost)).toEqual([
+    '540',
+    '',
+  ]);
+});
+
+test("the next account's drawdown type has no default at a futures firm", () => {
+  expect(opened('nextAccount', TOPSTEP_50).draft.rules).toMatchObject({
+    drawdownType: undefined,
+    lockLevel: '',
+  });
+  expect(opened('nextAccount', FTMO).draft.rules.drawdownType).toBe('static');
+});
+
+test('a blank target is asked about once', () => {
+  function asked(opening, changes) {
+    const state = run(opening, rules(changes));
+    return saveQuestions(state, opening, readRules(state.draft.rules, '.', 'USD')).flatMap(
+      (each) => each?.title ?? [],
+    );
+  }
+  const evaluation = presetChallenge(FTMO);
+  const funded = { ...evaluation, rules: { ...evaluation.rules, profitTarget: null } };
+  expect(asked(opened('nextAccount', FTMO), {})).toEqual(['No profit target?']);
+  expect(asked(openEdit(evaluation, [], '.'), { profitTarget: ' ' })).toEqual(['No profit target?']);
+  expect(asked(openEdit(funded, [], '.'), { dailyLoss: '4000' })).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import type { Plan } from '@/domain/plan';
 import { moneyIn } from '@/format/money';
 import { transferableEdits } from '@/policy/ruleEdits';
+import type { Sequel } from '@/policy/sequels';
 import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
 
 import { type ChallengeDraft, currenciesFor } from './challengeDraft';
@@ -11,7 +12,7 @@ import { type PlanSelection, selectedPlan } from '../plans/selection';
 /** Step 2 only looks at a firm: the draft changes once a plan is picked. */
 export type Step = { name: 'firm' | 'rules' } | { name: 'plan'; firm: FirmPreset; selection: PlanSelection };
 
-export type Purpose = 'new' | 'again' | 'edit';
+export type Purpose = 'new' | 'edit' | Sequel['kind'];
 
 export interface FormState {
   purpose: Purpose;

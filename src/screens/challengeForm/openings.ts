@@ -50,10 +50,12 @@ export function openSequel(sequel: Sequel, ledger: LedgerItem[], decimalSign: st
   });
   const fee = costItemOf(ledger, source) ?? otherCostsOf(ledger, source).find(({ type }) => type === 'fee');
   const cost = kind === 'duplicate' ? amountText(fee?.amount, decimalSign) : '';
-  return {
-    ...openAtRules(kind === 'again' ? kind : 'new', template, decimalSign, { cost }),
-    editTransfer: from && to && editTransferOf(from, to, moneyIn(source.currency)),
-  };
+  const opening = openAtRules(kind, template, decimalSign, { cost });
+  // A futures firm's drawdown changes on funding, and a wrong type would show room that is not there.
+  if (kind === 'nextAccount' && findFirm(source.presetId)?.market === 'futures') {
+    return formReducer(opening, { type: 'editRules', changes: { drawdownType: undefined, lockLevel: '' } });
+  }
+  return { ...opening, editTransfer: from && to && editTransferOf(from, to, moneyIn(source.currency)) };
 }
 
 export function openEdit(challenge: Challenge, ledger: LedgerItem[], decimalSign: string): FormState {

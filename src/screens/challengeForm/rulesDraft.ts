@@ -130,7 +130,7 @@ export function readRules(draft: RulesDraft, decimalSign: string, currency: Curr
     lockLevel: canLock(draft.drawdownType)
       ? read.optionalAmount('lockLevel', amountField, draft.lockLevel)
       : null,
-    profitTarget: sum('profitTarget', 'goal'),
+    profitTarget: draft.profitTarget.trim() === '' ? null : sum('profitTarget', 'goal'),
     minDays: read.count('minDays', planFields.minDays, draft.minDays.trim() || '0'),
     consistencyPct:
       draft.consistencyPct.trim() === '' ? null : read.percent('consistencyPct', draft.consistencyPct),

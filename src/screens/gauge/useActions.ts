@@ -65,11 +65,13 @@ export function useActions(view: ChallengeView): Actions {
   const fail: Action = { label: 'Mark failed', icon: 'x-circle', tone: 'loss', onPress: become('failed') };
   const sequels: Record<Sequel['kind'], Action> = {
     nextPhase: { label: 'Start next phase', icon: 'arrow-right', onPress: start('nextPhase') },
+    nextAccount: { label: 'Track the next account', icon: 'arrow-right', onPress: start('nextAccount') },
     again: { label: 'Start again', icon: 'repeat', onPress: start('again') },
     duplicate: { label: 'Duplicate', icon: 'copy', onPress: start('duplicate') },
   };
 
   const isLive = status === 'active';
+  const endings = challenge.rules.profitTarget ? [pass, fail] : [fail];
   const all: Action[] = [
     log,
     { label: 'Edit rules', icon: 'edit-2', onPress: () => openPage(id, 'edit') },
@@ -79,7 +81,7 @@ export function useActions(view: ChallengeView): Actions {
       onPress: () => openPage(id, 'ledger-item', { type: 'payout' }),
     },
     { label: 'Payouts and costs', icon: 'credit-card', onPress: () => openPage(id, 'ledger') },
-    ...(isLive ? [pass, fail] : [{ label: 'Reopen', icon: 'rotate-ccw', onPress: reopen } as const]),
+    ...(isLive ? endings : [{ label: 'Reopen', icon: 'rotate-ccw', onPress: reopen } as const]),
     sequels.duplicate,
     ...(status === 'archived' ? [] : [archive]),
     { label: 'Delete', icon: 'trash-2', tone: 'loss', onPress: remove },
