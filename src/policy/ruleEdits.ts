@@ -18,6 +18,14 @@ function rulesWhere(plan: Plan, isWanted: (rule: keyof Plan) => boolean): Partia
   return Object.fromEntries(Object.entries(plan).filter(([rule]) => isWanted(rule as keyof Plan)));
 }
 
+/** The rules that differ from before. At another size every amount means something else, so then it is all of them. */
+export function changedRules(edited: Plan, before: Plan): Partial<Plan> {
+  return rulesWhere(
+    edited,
+    (rule) => !agreeOn(rule, edited, before) || !agreeOn('accountSize', edited, before),
+  );
+}
+
 /** The trader's edits to one preset that suit another: those to the rules that the two share. */
 export function transferableEdits(own: Plan, from: Plan, to: Plan): Partial<Plan> {
   return rulesWhere(own, (rule) => !agreeOn(rule, own, from) && agreeOn(rule, from, to));

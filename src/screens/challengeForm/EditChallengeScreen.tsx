@@ -2,10 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
 import { goBack } from '@/components/Screen';
+import { costItemOf } from '@/domain/ledger';
 import { useDecimalSign } from '@/input/decimalSign';
-import type { ChallengeResult } from '@/policy/sequels';
-import { putChallengeAndCost } from '@/state/cost';
-import type { Change } from '@/state/store';
+import { reviseChallenge } from '@/policy/revision';
 import { useStore } from '@/state/StoreContext';
 
 import { ChallengeForm } from './ChallengeForm';
@@ -18,10 +17,7 @@ export function EditChallengeScreen(view: ChallengeProps): ReactNode {
   const decimalSign = useDecimalSign();
   const [costId] = useState(() => randomUUID());
   const [opening] = useState(() => openEdit(challenge, ledger, decimalSign));
-
-  function changeFor({ details, cost }: ChallengeResult): Change {
-    return putChallengeAndCost({ ...challenge, ...details }, cost && { ...cost, id: costId });
-  }
+  const [opened] = useState(() => ({ challenge, costAmount: costItemOf(ledger, challenge)?.amount }));
 
   return (
     <ChallengeForm
@@ -31,7 +27,7 @@ export function EditChallengeScreen(view: ChallengeProps): ReactNode {
       opening={opening}
       editing={view}
       clock={clock}
-      changeFor={changeFor}
+      changeFor={({ details, cost }) => reviseChallenge(opened, details, cost && { ...cost, id: costId })}
       onSaved={goBack}
     />
   );
