@@ -71,7 +71,7 @@ export function replacedBy(sequel: Sequel | undefined): string | undefined {
 
 /** The challenge whose plan, rules and names a sequel starts with. */
 export function templateOf({ kind, source, basis }: Sequel): Challenge {
-  const template = { ...basis, nickname: source.nickname };
+  const template = { ...basis, nickname: source.nickname, holdsOvernight: source.holdsOvernight };
   const preset = findPlan(basis.planId);
   if (kind === 'nextAccount') {
     // A phase may trade less than the size that was sold.
@@ -90,7 +90,15 @@ export function templateOf({ kind, source, basis }: Sequel): Challenge {
 export interface ChallengeResult {
   details: Pick<
     Challenge,
-    'presetId' | 'planId' | 'firmName' | 'nickname' | 'rules' | 'startDate' | 'currency' | 'isJoinedMidway'
+    | 'presetId'
+    | 'planId'
+    | 'firmName'
+    | 'nickname'
+    | 'rules'
+    | 'startDate'
+    | 'currency'
+    | 'isJoinedMidway'
+    | 'holdsOvernight'
   >;
   cost: Omit<Cost, 'id'> | null;
   /** It starts today, by the phone or by the firm, and has had no trade. */

@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
+import { findFirm } from '@/presets';
 
 import { type ChallengeDraft, type ChallengeReading, currenciesFor } from './challengeDraft';
 import type { FormDispatch, FormState } from './formState';
@@ -93,6 +94,15 @@ export function DetailsCard({ state, reading, lastDay, clock, dispatch }: Detail
           options={YES_OR_NO}
           value={draft.isTrading}
           onChoose={(isTrading) => onEdit({ isTrading })}
+        />
+      )}
+      {purpose === 'edit' && findFirm(draft.presetId)?.allowsOpenTrades !== false && (
+        <ChoiceField
+          fills
+          label="Do you hold trades overnight?"
+          options={YES_OR_NO}
+          value={draft.holdsOvernight ?? undefined}
+          onChoose={(holdsOvernight) => onEdit({ holdsOvernight })}
         />
       )}
       <CurrencyField presetId={draft.presetId} currency={draft.currency} dispatch={dispatch} />

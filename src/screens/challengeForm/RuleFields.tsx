@@ -82,9 +82,13 @@ export function RuleFields({ isCustom, form }: FormProps & { isCustom: boolean }
         <Chosen rule="dailyAction" form={form} />
         <Chosen rule="dailyStart" form={form} />
         <Chosen rule="weekends" form={form} />
-        <Chosen rule="holidays" form={form} />
-        <Chosen rule="dayCounting" form={form} />
+        <Chosen
+          rule="holidays"
+          form={form}
+          hint="At Apex, a loss on a short session also counts against the next day's limit."
+        />
         <Chosen rule="consistencyBasis" form={form} />
+        <Chosen rule="dayCounting" form={form} />
         <Typed rule="minDayProfit" form={form} />
         <Typed rule="timeLimitDays" form={form} />
         <Typed rule="inactivityDays" form={form} />

@@ -69,19 +69,19 @@ const CHOSEN: Record<ChosenRule | 'drawdownType', { label: string; options: Opti
     ],
   },
   dayCounting: {
-    label: 'A trading day counts',
+    label: 'A day counts toward the minimum',
     options: optionsOf({
-      result: 'By its result',
-      opening: 'If a trade is opened',
-      reset: 'Once it has ended',
+      result: 'When it has a result',
+      opening: 'When I open a trade',
+      reset: 'When it ends with a result',
     }),
   },
   holidays: {
-    label: 'Holidays',
+    label: 'Market holidays',
     options: optionsOf({
-      none: 'No holidays',
-      futures: 'Futures',
-      futuresJoined: 'Futures, short days joined',
+      none: 'None',
+      futures: 'US futures',
+      futuresJoined: 'US futures, as at Apex',
     }),
   },
   consistencyBasis: {

@@ -11,7 +11,7 @@ import { firmDateOf } from '@/state/firmClock';
 import { customOrigin, type Origin } from './origin';
 import { readRules, type RuleProblems, type RulesReading } from './rulesDraft';
 
-export interface ChallengeDraft extends Origin, Pick<Challenge, 'nickname' | 'currency'> {
+export interface ChallengeDraft extends Origin, Pick<Challenge, 'nickname' | 'currency' | 'holdsOvernight'> {
   cost: string;
   costType: 'fee' | 'reset';
   /** Null follows the default. */
@@ -28,6 +28,7 @@ export function challengeDraftOf(template: Challenge | undefined, decimalSign: s
     planId: template?.planId ?? null,
     nickname: template?.nickname ?? '',
     currency: template?.currency ?? 'USD',
+    holdsOvernight: template?.holdsOvernight,
     cost: '',
     costType: 'fee',
     startDate: null,
@@ -57,7 +58,7 @@ export function readChallenge(
   decimalSign: string,
   storedStart = '',
 ): ChallengeReading {
-  const { presetId, planId, currency } = draft;
+  const { presetId, planId, currency, holdsOvernight } = draft;
   const rules = readRules(draft.rules, decimalSign, currency);
   const read = createFieldReader<keyof DetailProblems>(decimalSign, currency);
 
@@ -82,6 +83,7 @@ export function readChallenge(
       rules: rules.plan,
       startDate,
       currency,
+      holdsOvernight,
       ...(draft.isTrading && { isJoinedMidway: true }),
     },
     cost: amount === null ? null : { type: draft.costType, amount },

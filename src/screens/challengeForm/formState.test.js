@@ -1,7 +1,9 @@
+import { clockAt } from '@/domain/clock';
 import { findFirm, findPlan } from '@/presets';
 import { ledgerItem } from '@tests/support/builders';
-import { presetChallenge } from '@tests/support/scenes';
+import { NOW, presetChallenge } from '@tests/support/scenes';
 
+import { readChallenge } from './challengeDraft';
 import { formReducer } from './formState';
 import { openEdit, openNew, openSequel } from './openings';
 import { readRules } from './rulesDraft';
@@ -156,4 +158,13 @@ test('a blank target is asked about once', () => {
   expect(asked(opened('nextAccount', FTMO), {})).toEqual(['No profit target?']);
   expect(asked(openEdit(evaluation, [], '.'), { profitTarget: ' ' })).toEqual(['No profit target?']);
   expect(asked(openEdit(funded, [], '.'), { dailyLoss: '4000' })).toEqual([]);
+});
+
+test('a sequel keeps the answer about overnight trades, and is joined midway only if the trader says so', () => {
+  const source = presetChallenge(FTMO, { holdsOvernight: true, isJoinedMidway: true });
+  const opening = openSequel({ kind: 'nextPhase', source, basis: source }, [], '.');
+  const saved = ({ draft }) => readChallenge(draft, clockAt(new Date(NOW)), '.').result.details;
+  expect(saved(opening).holdsOvernight).toBe(true);
+  expect(saved(opening)).not.toHaveProperty('isJoinedMidway');
+  expect(saved(run(opening, details({ isTrading: true }))).isJoinedMidway).toBe(true);
 });
