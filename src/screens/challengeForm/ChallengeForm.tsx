@@ -51,7 +51,8 @@ export function ChallengeForm(props: ChallengeFormProps): ReactNode {
 
   function save(): void {
     const questions = saveQuestions(state, opening, reading);
-    void submit(change && { change, questions }, () => onSaved(draft));
+    const done = editing ? 'Rules saved' : 'Challenge added';
+    void submit(change && { change, questions, done }, () => onSaved(draft));
   }
 
   const newBreach = editing && !editing.standing.breach && after?.breach;

@@ -30,13 +30,21 @@ interface Actions {
   markFailed(): void;
 }
 
+const DONE: Record<Challenge['status'], string> = {
+  active: 'Challenge reopened',
+  passed: 'Marked passed',
+  failed: 'Marked failed',
+  archived: 'Challenge archived',
+};
+
 export function useActions(view: ChallengeView): Actions {
   const { challenge, standing } = view;
   const { id, status } = challenge;
   const { records } = useStore();
   const askAndSave = useAskAndSave();
 
-  const become = (next: Challenge['status']) => (): void => void askAndSave({ change: setStatus(id, next) });
+  const become = (next: Challenge['status']) => (): void =>
+    void askAndSave({ change: setStatus(id, next), done: DONE[next] });
   const start = (sequel: Sequel['kind']) => (): void =>
     router.navigate({ pathname: '/new', params: { from: id, sequel } });
 
@@ -46,6 +54,7 @@ export function useActions(view: ChallengeView): Actions {
     void askAndSave({
       change: setStatus(id, 'passed'),
       questions: standing.blockers.length > 0 ? [question] : [],
+      done: DONE.passed,
     });
   }
 
