@@ -8,13 +8,13 @@ import {
   bytesIn,
   checked,
   documentText,
+  leanText,
   MAX_BYTES,
   parseJson,
   recordsFrom,
   TOO_MUCH_DATA,
   UnreadableError,
 } from '@/storage/document';
-import { leanText } from '@/storage/leanText';
 
 import { extract, filesIn } from './zip';
 

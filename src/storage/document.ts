@@ -2,6 +2,7 @@
 import * as z from 'zod';
 
 import { integrityProblem } from '@/domain/integrity';
+import { planFields } from '@/domain/plan';
 import {
   challengeSchema,
   checkpointSchema,
@@ -76,6 +77,18 @@ export function recordsFrom(json: unknown): Records {
 /** Only a backup has `exportedAt`. */
 export function documentText(records: Records, exportedAt?: string): string {
   return JSON.stringify({ schemaVersion: DOCUMENT_VERSION, exportedAt, ...records });
+}
+
+/** The document without its challenges' defaults, which makes room for what migrating a full store adds to them. */
+export function leanText(records: Records): string {
+  const fields = Object.entries({ ...challengeSchema.shape, ...planFields });
+  const defaults = new Map(fields.map(([key, field]) => [key, field.safeParse(undefined).data]));
+  const dropDefault = (key: string, value: unknown): unknown =>
+    value === defaults.get(key) ? undefined : value;
+  return documentText({
+    ...records,
+    challenges: JSON.parse(JSON.stringify(records.challenges, dropDefault)),
+  });
 }
 
 export function bytesIn(text: string): number {

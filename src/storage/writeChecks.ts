@@ -10,8 +10,7 @@ import {
   settingsSchema,
 } from '@/domain/records';
 
-import { bytesIn, documentText, FULL_BYTES, MAX_BYTES } from './document';
-import { leanText } from './leanText';
+import { bytesIn, documentText, FULL_BYTES, leanText, MAX_BYTES } from './document';
 
 /** A restore keeps this phone's settings, which must not shut out the backup of a store that is full to the byte. */
 const SETTINGS_BYTES = 50;
