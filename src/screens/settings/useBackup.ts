@@ -11,6 +11,7 @@ import { restoreFrom } from '@/state/changes';
 import { useStore } from '@/state/StoreContext';
 import { readClock } from '@/state/useClock';
 import { UnreadableError } from '@/storage/document';
+import { NO_ANSWER } from '@/storage/documentStorage';
 
 type Task = 'export' | 'restore' | 'unreadable';
 
@@ -21,8 +22,11 @@ interface BackupActions {
   restoreBackup(): Promise<void>;
 }
 
-function countsOf({ challenges, entries, ledger }: Records): string {
-  return `${counted(challenges.length, 'challenge')}, ${counted(entries.length, 'logged day')} and ${counted(ledger.length, 'ledger item')}`;
+function countsOf({ challenges, entries, checkpoints, ledger }: Records, withMatches: boolean): string {
+  const matches = withMatches
+    ? `, ${checkpoints.length} ${checkpoints.length === 1 ? 'match' : 'matches'}`
+    : '';
+  return `${counted(challenges.length, 'challenge')}, ${counted(entries.length, 'logged day')}${matches} and ${counted(ledger.length, 'ledger item')}`;
 }
 
 /** Zipping blocks the thread, so the busy state gets a frame to show first. */
@@ -44,8 +48,7 @@ export function useBackup(): BackupActions {
   async function exportUnreadable(): Promise<void> {
     await afterPaint();
     const texts = await store.unreadableTexts();
-    if (texts.length === 0)
-      return tell('Nothing could be fetched', "The device's storage did not answer. Tap Retry.");
+    if (texts.length === 0) return tell('Nothing could be fetched', NO_ANSWER);
     await shareFile(packUnreadable(texts, readClock()));
   }
 
@@ -55,13 +58,15 @@ export function useBackup(): BackupActions {
     await afterPaint();
     const backup = await unpackBackup(file);
     const madeOn = backup.exportedAt && clockAt(new Date(backup.exportedAt), readClock().zone).date;
+    const withMatches = records.checkpoints.length + backup.records.checkpoints.length > 0;
+    const contents = countsOf(backup.records, withMatches);
     const overwriteUnreadable = readProblem !== null;
     const replaced = overwriteUnreadable
       ? 'the data that cannot be read. Its text, if it can be fetched, is set aside in Settings'
-      : `everything on this phone, now ${countsOf(records)}. This cannot be undone`;
+      : `everything on this phone, now ${countsOf(records, withMatches)}. This cannot be undone`;
     const isConfirmed = await ask({
       title: madeOn ? `Restore the backup of ${calendarDate(madeOn)}?` : 'Restore this backup?',
-      message: `It holds ${countsOf(backup.records)}.\n\nIt replaces ${replaced}.`,
+      message: `It holds ${contents}.\n\nIt replaces ${replaced}.`,
       yes: 'Replace all data',
       no: 'Cancel',
       isDestructive: true,
@@ -70,7 +75,7 @@ export function useBackup(): BackupActions {
       isConfirmed &&
       (await save(restoreFrom(backup.records), { replacesAll: true, overwriteUnreadable }))
     ) {
-      tell('Backup restored', `This phone now holds ${countsOf(backup.records)}.`);
+      tell('Backup restored', `This phone now holds ${contents}.`);
     }
   }
 
