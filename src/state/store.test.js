@@ -139,6 +139,20 @@ describe.each([
   });
 });
 
+test('set-aside text that cannot be fetched blocks neither a save nor an export, and can be deleted', async () => {
+  const { store, device, disk } = await launch('{"cut');
+  const hugeKey = `${DOCUMENT_KEY}:unreadable:2027-01-01T00:00:00.000Z`;
+  disk.set(hugeKey, 'huge');
+  device.getItem.mockImplementation(async (key) =>
+    key === hugeKey ? Promise.reject(new Error('Row too big')) : disk.get(key),
+  );
+  expect(await store.hasSetAside()).toBe(true);
+  expect(await store.save(addAnother, { overwriteUnreadable: true })).toBe('saved');
+  expect(await store.unreadableTexts()).toEqual(['{"cut']);
+  await store.deleteSetAside();
+  expect(await store.hasSetAside()).toBe(false);
+});
+
 describe('after a read that fails once', () => {
   test('the first save keeps both the stored data and the change', async () => {
     const { store, stored } = await launch(ONE_CHALLENGE, { failFirstRead: true });

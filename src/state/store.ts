@@ -36,6 +36,7 @@ export interface Store {
   remember(change: Change): Promise<boolean>;
   /** Every text that could not be read: the stored document's, if so, and those set aside. */
   unreadableTexts(): Promise<string[]>;
+  hasSetAside(): Promise<boolean>;
   deleteSetAside(): Promise<void>;
 }
 
@@ -119,6 +120,7 @@ export function createStore(storage: DocumentStorage): Store {
       const texts = new Set([...unopenedTexts, ...(await storage.readSetAside())]);
       return [...texts].filter((text) => text !== null);
     },
+    hasSetAside: async () => (await storage.readSetAside()).length > 0,
     deleteSetAside: () => inTurn(storage.deleteSetAside),
   };
 }

@@ -4,7 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { documentText } from '@/storage/document';
 
-import { challenge, entries, records } from '../support/builders';
+import { challenge, checkpoint, entries, records } from '../support/builders';
 import { sceneRecords } from '../support/scenes';
 import { expect, failOnce, test } from './trader';
 
@@ -66,6 +66,68 @@ test('one bad record: the text is exported, repaired, restored, and its copy del
   await trader.answer('Delete');
   await expect(trader.button('Export unreadable data')).toBeHidden();
   expect(await page.evaluate(() => Object.values(localStorage))).not.toContain(broken);
+});
+
+test('a Gauge link shows a failed read with its ways out, and Retry opens the Gauge', async ({
+  trader,
+  page,
+}) => {
+  await page.addInitScript(failOnce, 'getItem');
+  await trader.launch({ stored: documentText(sceneRecords(['ok'])), path: '/challenge/ok' });
+  await trader.sees('could not be read');
+  await expect(trader.text('no longer exists')).toBeHidden();
+  await expect(trader.button('Export unreadable data')).toBeVisible();
+  await trader.tap('Retry');
+  await trader.seesFigures({ 'room-today': '$764.50' });
+});
+
+test('a Gauge link into damaged data opens once a backup is restored there', async ({ trader }) => {
+  const text = documentText(sceneRecords(['ok']));
+  await trader.launch({ stored: text.slice(0, -40), path: '/challenge/ok' });
+  await trader.sees('could not be read');
+  await expect(trader.button('Delete unreadable data')).toBeHidden();
+  await trader.restore(Buffer.from(text));
+  await trader.seesFigures({ 'room-today': '$764.50' });
+});
+
+for (const path of ['/', '/settings']) {
+  test(`text set aside earlier that blocks a restore can be deleted at ${path}`, async ({ trader, page }) => {
+    // The browser holds two of these, and not three.
+    const [earlier, broken] = ['a', 'b'].map((letter) => letter.repeat(1_800_000));
+    await page.goto('/metadata.json');
+    await page.evaluate(
+      (text) => localStorage.setItem('challenge-tracker:document:unreadable:2027-01-01T00:00:00.000Z', text),
+      earlier,
+    );
+    await trader.launch({ stored: broken, path });
+    const backup = Buffer.from(documentText(sceneRecords(['ok'])));
+    await trader.pickBackup(backup);
+    await trader.answer('Replace all data');
+    await trader.sees('Not saved');
+    await trader.answer('Cancel');
+
+    await expect(trader.button('Delete unreadable data')).toBeVisible();
+    await trader.tap('Delete unreadable data');
+    await trader.answer('Delete');
+    await expect(trader.button('Delete unreadable data')).toBeHidden();
+    await trader.restore(backup);
+    const firstLetters = await page.evaluate(() => Object.values(localStorage).map((text) => text[0]));
+    expect(firstLetters.sort()).toEqual(['b', '{']);
+  });
+}
+
+test('the question before a restore counts the matches on both sides', async ({ trader }) => {
+  const unmatched = records({ challenges: [challenge()] });
+  const checkpoints = ['2027-01-05', '2027-01-06'].map((date) => checkpoint({ date }));
+  await trader.launch({ stored: { ...unmatched, checkpoints }, path: '/settings' });
+  await trader.pickBackup(Buffer.from(documentText(unmatched)));
+  await trader.sees('It holds 1 challenge, 0 logged days, 0 matches and 0 ledger items');
+  await trader.sees('now 1 challenge, 0 logged days, 2 matches and 0 ledger items');
+  await trader.answer('Cancel');
+
+  await trader.pickBackup(Buffer.from(documentText({ ...unmatched, checkpoints: checkpoints.slice(1) })));
+  await trader.answer('Replace all data');
+  await trader.sees('now holds 1 challenge, 0 logged days, 1 match and 0 ledger items');
 });
 
 test("a second tab follows the first one's days, and does not erase them", async ({ trader, context }) => {

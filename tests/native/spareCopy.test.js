@@ -10,7 +10,7 @@ import { documentText } from '@/storage/document';
 import { createDocumentStorage, DOCUMENT_KEY } from '@/storage/documentStorage';
 
 import { entry, plan, records } from '../support/builders';
-import { disk, find, launch, stored, upToDate } from './phone';
+import { disk, find, launch, seesFigure, stored, tap, upToDate } from './phone';
 
 const SPARE = 'file:///files/document-copy.json';
 const NOTICE = /spare copy/;
@@ -47,11 +47,11 @@ async function openStore() {
 afterEach(mendReads);
 
 test.each([
-  ['is gone', () => AsyncStorage.clear()],
-  ['throws', failReads],
-  ['gives text that is cut short', () => seed(CUT_SHORT)],
-  ['gives one bad record', () => seed(LATEST.replace('-900', '-9O0'))],
-])('when the database %s, Android alone opens a spare copy, and says so', async (_, breakDatabase) => {
+  ['is gone', () => AsyncStorage.clear(), 'No challenges yet'],
+  ['throws', failReads, /did not answer/],
+  ['gives text that is cut short', () => seed(CUT_SHORT), /It is damaged/],
+  ['gives one bad record', () => seed(LATEST.replace('-900', '-9O0')), /Logged day 1/],
+])('when the database %s, Android alone opens a spare copy, and says so', async (_, breakDatabase, onIos) => {
   await seed(STALE);
   await (await openStore()).save(lose(900));
   await wait();
@@ -61,9 +61,21 @@ test.each([
     expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
     expect(screen.getByText('$100.00')).toBeOnTheScreen();
   } else {
-    expect(await find('I understand')).toBeOnTheScreen();
+    await tap('I understand');
+    expect(await screen.findByText(onIos)).toBeOnTheScreen();
     expect(disk.size).toBe(0);
   }
+});
+
+test('with no sound copy, a Gauge link shows the ways out, and Retry opens the Gauge', async () => {
+  await seed(LATEST);
+  failReads();
+  await launch('/challenge/a');
+  await tap('I understand');
+  expect(await find('Restore backup')).toBeOnTheScreen();
+  mendReads();
+  await tap('Retry');
+  await seesFigure('room-today', '$100.00');
 });
 
 if (Platform.OS === 'android') {

@@ -5,39 +5,33 @@ import { type Question, useAsk } from '@/components/Dialog';
 import { Card } from '@/components/layout';
 import { Caption } from '@/components/Text';
 import { useStore } from '@/state/StoreContext';
+import { NO_ANSWER } from '@/storage/documentStorage';
 
 import { useBackup } from './useBackup';
 
 const DELETE: Question = {
   title: 'Delete the unreadable data?',
-  message: 'Export it first if you may want to repair it. Your challenges stay as they are.',
+  message: 'Only what was set aside earlier is deleted. Export it first if you may want to repair it.',
   yes: 'Delete',
   no: 'Cancel',
   isDestructive: true,
 };
-const NOT_DELETED: Question = {
-  title: 'Not deleted',
-  message: "The device's storage did not answer.",
-  yes: 'OK',
-};
+const NOT_DELETED: Question = { title: 'Not deleted', message: NO_ANSWER, yes: 'OK' };
 
 export function DataCard(): ReactNode {
-  const { store, readProblem } = useStore();
+  const { store, readProblem, isSpare } = useStore();
   const { busy, exportBackup, restoreBackup, exportUnreadable } = useBackup();
   const ask = useAsk();
-  const [hasUnreadable, setHasUnreadable] = useState(false);
+  const [hasSetAside, setHasSetAside] = useState(false);
+  // Text is set aside by the save that ends a read problem or closes the spare.
   useEffect(() => {
-    // Text that cannot even be fetched must still be open to deletion.
-    store.unreadableTexts().then(
-      (texts) => setHasUnreadable(texts.length > 0),
-      () => setHasUnreadable(true),
-    );
-  }, [store, readProblem]);
+    store.hasSetAside().then(setHasSetAside, () => setHasSetAside(false));
+  }, [store, readProblem, isSpare]);
 
   async function deleteUnreadable(): Promise<void> {
     if (await ask(DELETE))
       await store.deleteSetAside().then(
-        () => setHasUnreadable(false),
+        () => setHasSetAside(false),
         () => ask(NOT_DELETED),
       );
   }
@@ -48,7 +42,7 @@ export function DataCard(): ReactNode {
         <ActionRow icon="upload" label="Export backup" busy={busy === 'export'} onPress={exportBackup} />
       )}
       <ActionRow icon="download" label="Restore backup" busy={busy === 'restore'} onPress={restoreBackup} />
-      {hasUnreadable && (
+      {(hasSetAside || readProblem !== null) && (
         <ActionRow
           icon="file-text"
           tone="warning"
@@ -57,10 +51,12 @@ export function DataCard(): ReactNode {
           onPress={exportUnreadable}
         />
       )}
-      {hasUnreadable && readProblem === null && (
+      {hasSetAside && (
         <ActionRow icon="trash-2" tone="loss" label="Delete unreadable data" onPress={deleteUnreadable} />
       )}
-      <Caption>There is no account and no cloud, so export a backup before you change phones.</Caption>
+      {readProblem === null && (
+        <Caption>There is no account and no cloud, so export a backup before you change phones.</Caption>
+      )}
     </Card>
   );
 }

@@ -3,8 +3,19 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollScreen } from '@/components/Screen';
+import { useStore } from '@/state/StoreContext';
+
+import { ReadProblem } from '../challenges/ReadProblem';
 
 export function MissingScreen({ what = 'page' }: { what?: string }): ReactNode {
+  const { readProblem } = useStore();
+  if (what === 'challenge' && readProblem !== null) {
+    return (
+      <ScrollScreen title="Challenge">
+        <ReadProblem cause={readProblem} />
+      </ScrollScreen>
+    );
+  }
   return (
     <ScrollScreen title="Not found">
       <EmptyState
