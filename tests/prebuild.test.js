@@ -24,6 +24,17 @@ test("Android's cloud backup is off", () => {
   expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
 });
 
+test("both stores get the release's version and one build number, and iOS declares no encryption", () => {
+  const { version } = JSON.parse(read('package.json'));
+  const [gradle, plist] = ['android/app/build.gradle', 'ios/ChallengeTracker/Info.plist'].map(read);
+  const [, build] = /versionCode (\d+)/.exec(gradle);
+  expect(Number(build)).toBeGreaterThan(1);
+  expect(gradle).toContain(`versionName "${version}"`);
+  expect(plist).toMatch(new RegExp(`CFBundleShortVersionString</key>\\s*<string>${version}<`));
+  expect(plist).toMatch(new RegExp(`CFBundleVersion</key>\\s*<string>${build}<`));
+  expect(plist).toMatch(/ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+});
+
 /** The manifests that a build merges into the app's: those of every installed package. */
 function libraryManifests() {
   return Object.keys(JSON.parse(readFileSync('package-lock.json', 'utf8')).packages)
