@@ -1,14 +1,11 @@
-// Each weight by its own path: the package's root would bundle all nine.
 import Feather from '@expo/vector-icons/Feather';
-import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
-import { Onest_500Medium } from '@expo-google-fonts/onest/500Medium';
-import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
-import { Onest_800ExtraBold } from '@expo-google-fonts/onest/800ExtraBold';
+import type { FontSource } from 'expo-font';
 
-export const fontFiles = {
-  Onest_400Regular,
-  Onest_500Medium,
-  Onest_600SemiBold,
-  Onest_800ExtraBold,
+// Onest's files are made by scripts/trim-fonts.mjs.
+export const fontFiles: Record<string, FontSource> = {
+  Onest_400Regular: require('../../assets/fonts/Onest_400Regular.ttf'),
+  Onest_500Medium: require('../../assets/fonts/Onest_500Medium.ttf'),
+  Onest_600SemiBold: require('../../assets/fonts/Onest_600SemiBold.ttf'),
+  Onest_800ExtraBold: require('../../assets/fonts/Onest_800ExtraBold.ttf'),
   ...Feather.font,
 };
