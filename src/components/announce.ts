@@ -3,7 +3,8 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Tells a phone's screen reader. A browser's hears `role="alert"` instead, which phones ignore. */
 export function announce(words: string): void {
-  AccessibilityInfo.announceForAccessibility(words);
+  // Unless it is queued, VoiceOver cuts it off as the focus moves.
+  if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
 }
 
 /** A browser cannot tell, and react-native-web always answers yes. */
