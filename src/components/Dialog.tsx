@@ -1,11 +1,13 @@
-import { createContext, type ReactNode, use, useCallback, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colours, radii, space } from '@/theme';
 
+import { useAnnouncement } from './announce';
 import { Button } from './Button';
 import { Card, Column } from './layout';
 import { Overlay } from './Overlay';
+import { ShieldContext, TapShield } from './TapShield';
 import { Text } from './Text';
 
 export interface Question {
@@ -28,6 +30,7 @@ interface DialogFrameProps {
 
 /** Shows its children, under the app's own centred card while there is a question. */
 export function DialogFrame({ question, onAnswer, isRequired, children }: DialogFrameProps): ReactNode {
+  useAnnouncement(question && `${question.title}\n${question.message}`);
   return (
     <View style={styles.fill}>
       {/* Never flattened: an iOS sheet resizes any scroll view that ends up as its direct child. */}
@@ -36,24 +39,26 @@ export function DialogFrame({ question, onAnswer, isRequired, children }: Dialog
       </View>
       {question && (
         <Overlay label={question.title} onDismiss={isRequired ? undefined : () => onAnswer(false)}>
-          <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-            <Card style={styles.card}>
-              <Text variant="section" role="heading">
-                {question.title}
-              </Text>
-              <Text tone="quiet">{question.message}</Text>
-              <Column gap="sm" style={styles.buttons}>
-                <Button
-                  label={question.yes}
-                  kind={question.isDestructive ? 'danger' : 'primary'}
-                  onPress={() => onAnswer(true)}
-                />
-                {question.no ? (
-                  <Button label={question.no} kind="soft" onPress={() => onAnswer(false)} />
-                ) : null}
-              </Column>
-            </Card>
-          </ScrollView>
+          <TapShield key={question.message}>
+            <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+              <Card style={styles.card}>
+                <Text variant="section" role="heading">
+                  {question.title}
+                </Text>
+                <Text tone="quiet">{question.message}</Text>
+                <Column gap="sm" style={styles.buttons}>
+                  <Button
+                    label={question.yes}
+                    kind={question.isDestructive ? 'danger' : 'primary'}
+                    onPress={() => onAnswer(true)}
+                  />
+                  {question.no ? (
+                    <Button label={question.no} kind="soft" onPress={() => onAnswer(false)} />
+                  ) : null}
+                </Column>
+              </Card>
+            </ScrollView>
+          </TapShield>
         </Overlay>
       )}
     </View>
@@ -67,14 +72,14 @@ const AskContext = createContext<Ask | null>(null);
 /** Each screen has its own, so that a dialog also shows over a native sheet. Questions wait their turn. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [waiting, setWaiting] = useState<{ question: Question; resolve(isYes: boolean): void }[]>([]);
-  const ask = useCallback<Ask>(
-    (question) => new Promise((resolve) => setWaiting((earlier) => [...earlier, { question, resolve }])),
-    [],
-  );
+  const ask: Ask = (question) =>
+    new Promise((resolve) => setWaiting((earlier) => [...earlier, { question, resolve }]));
+  const shieldTaps = use(ShieldContext);
   const [first] = waiting;
 
   function answer(isYes: boolean): void {
     setWaiting((all) => all.filter((each) => each !== first));
+    shieldTaps();
     first?.resolve(isYes);
   }
 

@@ -4,9 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-import { DialogFrame, DialogProvider, type Question } from '@/components/Dialog';
-import { KeyboardProvider } from '@/components/keyboard';
-import { TapShield } from '@/components/TapShield';
+import { DialogFrame, type Question } from '@/components/Dialog';
 import { LastSaveProvider } from '@/editing/LastSave';
 import { DISCLAIMER } from '@/format/words';
 import { changeSettings } from '@/state/changes';
@@ -14,7 +12,8 @@ import { StoreProvider, useStore } from '@/state/StoreContext';
 import { colours } from '@/theme';
 import { fontFiles } from '@/theme/fontFiles';
 
-import { UndoOffer } from './UndoOffer';
+import { InputRoot } from './InputRoot';
+import { ScreenLayers, SHEETS } from './ScreenLayers';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,10 +30,8 @@ const SHEET: NativeStackNavigationOptions = { presentation: 'modal' };
 
 const FIRST_LAUNCH: Question = { title: 'Before you start', message: DISCLAIMER, yes: 'I understand' };
 
-const withOverlays = ({ children }: { children: ReactNode }): ReactElement => (
-  <DialogProvider>
-    <UndoOffer>{children}</UndoOffer>
-  </DialogProvider>
+const withLayers = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenLayers>{children}</ScreenLayers>
 );
 
 function Navigator(): ReactNode {
@@ -48,11 +45,11 @@ function Navigator(): ReactNode {
       question={records.settings.disclaimerAcceptedAt ? null : FIRST_LAUNCH}
       onAnswer={() => store.remember(changeSettings({ disclaimerAcceptedAt: new Date().toISOString() }))}
     >
-      <Stack screenOptions={PAGE} screenLayout={withOverlays}>
+      <Stack screenOptions={PAGE} screenLayout={withLayers}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="challenge/[id]/log" options={SHEET} />
-        <Stack.Screen name="challenge/[id]/match" options={SHEET} />
-        <Stack.Screen name="challenge/[id]/ledger-item" options={SHEET} />
+        {SHEETS.map((name) => (
+          <Stack.Screen key={name} name={name} options={SHEET} />
+        ))}
       </Stack>
     </DialogFrame>
   );
@@ -61,13 +58,11 @@ function Navigator(): ReactNode {
 export function AppShell(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   return (
-    <KeyboardProvider preload={false}>
+    <InputRoot>
       <StatusBar style="dark" />
-      <TapShield>
-        <StoreProvider>
-          <LastSaveProvider>{(fontsLoaded || fontError) && <Navigator />}</LastSaveProvider>
-        </StoreProvider>
-      </TapShield>
-    </KeyboardProvider>
+      <StoreProvider>
+        <LastSaveProvider>{(fontsLoaded || fontError) && <Navigator />}</LastSaveProvider>
+      </StoreProvider>
+    </InputRoot>
   );
 }
