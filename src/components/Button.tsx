@@ -31,6 +31,7 @@ const KINDS = {
   danger: { backgroundColor: tones.loss.text, ink: 'inverse' },
   soft: { backgroundColor: tones.accent.wash, ink: 'accent' },
   white: { backgroundColor: colours.white, ink: 'accent' },
+  plain: { backgroundColor: 'transparent', ink: 'accent' },
 } as const satisfies Record<string, { backgroundColor: string; ink: Ink }>;
 
 interface ButtonProps {

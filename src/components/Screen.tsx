@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { Platform, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, space } from '@/theme';
@@ -9,7 +9,7 @@ import { colours, space } from '@/theme';
 import { IconButton } from './Button';
 import { Figure } from './Figure';
 import { TAB_BAR_CLEARANCE } from './FloatingTabs';
-import { KeyboardStickyView } from './keyboard';
+import { KEYBOARD_DISMISS_MODE } from './keyboard';
 import { Column, Row } from './layout';
 import { Caption, Text } from './Text';
 import { Toast } from './Toast';
@@ -23,7 +23,7 @@ export interface ScreenProps {
   subtitle?: string;
   /** A button at the end of the header. */
   action?: ReactNode;
-  /** Pinned to the bottom, and above the keyboard. */
+  /** Pinned to the bottom. A form's also stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -68,18 +68,9 @@ function useBottomClearance(kind: Kind): number {
   return useSafeAreaInsets().bottom + (kind === 'tab' ? TAB_BAR_CLEARANCE : 0);
 }
 
-/** The backdrop, the header and the pinned footer. Its child is whatever scrolls between them. */
-export function Screen({
-  kind = 'page',
-  isForm = false,
-  footer,
-  children,
-  ...header
-}: ScreenProps & { isForm?: boolean }): ReactNode {
-  const clearance = useBottomClearance(kind);
-  const insets = useSafeAreaInsets();
-  // An iOS sheet already starts below the status bar. Android's fills the screen.
-  const paddingTop = kind === 'sheet' && Platform.OS === 'ios' ? 0 : insets.top;
+/** The backdrop and the header. */
+export function ScreenFrame({ kind = 'page', children, ...header }: Omit<ScreenProps, 'footer'>): ReactNode {
+  const { top } = useSafeAreaInsets();
   return (
     <LinearGradient
       colors={colours.backdrop}
@@ -88,17 +79,38 @@ export function Screen({
       end={{ x: 0.85, y: 1 }}
       style={styles.backdrop}
     >
-      <View style={[styles.column, { paddingTop }]}>
+      <View style={[styles.column, { paddingTop: top }]}>
         <Header kind={kind} {...header} />
         {children}
-        <Toast isInForm={isForm} clearance={footer ? 0 : clearance} />
-        {footer ? (
-          <KeyboardStickyView offset={{ opened: insets.bottom }}>
-            <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>{footer}</View>
-          </KeyboardStickyView>
-        ) : null}
       </View>
     </LinearGradient>
+  );
+}
+
+interface FooterProps extends Pick<ScreenProps, 'kind' | 'children'> {
+  isInForm?: boolean;
+}
+
+/** The toast, above a screen's pinned buttons if it has any. */
+export function Footer({ kind = 'page', isInForm = false, children }: FooterProps): ReactNode {
+  const clearance = useBottomClearance(kind);
+  return (
+    <>
+      <Toast isInForm={isInForm} clearance={children ? 0 : clearance} />
+      {children ? (
+        <View style={[styles.footer, { paddingBottom: clearance + space.md }]}>{children}</View>
+      ) : null}
+    </>
+  );
+}
+
+/** Its child is whatever scrolls between the header and the footer. */
+export function Screen({ footer, children, ...header }: ScreenProps): ReactNode {
+  return (
+    <ScreenFrame {...header}>
+      {children}
+      <Footer kind={header.kind}>{footer}</Footer>
+    </ScreenFrame>
   );
 }
 
@@ -115,7 +127,12 @@ export function ScrollScreen({
   const contentStyle = useContentStyle(screen.kind);
   return (
     <Screen {...screen}>
-      <ScrollView ref={ref} contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={ref}
+        contentContainerStyle={contentStyle}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        keyboardShouldPersistTaps="handled"
+      >
         {children}
       </ScrollView>
     </Screen>

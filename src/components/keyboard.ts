@@ -1,6 +1,7 @@
 export {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
-  KeyboardProvider,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+
+export const KEYBOARD_DISMISS_MODE = 'on-drag';

@@ -1,8 +1,5 @@
 // A browser makes room for its own keyboard, so the library and Reanimated under it need not load.
-import type { ReactNode } from 'react';
-
 export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
 
-export function KeyboardProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
-}
+/** react-native-web takes any scroll for a drag, even the one that brings a field into view. */
+export const KEYBOARD_DISMISS_MODE = 'none';

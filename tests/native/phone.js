@@ -28,6 +28,11 @@ export async function launch(initialUrl, data, overrides = {}) {
   await act(async () => {});
 }
 
+/** The native views whose props pass a test, covered ones included. */
+export const hostsWhere = (isWanted, root = screen.UNSAFE_root) =>
+  root.findAll(({ type, props }) => typeof type === 'string' && Boolean(isWanted(props)));
+export const sheets = () => hostsWhere(({ stackPresentation }) => stackPresentation === 'modal');
+
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const stored = async () => JSON.parse(await AsyncStorage.getItem(DOCUMENT_KEY));
 export const find = (name, role = 'button') => screen.findByRole(role, { name }, PATIENT);

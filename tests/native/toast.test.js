@@ -1,5 +1,6 @@
 // The real shell and routes, with a plain form in place of the Log day sheet.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
@@ -7,10 +8,10 @@ import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { goBack } from '@/components/Screen';
 import { useAskAndSave } from '@/editing/useSave';
-import { putLedgerItem, removeChallenge } from '@/state/changes';
+import { putChallenge, putLedgerItem, removeChallenge } from '@/state/changes';
 
 import { ledgerItem, records } from '../support/builders';
-import { find, launch, stored, tap, upToDate, wait } from './phone';
+import { find, launch, sheets, stored, tap, upToDate, wait } from './phone';
 
 const DATA = records({ challenges: ['b', 'a'].map((id) => upToDate({ id })) });
 const fee = (id, done) => ({ change: putLedgerItem(ledgerItem({ id })), done });
@@ -26,6 +27,14 @@ function Sheet() {
       <Button
         label="Delete other"
         onPress={saveAndClose({ change: removeChallenge('b'), done: 'Deleted' })}
+      />
+      <Button
+        label="Create"
+        onPress={() =>
+          save({ change: putChallenge(upToDate({ id: 'c', status: 'archived' })), done: 'Created' }).then(
+            () => router.replace('/challenge/c'),
+          )
+        }
       />
     </FormScreen>
   );
@@ -54,10 +63,7 @@ test('the screen in front says what was done, and a double tap on Undo is one wr
 
 test('a sheet that stays open holds the toast itself, and a newer save replaces it', async () => {
   await openAndTap('Save and stay');
-  const sheet = screen.root.find(
-    ({ type, props }) => typeof type === 'string' && props.stackPresentation === 'modal',
-  );
-  expect(within(sheet).getByText('First fee saved')).toBeOnTheScreen();
+  expect(within(sheets()[0]).getByText('First fee saved')).toBeOnTheScreen();
   await tap('Save');
   await tap('Undo');
   expect(await feeIds()).toEqual(['first']);
@@ -83,6 +89,20 @@ test('an Undo that cannot be written says so, and can be tried again', async () 
 test('a deleted challenge comes back to its place, even past the free limit', async () => {
   await openAndTap('Delete other', 'Undo');
   expect((await stored()).challenges).toMatchObject([{ id: 'b' }, { id: 'a' }]);
+});
+
+test('undoing a new challenge leaves its Gauge for the list', async () => {
+  await openAndTap('Create', 'Undo');
+  expect(screen).toHavePathname('/');
+  expect(await stored()).toMatchObject(DATA);
+});
+
+test('a screen reader hears the line once, and the Undo, each in its turn', async () => {
+  await openAndTap('Save', 'Back', 'Undo');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+    ['Last fee saved', { queue: true }],
+    ['Undone', { queue: true }],
+  ]);
 });
 
 test.each([

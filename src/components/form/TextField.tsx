@@ -33,6 +33,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
+  const { hasKeypadKeys } = use(FormContext);
   return (
     <Field
       label={label}
@@ -49,6 +50,8 @@ export function TextField({
             accessibilityHint={isInvalid ? problem : hint}
             autoCorrect={input.multiline === true}
             autoComplete="off"
+            // With a return key named, iOS puts it in a bar over a number pad.
+            returnKeyType={hasKeypadKeys ? undefined : 'done'}
             placeholderTextColor={tones.quiet.text}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
