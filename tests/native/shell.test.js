@@ -71,10 +71,10 @@ describe('the keypad', () => {
     const focusField = (current) =>
       act(() => FocusedInputEvents.addListener.mock.lastCall[1]({ current, count: 2 }));
     focusField(0);
-    await tap('Next');
+    await tap('Next field');
     expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
     focusField(1);
-    expect(await find('Next')).toBeDisabled();
+    expect(await find('Next field')).toBeDisabled();
     await tap('Done');
     expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
   });

@@ -24,7 +24,7 @@ export function KeypadKeys(): ReactNode {
       <Button
         small
         kind="plain"
-        label="Next"
+        label="Next field"
         disabled={!hasNext}
         onPress={() => KeyboardController.setFocusTo('next')}
       />
