@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const colours = {
   ink: '#212121',
@@ -24,11 +24,14 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+// For letters that Onest lacks, a phone takes its own font, but a browser would take a serif.
+const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+
 export const fonts = {
-  regular: 'Onest_400Regular',
-  medium: 'Onest_500Medium',
-  semibold: 'Onest_600SemiBold',
-  extraBold: 'Onest_800ExtraBold',
+  regular: `Onest_400Regular${FALLBACK}`,
+  medium: `Onest_500Medium${FALLBACK}`,
+  semibold: `Onest_600SemiBold${FALLBACK}`,
+  extraBold: `Onest_800ExtraBold${FALLBACK}`,
 } as const;
 
 export const typeScale = {
