@@ -9,17 +9,17 @@ import { Text } from './Text';
 
 interface ToastOffer {
   text: string;
-  isFromThisScreen: boolean;
+  predatesScreen: boolean;
   onUndo(): void;
 }
 
 /** Null on every screen but the one in front. */
 export const ToastContext = createContext<ToastOffer | null>(null);
 
-/** It has a row of its own under the scrolling content, so it covers nothing. A form shows only its own saves. */
+/** It has a row of its own under the scrolling content, so it covers nothing. It follows onto no new form. */
 export function Toast({ isInForm, clearance }: { isInForm: boolean; clearance: number }): ReactNode {
   const offer = use(ToastContext);
-  if (!offer || (isInForm && !offer.isFromThisScreen)) return null;
+  if (!offer || (isInForm && offer.predatesScreen)) return null;
   return (
     <Row spread testID="toast" style={[styles.toast, { marginBottom: clearance + space.sm }]}>
       <Text role="alert" variant="label" tone="inverse" maxFontSizeMultiplier={1.3} style={styles.text}>

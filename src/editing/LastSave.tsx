@@ -10,8 +10,6 @@ const SCREEN_READER_UNDO_MS = 60_000;
 interface LastSave {
   done: string;
   undo: Change;
-  /** Of the screen that saved. */
-  routeKey: string;
 }
 
 export const LastSaveContext = createContext<LastSave | null>(null);

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useRoute } from 'expo-router/react-navigation';
 import { use } from 'react';
 
 import { type Question, useAsk } from '@/components/Dialog';
@@ -84,7 +83,6 @@ export function useAskAndSave(): (proposal: Proposal) => Promise<boolean> {
   const save = useSave();
   const ask = useAsk();
   const setLastSave = use(SetLastSaveContext);
-  const { key: routeKey } = useRoute();
   return async ({ change, questions, done }) => {
     for (const question of questions ?? []) if (question && !(await ask(question))) return false;
     let undo: Change | undefined;
@@ -93,7 +91,7 @@ export function useAskAndSave(): (proposal: Proposal) => Promise<boolean> {
       undo = undoOf(before, after);
       return after;
     });
-    if (isSaved && done && undo) setLastSave({ done, undo, routeKey });
+    if (isSaved && done && undo) setLastSave({ done, undo });
     return isSaved;
   };
 }

@@ -76,6 +76,13 @@ test('it does not follow onto a form opened afterwards, and a save without a lin
   expect(toasts()).toHaveLength(0);
 });
 
+test('a form that was open underneath shows it on the way back', async () => {
+  await openAndTap();
+  await act(async () => router.push('/challenge/b/log'));
+  await tap('Save');
+  expect(within(sheets()[0]).getByText('Last fee saved')).toBeOnTheScreen();
+});
+
 test('an Undo that cannot be written says so, and can be tried again', async () => {
   await openAndTap('Save');
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));

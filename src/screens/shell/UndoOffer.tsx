@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import { useRoute } from 'expo-router/react-navigation';
-import { type ReactNode, use } from 'react';
+import { type ReactNode, use, useState } from 'react';
 
 import { announce } from '@/components/announce';
 import { ToastContext } from '@/components/Toast';
@@ -13,8 +13,9 @@ import { useStore } from '@/state/StoreContext';
 /** Gives the last save to its screen's toast. The screen that saved may have closed, so this one writes the Undo. */
 export function UndoOffer({ children }: { children: ReactNode }): ReactNode {
   const lastSave = use(LastSaveContext);
+  const [saveAtOpening] = useState(lastSave);
   const isInFront = useIsFocused();
-  const { key, name, params } = useRoute<{ key: string; name: string; params?: { id?: string } }>();
+  const { name, params } = useRoute<{ key: string; name: string; params?: { id?: string } }>();
   const { store } = useStore();
   const save = useSave();
   const [, run] = useBusy<'undo'>();
@@ -29,7 +30,7 @@ export function UndoOffer({ children }: { children: ReactNode }): ReactNode {
 
   const offer = lastSave && {
     text: lastSave.done,
-    isFromThisScreen: lastSave.routeKey === key,
+    predatesScreen: lastSave === saveAtOpening,
     onUndo: () => run('undo', () => undo(lastSave.undo)),
   };
   return <ToastContext value={isInFront ? offer : null}>{children}</ToastContext>;
