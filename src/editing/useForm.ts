@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { type Question, useAsk } from '@/components/Dialog';
 import { goBack } from '@/components/Screen';
 
+import { useBrowserGuard } from './useBrowserGuard';
 import { type Proposal, useAskAndSave } from './useSave';
 
 const DISCARD: Question = {
@@ -34,15 +35,23 @@ export function useForm(values: unknown, stepBack?: () => void): Form {
   const [refusals, setRefusals] = useState(0);
   const [isSaving, setSaving] = useState(false);
   // State alone would let a second tap through before the next render.
-  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
+  const stage = useRef<'editing' | 'leaving' | 'saving' | 'saved'>('editing');
   const navigation = useNavigation();
   const askAndSave = useAskAndSave();
   const ask = useAsk();
 
   const isChanged = !isEqual(values, openedWith);
-  usePreventRemove(isChanged || stepBack !== undefined, async ({ data: { action } }) => {
-    if (stage.current !== 'saved' && stepBack) stepBack();
-    else if (stage.current === 'saved' || (await ask(DISCARD))) navigation.dispatch(action);
+  const isGuarded = isChanged || stepBack !== undefined;
+  useBrowserGuard(isGuarded, isChanged);
+  usePreventRemove(isGuarded, async ({ data: { action } }) => {
+    if (stage.current === 'saved') return navigation.dispatch(action);
+    // A browser's Back can be pressed over a dialog.
+    if (stage.current !== 'editing') return;
+    if (stepBack) return stepBack();
+    stage.current = 'leaving';
+    const isDiscarded = await ask(DISCARD);
+    stage.current = 'editing';
+    if (isDiscarded) navigation.dispatch(action);
   });
 
   const showProblems = (isShown: boolean): void => setRefusals((count) => (isShown ? count + 1 : 0));

@@ -83,10 +83,54 @@ test('Start again takes four taps and a number, without the unlock', async ({ tr
   await trader.seesFigures({ 'challenge-card': /FTMO 100K\s#2/ });
 });
 
-test('Duplicate archives nothing', async ({ trader }) => {
+test('Duplicate archives nothing, and costs the same', async ({ trader }) => {
   await trader.launch({ stored: sceneRecords(['ok'], { unlocked: true }), path: '/challenge/ok' });
   await trader.tap('Duplicate');
   await trader.saveAndReturn();
   const [first, second] = (await trader.stored()).challenges;
   expect([first.status, second.rules]).toEqual(['active', first.rules]);
+  await trader.tap('Back');
+  await trader.seesFigures({ 'net-total': '−$98.00' });
+});
+
+test('a slip is mended in one tap, without leaving the field', async ({ trader }) => {
+  await trader.launch({ path: '/new' });
+  await trader.tap('Custom');
+  await trader.choose('Static', 'New York');
+  await trader.fill({
+    'Firm name': 'Own',
+    'Account size': '50000',
+    'Profit target': '3000',
+    'Max drawdown': '10',
+  });
+  await trader.tap('Use $5,000 (10%)');
+  await trader.fill({ 'Reset time': '6:00' });
+  await trader.tap('Use 18:00');
+  await trader.fill({ 'Account size': '100000' });
+  await trader.tap('Scale to 100K');
+  await trader.saveAndReturn();
+  expect((await trader.stored()).challenges[0].rules).toMatchObject({
+    maxDrawdown: '10000',
+    profitTarget: '6000',
+    rollover: { time: '18:00' },
+  });
+});
+
+test("Back, the app's or the browser's, goes up a step and loses nothing", async ({ trader, page }) => {
+  await trader.launch();
+  await trader.tap('New challenge');
+  await trader.tap('TopStep');
+  await trader.choose('Trading Combine', '50K');
+  await trader.fill({ 'Max drawdown': '1750' });
+  await trader.tap('Back');
+  await trader.choose('100K');
+  await page.goBack();
+  await trader.sees('Pick your plan');
+  await trader.tap('Back');
+  await trader.tap('TopStep');
+  await trader.choose('Trading Combine', '50K');
+  await trader.saveAndReturn();
+  await trader.seesFigures({ floor: '$48,250.00' });
+  await page.goBack();
+  await expect(trader.button('New challenge')).toBeVisible();
 });
