@@ -3,7 +3,7 @@ import { type ReactNode, useReducer } from 'react';
 import { Button } from '@/components/Button';
 import { FoldedStep } from '@/components/form/FoldedStep';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Card } from '@/components/layout';
+import { Card, Section } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import type { Clock } from '@/domain/clock';
 import { useForm } from '@/editing/useForm';
@@ -17,9 +17,9 @@ import { useStore } from '@/state/StoreContext';
 import { type ChallengeDraft, readChallenge } from './challengeDraft';
 import { FirmStep } from './FirmStep';
 import { formReducer, type FormState } from './formState';
-import { PlanStep } from './PlanStep';
 import { RulesStep } from './RulesStep';
 import { saveQuestions } from './saveQuestions';
+import { ProgrammeList } from '../plans/ProgrammeList';
 import type { ChallengeProps } from '../shared/forChallenge';
 
 interface ChallengeFormProps {
@@ -39,10 +39,8 @@ export function ChallengeForm(props: ChallengeFormProps): ReactNode {
   const [state, dispatch] = useReducer(formReducer, opening);
   const { draft } = state;
   const [step, previousStep] = state.steps;
-  const { refusals, isSaving, submit } = useForm(
-    draft,
-    previousStep && (() => dispatch({ type: 'stepBack' })),
-  );
+  const stepBack = previousStep && (() => dispatch({ type: 'stepBack' }));
+  const { refusals, isSaving, submit } = useForm(draft, stepBack);
 
   const money = moneyIn(draft.currency);
   const reading = readChallenge(draft, clock, state.decimalSign, editing?.challenge.startDate);
@@ -90,12 +88,14 @@ export function ChallengeForm(props: ChallengeFormProps): ReactNode {
               onChange={() => dispatch({ type: 'changeFirm' })}
             />
           </Card>
-          <PlanStep
-            firm={step.firm}
-            money={money}
-            initial={step.selection}
-            onPick={(plan) => dispatch({ type: 'pickPlan', firm: step.firm, plan })}
-          />
+          <Section title="2. Pick your plan">
+            <ProgrammeList
+              firm={step.firm}
+              money={money}
+              selection={step.selection}
+              onChange={(selection) => dispatch({ type: 'narrowPlan', firm: step.firm, selection })}
+            />
+          </Section>
         </>
       )}
       {step.name === 'rules' && (

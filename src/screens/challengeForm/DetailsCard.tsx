@@ -16,23 +16,6 @@ import type { FormDispatch, FormState } from './formState';
 
 const COST_TYPES = optionsOf({ reset: 'A reset', fee: 'A new fee' });
 
-type CurrencyFieldProps = Pick<ChallengeDraft, 'presetId' | 'currency'> & { dispatch: FormDispatch };
-
-function CurrencyField({ presetId, currency, dispatch }: CurrencyFieldProps): ReactNode {
-  const codes = [...new Set([...currenciesFor(presetId), currency])];
-  const options = codes.map((code) => ({ value: code, label: code }));
-  if (options.length === 1) return null;
-  return (
-    <ChoiceField
-      label="Currency"
-      hint="Only a label: nothing is converted."
-      options={options}
-      value={currency}
-      onChoose={(chosen) => dispatch({ type: 'editDetails', changes: { currency: chosen } })}
-    />
-  );
-}
-
 interface DetailsCardProps {
   state: FormState;
   reading: ChallengeReading;
@@ -45,6 +28,7 @@ export function DetailsCard({ state, reading, lastDay, clock, dispatch }: Detail
   const { purpose, draft, otherCosts } = state;
   const { problems, startText, latestStart, parts } = reading;
   const paid = otherCosts?.map(moneyIn(draft.currency).plain).join(', ');
+  const currencies = currenciesFor(draft.presetId, state.storedCurrency);
   const onEdit = (changes: Partial<ChallengeDraft>): void => dispatch({ type: 'editDetails', changes });
   return (
     <Card>
@@ -77,7 +61,7 @@ export function DetailsCard({ state, reading, lastDay, clock, dispatch }: Detail
           />
         </Column>
       </Row>
-      {paid ? <Notice text={`Cost adds to the fees already recorded: ${paid}.`} /> : null}
+      {paid ? <Notice text={`Fees already recorded: ${paid}. A cost typed here adds to them.`} /> : null}
       {purpose === 'again' && (
         <ChoiceField
           fills
@@ -105,7 +89,15 @@ export function DetailsCard({ state, reading, lastDay, clock, dispatch }: Detail
           onChoose={(holdsOvernight) => onEdit({ holdsOvernight })}
         />
       )}
-      <CurrencyField presetId={draft.presetId} currency={draft.currency} dispatch={dispatch} />
+      {currencies.length > 1 && (
+        <ChoiceField
+          label="Currency"
+          hint={purpose === 'edit' ? 'Only a label: nothing is converted.' : undefined}
+          options={currencies.map((code) => ({ value: code, label: code }))}
+          value={draft.currency}
+          onChoose={(currency) => onEdit({ currency })}
+        />
+      )}
     </Card>
   );
 }

@@ -8,8 +8,10 @@ import type { ChallengeResult } from '@/policy/sequels';
 import { findFirm } from '@/presets';
 import { firmDateOf } from '@/state/firmClock';
 
-import { customOrigin, type Origin } from './origin';
-import { readRules, type RuleProblems, type RulesReading } from './rulesDraft';
+import { readRules, type RuleProblems, type RulesDraft, type RulesReading } from './rulesDraft';
+
+/** What steps 1 and 2 decide. */
+export type Origin = Pick<Challenge, 'presetId' | 'planId' | 'firmName'> & { rules: RulesDraft };
 
 export interface ChallengeDraft extends Origin, Pick<Challenge, 'nickname' | 'currency' | 'holdsOvernight'> {
   cost: string;
@@ -20,25 +22,10 @@ export interface ChallengeDraft extends Origin, Pick<Challenge, 'nickname' | 'cu
   isTrading: boolean;
 }
 
-/** A blank form, or one with a challenge's plan, rules and names. */
-export function challengeDraftOf(template: Challenge | undefined, decimalSign: string): ChallengeDraft {
-  return {
-    ...customOrigin(template, decimalSign),
-    presetId: template?.presetId ?? null,
-    planId: template?.planId ?? null,
-    nickname: template?.nickname ?? '',
-    currency: template?.currency ?? 'USD',
-    holdsOvernight: template?.holdsOvernight,
-    cost: '',
-    costType: 'fee',
-    startDate: null,
-    isTrading: false,
-  };
-}
-
-export function currenciesFor(presetId: string | null): Currency[] {
+export function currenciesFor(presetId: string | null, stored: Currency | undefined): Currency[] {
   const firm = findFirm(presetId);
-  return firm ? (firm.currencies ?? ['USD']) : currencyField.options;
+  const sold = firm?.currencies ?? ['USD'];
+  return currencyField.options.filter((code) => !firm || sold.includes(code) || code === stored);
 }
 
 type DetailProblems = Problems<'firmName' | 'nickname' | 'cost' | 'startDate'>;
@@ -74,18 +61,10 @@ export function readChallenge(
   if (!rules.plan || !startDate || !firmName || nickname === undefined || amount === undefined) {
     return { ...reading, result: null };
   }
+  const names = { presetId, planId, firmName, nickname };
+  const joining = draft.isTrading && { isJoinedMidway: true };
   const result = {
-    details: {
-      presetId,
-      planId,
-      firmName,
-      nickname,
-      rules: rules.plan,
-      startDate,
-      currency,
-      holdsOvernight,
-      ...(draft.isTrading && { isJoinedMidway: true }),
-    },
+    details: { ...names, ...joining, rules: rules.plan, startDate, currency, holdsOvernight },
     cost: amount === null ? null : { type: draft.costType, amount },
     isUntraded: !draft.isTrading && startDate >= earlierOf(...todays),
   };

@@ -17,7 +17,7 @@ const run = (opening, ...actions) => actions.flat().reduce(formReducer, opening)
 const rules = (changes) => ({ type: 'editRules', changes });
 const details = (changes) => ({ type: 'editDetails', changes });
 const firm = (id) => ({ type: 'pickFirm', firm: findFirm(id) });
-const plan = (id) => ({ type: 'pickPlan', firm: findFirm(id.split('-')[0]), plan: findPlan(id) });
+const plan = (id) => ({ type: 'narrowPlan', firm: findFirm(id.split('-')[0]), selection: findPlan(id) });
 const CUSTOM = { type: 'pickCustom' };
 
 test('a look at a firm changes nothing until a plan is picked', () => {

@@ -1,21 +1,20 @@
 import type { Plan } from '@/domain/plan';
+import type { Currency } from '@/domain/records';
 import { moneyIn } from '@/format/money';
 import { transferableEdits } from '@/policy/ruleEdits';
 import type { Sequel } from '@/policy/sequels';
 import { findFirm, findPlan, type FirmPreset, type PresetPlan } from '@/presets';
 
-import { type ChallengeDraft, currenciesFor } from './challengeDraft';
-import { type EditTransfer, editTransferOf, type Origin } from './origin';
+import { type ChallengeDraft, currenciesFor, type Origin } from './challengeDraft';
+import { type EditTransfer, editTransferOf } from './editTransfer';
 import { readRules, type RulesDraft, rulesDraftOf, withRuleChanges } from './rulesDraft';
 import { type PlanSelection, selectedPlan } from '../plans/selection';
 
 /** Step 2 only looks at a firm: the draft changes once a plan is picked. */
-export type Step = { name: 'firm' | 'rules' } | { name: 'plan'; firm: FirmPreset; selection: PlanSelection };
-
-export type Purpose = 'new' | 'edit' | Sequel['kind'];
+type Step = { name: 'firm' | 'rules' } | { name: 'plan'; firm: FirmPreset; selection: PlanSelection };
 
 export interface FormState {
-  purpose: Purpose;
+  purpose: 'new' | 'edit' | Sequel['kind'];
   decimalSign: string;
   draft: ChallengeDraft;
   /** The step on show, then those that Back leads to. */
@@ -25,6 +24,8 @@ export interface FormState {
   editTransfer?: EditTransfer;
   /** The amounts that the ledger already holds, which Cost would add to. */
   otherCosts?: string[];
+  /** It stays on offer whatever the firm, so that stored amounts are not relabelled. */
+  storedCurrency?: Currency;
 }
 
 export type FormAction =
@@ -36,7 +37,7 @@ export type FormAction =
   | { type: 'changePlan' }
   | { type: 'pickFirm'; firm: FirmPreset }
   | { type: 'pickCustom' }
-  | { type: 'pickPlan'; firm: FirmPreset; plan: PresetPlan };
+  | { type: 'narrowPlan'; firm: FirmPreset; selection: PlanSelection };
 
 export type FormDispatch = (action: FormAction) => void;
 
@@ -56,11 +57,10 @@ function showRules(state: FormState): FormState {
 
 function adopt(state: FormState, origin: Origin, editTransfer?: EditTransfer): FormState {
   const { presetId, planId, firmName, rules, currency } = state.draft;
-  // Stored amounts stay in their currency, whatever the new firm sells.
-  const keepsCurrency = state.purpose === 'edit' || currenciesFor(origin.presetId).includes(currency);
+  const isOffered = currenciesFor(origin.presetId, state.storedCurrency).includes(currency);
   return showRules({
     ...state,
-    draft: { ...state.draft, ...origin, currency: keepsCurrency ? currency : 'USD' },
+    draft: { ...state.draft, ...origin, currency: isOffered ? currency : 'USD' },
     visited: [{ presetId, planId, firmName, rules }, ...state.visited],
     editTransfer,
   });
@@ -94,16 +94,10 @@ export function formReducer(state: FormState, action: FormAction): FormState {
     case 'acceptRemedy': {
       // A preset's amounts come from its size, so another size is another plan.
       const [firm, preset] = [findFirm(draft.presetId), findPlan(draft.planId)];
-      const resized = {
-        programme: preset?.programme,
-        size: action.texts.accountSize,
-        phase: `${preset?.phase}`,
-      };
-      const plan = firm && selectedPlan(firm, resized);
-      return formReducer(
-        state,
-        plan ? { type: 'pickPlan', firm, plan } : { type: 'editRules', changes: action.texts },
-      );
+      const size = action.texts.accountSize;
+      const plan = firm && preset && selectedPlan(firm, { ...preset, size, phase: String(preset.phase) });
+      if (plan) return adoptPlan(state, firm, plan);
+      return formReducer(state, { type: 'editRules', changes: action.texts });
     }
     case 'stepBack': {
       const [, previous, ...earlier] = state.steps;
@@ -124,7 +118,11 @@ export function formReducer(state: FormState, action: FormAction): FormState {
       const custom = draft.presetId && state.visited.find(({ presetId }) => !presetId);
       return custom ? adopt(state, custom) : showRules(state);
     }
-    case 'pickPlan':
-      return action.plan.id === draft.planId ? showRules(state) : adoptPlan(state, action.firm, action.plan);
+    case 'narrowPlan': {
+      const { firm, selection } = action;
+      const plan = selectedPlan(firm, selection);
+      if (!plan) return { ...state, steps: [{ name: 'plan', firm, selection }, ...state.steps.slice(1)] };
+      return plan.id === draft.planId ? showRules(state) : adoptPlan(state, firm, plan);
+    }
   }
 }

@@ -6,39 +6,38 @@ import { amountText } from '@/input/amount';
 import { type Sequel, templateOf } from '@/policy/sequels';
 import { findFirm, findPlan } from '@/presets';
 
-import { type ChallengeDraft, challengeDraftOf } from './challengeDraft';
-import { formReducer, type FormState, type Purpose } from './formState';
-import { customOrigin, editTransferOf } from './origin';
+import type { ChallengeDraft } from './challengeDraft';
+import { editTransferOf } from './editTransfer';
+import { formReducer, type FormState } from './formState';
+import { rulesDraftOf } from './rulesDraft';
 import { type PlanSelection, selectedPlan } from '../plans/selection';
 
+/** A blank form, or one with a challenge's plan, rules and names. */
 function openAtRules(
-  purpose: Purpose,
-  template: Challenge | undefined,
+  purpose: FormState['purpose'],
+  template: Partial<Challenge>,
   decimalSign: string,
   details?: Partial<ChallengeDraft>,
 ): FormState {
-  const draft = { ...challengeDraftOf(template, decimalSign), ...details };
+  const { presetId = null, planId = null, firmName = '', nickname = '', currency = 'USD' } = template;
+  const rules = rulesDraftOf(template.rules, decimalSign);
+  const copied = { presetId, planId, firmName, nickname, currency, holdsOvernight: template.holdsOvernight };
   return {
     purpose,
     decimalSign,
-    draft,
+    draft: { ...copied, rules, cost: '', costType: 'fee', startDate: null, isTrading: false, ...details },
     steps: [{ name: 'rules' }],
-    visited: [customOrigin(template, decimalSign)],
+    visited: [{ presetId: null, planId: null, firmName, rules }],
   };
 }
 
 /** With as much as was chosen in the directory. */
 export function openNew(firmId: string | undefined, chosen: PlanSelection, decimalSign: string): FormState {
-  const blank = openAtRules('new', undefined, decimalSign);
+  const blank = openAtRules('new', {}, decimalSign);
   const firm = findFirm(firmId);
   if (!firm) return { ...blank, steps: [{ name: 'firm' }] };
-  const plan = selectedPlan(firm, chosen);
-  if (plan) return formReducer(blank, { type: 'pickPlan', firm, plan });
-  const selection = {
-    programme: chosen.programme,
-    size: selectedPlan(firm, { ...chosen, phase: '1' })?.size,
-  };
-  return { ...blank, steps: [{ name: 'plan', firm, selection }] };
+  const size = selectedPlan(firm, { ...chosen, phase: '1' })?.size;
+  return formReducer(blank, { type: 'narrowPlan', firm, selection: { ...chosen, size } });
 }
 
 export function openSequel(sequel: Sequel, ledger: LedgerItem[], decimalSign: string): FormState {
@@ -63,5 +62,6 @@ export function openEdit(challenge: Challenge, ledger: LedgerItem[], decimalSign
   return {
     ...openAtRules('edit', challenge, decimalSign, { startDate: challenge.startDate, cost }),
     otherCosts: otherCostsOf(ledger, challenge).map(({ amount }) => amount),
+    storedCurrency: challenge.currency,
   };
 }

@@ -12,7 +12,7 @@ import type { Money } from '@/format/money';
 import { keyFigures } from '@/format/planFigures';
 import { describePlan } from '@/format/planSentences';
 
-import type { EditTransfer } from './origin';
+import type { EditTransfer } from './editTransfer';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { Outlook } from '../shared/Outlook';
 

@@ -3,7 +3,7 @@ import { transferableEdits } from '@/policy/ruleEdits';
 import { findPlan, firmPresets, plansOf } from '@/presets';
 import { plan } from '@tests/support/builders';
 
-import { editTransferOf } from './origin';
+import { editTransferOf } from './editTransfer';
 import { readRules, rulesDraftOf } from './rulesDraft';
 
 const money = moneyIn('USD');
