@@ -5,6 +5,7 @@ const globals = require('globals');
 // A layer may import only those listed after it.
 const LAYERS = [
   'screens',
+  'sheets',
   'editing',
   'components',
   'theme',
@@ -53,6 +54,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/order': ['error', IMPORT_ORDER],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

@@ -9,7 +9,7 @@ import { viewOf } from '@/state/selectors';
 import { recordsFrom } from '@/storage/document';
 import { createDocumentStorage } from '@/storage/documentStorage';
 
-import { entries, ledgerItem } from './support/builders';
+import { checkpoint, entries, ledgerItem } from './support/builders';
 
 const ROOMS_IN_1 = { ok: '764.5', warning: '200', bestCase: '350', breached: '0', huge: '1234567.89' };
 const ROOMS_IN_2 = { ...ROOMS_IN_1, matched: '1380.5', openLoss: '2500' };
@@ -24,7 +24,11 @@ describe.each([
 ])('version %i', (version, expectedRooms) => {
   const { exportedAt, schemaVersion, ...written } = contentOf(version);
   // What a migration replaces has its own tests below.
-  for (const { rules } of written.challenges) if (!rules.dailyLoss) delete rules.dailyAction;
+  const stored = JSON.stringify({ schemaVersion, ...written });
+  for (const challenge of written.challenges) {
+    delete challenge.confirmedTo;
+    if (!challenge.rules.dailyLoss) delete challenge.rules.dailyAction;
+  }
 
   test('a backup opens whole, with the same figures', async () => {
     const { records } = await open(zipOf(version));
@@ -39,7 +43,7 @@ describe.each([
   });
 
   test('a store opens whole, from its released key', async () => {
-    const disk = { 'challenge-tracker:document': JSON.stringify({ schemaVersion, ...written }) };
+    const disk = { 'challenge-tracker:document': stored };
     const storage = createDocumentStorage(
       { getItem: async (key) => disk[key] ?? null },
       () => new Date(exportedAt),
@@ -57,7 +61,7 @@ describe('the migration from version 1', () => {
   test("gives a challenge its firm's daily start and weekends", () => {
     const firms = ['fundingpips', 'hyrotrader', 'topstep', null];
     expect(migrate(firms.map((presetId) => challenge(`${presetId}`, { presetId })))).toMatchObject([
-      { rules: { dailyStart: 'higher', weekends: false }, currency: 'USD', confirmedTo: null },
+      { rules: { dailyStart: 'higher', weekends: false }, currency: 'USD' },
       { rules: { dailyStart: 'equity', weekends: true } },
       { rules: { dailyStart: 'balance', weekends: false } },
       { rules: { dailyStart: 'balance', weekends: false } },
@@ -114,6 +118,25 @@ describe('the migration from version 2', () => {
     [null, 'result', 'none'],
   ])('gives %s its way of counting days', (presetId, dayCounting, holidays) => {
     expect(rulesAfter(presetId)).toMatchObject({ dayCounting, holidays });
+  });
+
+  test('keeps each figure of a match whose entry was deleted, and each idle day', () => {
+    const challenge = { ...old.challenges[0], id: 'a', startDate: '2027-01-04', confirmedTo: '2027-01-08' };
+    const checkpoints = ['2027-01-05', '2027-01-06'].map((date) => checkpoint({ date, dayPnl: '-600' }));
+    const days = entries(['-600'], { from: '2027-01-06' });
+    expect(
+      recordsFrom({ ...old, challenges: [challenge], entries: days, checkpoints, ledger: [] }),
+    ).toMatchObject({
+      challenges: [
+        {
+          idleSpans: [
+            { from: '2027-01-04', to: '2027-01-05' },
+            { from: '2027-01-07', to: '2027-01-08' },
+          ],
+        },
+      ],
+      checkpoints: [{ dayPnl: '0' }, { dayPnl: '-600' }],
+    });
   });
 
   test("moves The5%ers' Athens reset to New York, and no other", () => {

@@ -151,7 +151,7 @@ test.each([
 
 test('a field that this app adds takes its default when it is absent', async () => {
   const added =
-    /^(planId|nickname|outcome|touchBreaches|dailyAction|consistencyBasis|minDayProfit|timeLimitDays|inactivityDays|rollover|equityLow|countsAsTradingDay|disclaimerAcceptedAt)$/;
+    /^(planId|nickname|outcome|touchBreaches|dailyAction|consistencyBasis|minDayProfit|timeLimitDays|inactivityDays|rollover|disclaimerAcceptedAt)$/;
   const bare = JSON.stringify(DOCUMENT, (key, value) => (added.test(key) ? undefined : value));
   expect((await open(zipOf(bare))).records).toEqual(
     records({ ...DATA, settings: { disclaimerAcceptedAt: null } }),

@@ -1,4 +1,4 @@
-import type { Records } from './records';
+import type { Checkpoint, Records } from './records';
 
 function firstRepeat(values: string[]): string | undefined {
   const seen = new Set<string>();
@@ -18,13 +18,18 @@ export function integrityProblem({ challenges, entries, checkpoints, ledger }: R
     if (repeat !== undefined) return `Two ${name} have the same id, ${repeat}.`;
   }
 
-  for (const [name, list] of Object.entries({ entries, 'dashboard matches': checkpoints })) {
-    const datesTaken = new Map(challenges.map(({ id }) => [id, new Set<string>()]));
-    for (const { challengeId, date } of list) {
-      const dates = datesTaken.get(challengeId);
-      if (!dates) return `One of the ${name} for ${date} belongs to a missing challenge.`;
-      if (dates.has(date)) return `One challenge has two ${name} for ${date}.`;
-      dates.add(date);
+  const dated: Record<string, Pick<Checkpoint, 'challengeId' | 'date' | 'at'>[]> = {
+    entries,
+    'dashboard matches': checkpoints,
+  };
+  for (const [name, list] of Object.entries(dated)) {
+    const momentsTaken = new Map(challenges.map(({ id }) => [id, new Set<string>()]));
+    for (const { challengeId, date, at } of list) {
+      const moments = momentsTaken.get(challengeId);
+      const moment = at ? `${date} at ${at}` : date;
+      if (!moments) return `One of the ${name} for ${date} belongs to a missing challenge.`;
+      if (moments.has(moment)) return `One challenge has two ${name} for ${moment}.`;
+      moments.add(moment);
     }
   }
 

@@ -14,6 +14,12 @@ import {
 } from './fields';
 import { planFields, planSchema } from './plan';
 
+/** When something was said. In UTC and of one length, so that instants sort as text. */
+const saidAtField = z.iso.datetime({ precision: 3, error: 'Use a real date and time' });
+
+/** Sessions on which the trader says that there was no trade, or none since that date's last match. */
+const idleSpanSchema = z.object({ from: dateField, to: dateField, at: saidAtField.optional() });
+
 export const challengeSchema = z.object({
   id: idField,
   presetId: idField.nullable(),
@@ -27,8 +33,8 @@ export const challengeSchema = z.object({
   /** How an archived challenge had ended. */
   outcome: z.enum(['passed', 'failed']).nullable().default(null),
   createdAt: instantField,
-  /** Every session up to this date that has no entry had no trade. */
-  confirmedTo: dateField.nullable().default(null),
+  /** Only in version 2. The migration makes it an idle span. */
+  confirmedTo: dateField.nullish(),
   /** Only a label: nothing is converted. */
   currency: currencyField.default('USD'),
   /** The ledger item that is its cost. */
@@ -42,8 +48,26 @@ export const challengeSchema = z.object({
   isJoinedMidway: z.boolean().optional(),
   /** Null until the trader is asked. */
   holdsOvernight: z.boolean().nullish(),
+  idleSpans: z.array(idleSpanSchema).optional(),
   /** The challenges that its last amount was also logged for. */
   alsoLogIds: z.array(idField).optional(),
+});
+
+/** One save of Log day. A figure that is absent was not given. */
+const amountSchema = z.object({
+  /** One more trade, the day's total, a trade that a match holds in whole or in part, or no closed trade. */
+  kind: z.enum(['trade', 'total', 'inMatch', 'partlyInMatch', 'none']),
+  /** Null for the total of an entry from before version 3. */
+  at: saidAtField.nullable(),
+  /** The instant of the match that holds it. */
+  matchAt: saidAtField.optional(),
+  pnl: signedAmountField,
+  peak: amountField.optional(),
+  low: amountField.optional(),
+  /** Of the trades left open; 0 is none. */
+  openPnl: signedAmountField.optional(),
+  /** The account never stood where the day's earlier amounts put it. */
+  corrects: z.boolean().optional(),
 });
 
 export const entrySchema = z.object({
@@ -52,11 +76,13 @@ export const entrySchema = z.object({
   date: dateField,
   closedPnl: signedAmountField,
   equityPeak: amountField.nullable(),
-  equityLow: amountField.nullable().default(null),
-  countsAsTradingDay: z.boolean().nullable().default(null),
-  /** The P&L of the trades left open. It has no default, which would swell a full store of version 1. */
+  equityLow: amountField.nullish(),
+  countsAsTradingDay: z.boolean().nullish(),
+  /** The P&L of the trades left open. */
   openPnl: signedAmountField.nullish(),
   note: noteField,
+  /** What was said. The figures above then only sum it up; without it they are the day's final total. */
+  amounts: z.array(amountSchema).min(1).optional(),
 });
 
 /** What the firm's dashboard showed at one moment. */
@@ -64,14 +90,23 @@ export const checkpointSchema = z.object({
   id: idField,
   challengeId: idField,
   date: dateField,
+  at: saidAtField.optional(),
   balance: amountField,
-  /** How much of that balance was made that day. */
-  dayPnl: signedAmountField,
+  /** How much of that balance was made that day, or null when that was not said. */
+  dayPnl: signedAmountField.nullable(),
   floor: amountField.nullable().default(null),
-  /** The P&L of the trades that were open when that day began. */
-  openPnl: signedAmountField.nullable().default(null),
+  equity: amountField.optional(),
+  /** `usual`: measured from the opening balance. */
+  dailyFloor: amountField.or(z.literal('usual')).optional(),
+  /** With no instant: the P&L of the trades that were open when that day began. */
+  openPnl: signedAmountField.nullish(),
   bestDay: signedAmountField.regex(/^\d/, 'Must be 0 or more').nullable().default(null),
   daysTraded: planFields.minDays.nullable().default(null),
+  /** The one unlogged session whose result is its difference from the log. */
+  explains: dateField.optional(),
+  /** The payouts that it is the first to follow. */
+  payoutIds: z.array(idField).optional(),
+  corrects: amountSchema.shape.corrects,
 });
 
 export const ledgerItemSchema = z.object({
@@ -81,6 +116,8 @@ export const ledgerItemSchema = z.object({
   amount: amountField,
   date: dateField,
   note: noteField,
+  /** A payout that comes out of the account's balance. It is pending until a checkpoint follows it. */
+  leavesAccount: z.boolean().optional(),
 });
 
 export const settingsSchema = z.object({
@@ -93,6 +130,8 @@ export const settingsSchema = z.object({
 
 export type Challenge = z.infer<typeof challengeSchema>;
 export type Outcome = NonNullable<Challenge['outcome']>;
+export type IdleSpan = z.infer<typeof idleSpanSchema>;
+export type Amount = z.infer<typeof amountSchema>;
 export type DayEntry = z.infer<typeof entrySchema>;
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 export type Currency = Challenge['currency'];

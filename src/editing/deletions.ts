@@ -1,54 +1,79 @@
 // What is asked before a record is lost.
 import type { Question } from '@/components/Dialog';
 import type { Clock } from '@/domain/clock';
-import type { Checkpoint, DayEntry, LedgerItem } from '@/domain/records';
-import { calendarDate, dayName } from '@/format/dates';
+import type { Amount, Checkpoint, IdleSpan, LedgerItem } from '@/domain/records';
+import { calendarDate, dayName, spanName } from '@/format/dates';
 import type { Money } from '@/format/money';
-import { removeChallenge, removeCheckpoint, removeEntry, removeLedgerItem } from '@/state/changes';
+import { LEDGER_NAMES } from '@/format/words';
+import { inOrder, removeChallenge, removeLedgerItem } from '@/state/changes';
+import { type DayKey, removeAmount, removeCheckpoint, removeIdleSpan } from '@/state/logChanges';
 import type { Change } from '@/state/store';
 
 import type { Proposal } from './useSave';
 
-function deletion(title: string, message: string, change: Change): Proposal {
-  return { change, questions: [{ title, message, yes: 'Delete', no: 'Cancel', isDestructive: true }] };
+type Formats = { money: Money; clock: Clock };
+
+function deletion(title: string, message: string, change: Change, done: string): Proposal {
+  return { change, done, questions: [{ title, message, yes: 'Delete', no: 'Cancel', isDestructive: true }] };
 }
 
-export function entryDeletion(entry: DayEntry, money: Money): Proposal {
-  const message = `Its ${money.signed(entry.closedPnl)} is removed and every figure is worked out again.`;
-  return deletion(`Delete ${calendarDate(entry.date)}?`, message, removeEntry(entry));
-}
-
-export function checkpointDeletion(checkpoint: Checkpoint): Proposal {
-  const message = 'The balance and the floor go back to what your log gives.';
+export function amountDeletion(day: DayKey, amount: Amount, { money, clock }: Formats): Proposal {
+  const name = `${money.signed(amount.pnl)} from ${dayName(day.date, clock)}`;
   return deletion(
-    `Delete the match of ${calendarDate(checkpoint.date)}?`,
-    message,
-    removeCheckpoint(checkpoint),
+    `Delete ${name}?`,
+    'Every figure is worked out again without it.',
+    removeAmount(day, amount),
+    `Deleted ${name}`,
   );
 }
 
-export function itemDeletion(item: LedgerItem, money: Money): Proposal {
+export function checkpointDeletion(checkpoint: Checkpoint, { money }: Formats): Proposal {
+  const message = 'The balance and the floor go back to what your log gives.';
+  return deletion(
+    `Delete the match at ${money.amount(checkpoint.balance)}?`,
+    message,
+    removeCheckpoint(checkpoint),
+    'Match deleted',
+  );
+}
+
+export function idleSpanDeletion(challengeId: string, span: IdleSpan, { clock }: Formats): Proposal {
+  const message = `${spanName(span, clock)} will be unlogged again.`;
+  return deletion(
+    "Delete “I didn't trade”?",
+    message,
+    removeIdleSpan(challengeId, span),
+    "“I didn't trade” deleted",
+  );
+}
+
+/** A payout's match may go with it, so the questions are put here. Null if the trader cancels. */
+export async function itemDeletion(
+  item: LedgerItem,
+  match: Checkpoint | undefined,
+  money: Money,
+  ask: (question: Question) => Promise<boolean>,
+): Promise<Proposal | null> {
   const message = `The ${money.amount(item.amount)} of ${calendarDate(item.date)} leaves your net.`;
-  return deletion(`Delete this ${item.type}?`, message, removeLedgerItem(item));
+  const choices = { yes: 'Delete', no: 'Cancel', isDestructive: true };
+  if (!(await ask({ title: `Delete this ${item.type}?`, message, ...choices }))) return null;
+  const title = 'Delete its match too?';
+  const takesMatch =
+    match &&
+    (await ask({
+      title,
+      message: `It set the balance to ${money.amount(match.balance)}.`,
+      ...choices,
+      no: 'Keep the match',
+    }));
+  return {
+    change: inOrder(removeLedgerItem(item), takesMatch && removeCheckpoint(match)),
+    done: `${LEDGER_NAMES[item.type]}${takesMatch ? ' and its match' : ''} deleted`,
+  };
 }
 
 export function challengeDeletion(id: string): Proposal {
   const message =
     'Its logged days go with it, and its costs and payouts leave your net too. To keep them, archive it instead.';
-  return deletion('Delete this challenge?', message, removeChallenge(id));
-}
-
-export function replacementQuestion(
-  old: DayEntry,
-  entry: DayEntry,
-  { money, clock }: { money: Money; clock: Clock },
-  more = '',
-): Question {
-  return {
-    title: `Replace ${dayName(old.date, clock)}?`,
-    message: `Its ${money.signed(old.closedPnl)} becomes ${money.signed(entry.closedPnl)}.${more}`,
-    yes: 'Replace',
-    no: 'Cancel',
-    isDestructive: true,
-  };
+  return deletion('Delete this challenge?', message, removeChallenge(id), 'Challenge deleted');
 }

@@ -27,7 +27,7 @@ const REFUSALS: Record<Exclude<SaveResult, 'saved' | 'needsUnlock'>, Question> =
   unreadable: {
     title: 'Overwrite the stored data?',
     message:
-      'Your stored data still cannot be read. Saving now starts afresh without it. Its text, if it can be fetched, is set aside in Settings.',
+      'Your stored data still cannot be read. Saving now replaces it with what the app shows. Its text, if it can be fetched, is set aside in Settings.',
     yes: 'Overwrite and save',
     no: 'Cancel',
     isDestructive: true,
@@ -41,7 +41,7 @@ const REFUSALS: Record<Exclude<SaveResult, 'saved' | 'needsUnlock'>, Question> =
   recovered: {
     title: 'Your data is back',
     message:
-      'Your stored data could be read after all, so nothing was replaced. Look it over, then restore again if you still want to.',
+      'Your stored data could be read after all, so nothing was replaced. Look it over, then try again.',
     yes: 'OK',
   },
 };

@@ -1,7 +1,9 @@
 import { Decimal, ZERO } from '@/domain/money';
+import type { Plan } from '@/domain/plan';
 
+import { hidesTrading } from './days';
 import type { ParsedPlan } from './parsedPlan';
-import type { Day, Standing } from './types';
+import type { Standing, WalkedDay } from './types';
 
 type Goal = Pick<
   Standing,
@@ -81,19 +83,21 @@ function goalFor(rules: ParsedPlan, results: Results): Goal {
 }
 
 /** The best day, and whether days that the log lacks may hide a better one. */
-function bestDayOf(rules: ParsedPlan, days: Day[], winningDays: Decimal[]): [Decimal, boolean] {
+function bestDayOf(rules: ParsedPlan, days: WalkedDay[], winningDays: Decimal[]): [Decimal, boolean] {
   const { consistency, consistencyBasis, profitTarget } = rules;
   const cap = consistency && consistencyBasis === 'targetCap' ? consistency.times(profitTarget) : Infinity;
   const logged = winningDays.reduce((best, day) => (day.gt(best) ? day : best), ZERO);
 
   let given = ZERO;
   let hasUnseenDays = false;
-  for (const { checkpoint, movedBy } of days) {
-    if (movedBy) hasUnseenDays = true;
+  for (const day of days) {
+    if (day.matches.length === 0) continue;
+    hasUnseenDays ||= hidesTrading(day);
+    const checkpoint = day.matches.findLast((match) => match.checkpoint.bestDay)?.checkpoint;
     if (!checkpoint?.bestDay) continue;
     given = new Decimal(checkpoint.bestDay);
-    // Where one unseen day is above the cap, others may be too.
-    if (given.lte(cap)) hasUnseenDays = false;
+    // Where one unseen day is above the cap, others may be too. And a day with no known result may have grown since.
+    if (given.lte(cap)) hasUnseenDays = !day.isResultKnown && day.balance.gt(checkpoint.balance);
   }
   const isUnknown = hasUnseenDays || (given.gt(cap) && given.gt(logged));
   return [Decimal.max(logged, given), consistency !== null && isUnknown];
@@ -103,10 +107,12 @@ function bestDayOf(rules: ParsedPlan, days: Day[], winningDays: Decimal[]): [Dec
 export function assessProfit(
   rules: ParsedPlan,
   profit: Decimal,
-  days: Day[],
+  days: WalkedDay[],
   todayPnl: Decimal | null,
 ): Goal & Pick<Standing, 'bestDay' | 'neededIfMadeToday'> & { isBestDayUnknown: boolean } {
-  const winningDays = days.map(({ closedPnl }) => closedPnl).filter((pnl) => pnl.isPositive());
+  const winningDays = days
+    .filter(({ closedPnl, isResultKnown }) => isResultKnown && closedPnl.isPositive())
+    .map(({ closedPnl }) => closedPnl);
   const [bestDay, isBestDayUnknown] = bestDayOf(rules, days, winningDays);
   const goal = goalFor(rules, { profit, bestDay, winningDays });
   const { profitNeeded, dayCap } = goal;
@@ -120,5 +126,11 @@ export function assessProfit(
       winningDays: winningDays.map((day) => (day === todayPnl ? biggerDay : day)),
     }).profitNeeded;
   }
-  return { ...goal, bestDay, neededIfMadeToday, isBestDayUnknown };
+  return { bestDay, neededIfMadeToday, isBestDayUnknown, ...goal };
+}
+
+/** The profit that a pass takes, where the consistency rule puts it above the target. */
+export function raisedGoalOf({ profitTarget }: Plan, { profit, profitNeeded }: Standing): Decimal | null {
+  const goal = profit.plus(profitNeeded);
+  return profitTarget && profitNeeded.gt(0) && goal.gt(profitTarget) ? goal : null;
 }

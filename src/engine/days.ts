@@ -1,32 +1,74 @@
-import type { Day, DayStart, Standing } from './types';
+// The rows of the curve and of Day history, and the lines under each.
+import { type Decimal, nonZero, ZERO } from '@/domain/money';
 
-/** From the end, where nearly every search finds its day. */
-export function lastDayThat(days: Day[], holds: (day: Day) => unknown): Day | undefined {
-  for (let index = days.length - 1; index >= 0; index -= 1) {
-    const day = days[index];
-    if (day && holds(day)) return day;
-  }
-  return undefined;
+import type { Account } from './account';
+import { dailyLimitOf } from './dailyLimit';
+import { isCheckpoint, resultAfter } from './log';
+import { equityOf } from './openTrades';
+import type { Day, Doubt, Standing, Statement, WalkedDay } from './types';
+
+export function movedByOf({ matches: [first], opening }: WalkedDay): Decimal | null {
+  return first ? nonZero(opening.minus(first.logged.opening)) : null;
 }
 
-/** The days after a date, which are at the end. */
-export function daysAfter(days: Day[], date: string): Day[] {
-  const last = lastDayThat(days, (each) => each.date <= date);
-  return last ? days.slice(days.lastIndexOf(last) + 1) : days;
+/** Whether a date's matches hold trading that the log cannot put a date on. */
+export function hidesTrading(day: WalkedDay): boolean {
+  const [first] = day.matches;
+  if (!first) return false;
+  // One session that left the balance as it was had no result. Two may have cancelled out.
+  return (
+    !day.isResultKnown || movedByOf(day) !== null || (first.unlogged.length > 1 && 'at' in first.checkpoint)
+  );
 }
 
-export function dayOn({ days }: Pick<Standing, 'days'>, date: string | null | undefined): Day | undefined {
-  const day = date ? lastDayThat(days, (each) => each.date <= date) : undefined;
+export function rowsOf({ rules, days, hits }: Account, doubts: Doubt[]): Day[] {
+  const firstHits = new Map(hits.map((hit) => [hit.loggedOn, hit] as const).reverse());
+  const firstDoubts = new Map(doubts.map(({ date, reason }) => [date, reason] as const).reverse());
+  return days.map((day) =>
+    Object.assign(day, dailyLimitOf(rules, day), {
+      checkpoint: day.matches.at(-1)?.checkpoint ?? null,
+      movedBy: movedByOf(day),
+      carriedPnl: day.carried?.pnl ?? null,
+      openPnl: day.open?.pnl ?? null,
+      equity: equityOf(day),
+      hit: firstHits.get(day.date) ?? null,
+      doubt: firstDoubts.get(day.date) ?? null,
+    }),
+  );
+}
+
+/** The last walked date up to this one. */
+export function dayBy({ days }: Standing, date: string): Day | undefined {
+  return days.findLast((day) => day.date <= date);
+}
+
+export function dayOn(standing: Standing, date: string | null | undefined): Day | undefined {
+  const day = date ? dayBy(standing, date) : undefined;
   return day?.date === date ? day : undefined;
 }
 
-/** How any date opens by the log, whether or not it was walked. */
-export function openingOn(
-  { days, startingBalance }: Standing,
-  date: string,
-): Pick<DayStart, 'opening' | 'carriedPnl'> {
-  const day = lastDayThat(days, (each) => each.date <= date);
-  return day?.date === date
-    ? day
-    : { opening: day?.balance ?? startingBalance, carriedPnl: day?.openPnl ?? null };
+export interface Line {
+  statement: Statement;
+  /** The day's opening balance as then known, and the balance after this statement. */
+  opening: Decimal;
+  balance: Decimal;
+  /** How far it moved the balance. */
+  change: Decimal;
+  /** The next later word on the whole day, after which this one moves no balance. */
+  overtakenBy: 'match' | 'total' | null;
+}
+
+export function linesOf({ statements, matches, opening: lastOpening }: WalkedDay): Line[] {
+  let opening = matches[0]?.logged.opening ?? lastOpening;
+  let closedPnl = ZERO;
+  return statements.map((statement, index) => {
+    const before = opening.plus(closedPnl);
+    const match = matches.find(({ checkpoint }) => checkpoint === statement);
+    if (match) ({ opening, closedPnl } = match.matched);
+    else if (!isCheckpoint(statement)) closedPnl = resultAfter(closedPnl, statement);
+    const balance = opening.plus(closedPnl);
+    const later = statements.slice(index + 1).find((said) => isCheckpoint(said) || said.kind === 'total');
+    const overtakenBy = later ? (isCheckpoint(later) ? 'match' : 'total') : null;
+    return { statement, opening, balance, change: balance.minus(before), overtakenBy };
+  });
 }

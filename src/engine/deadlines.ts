@@ -12,11 +12,13 @@ interface Dates {
   today: string;
 }
 
-export function deadlinesOf(
-  { timeLimitDays, inactivityDays }: ParsedPlan,
-  { start, lastTraded, lastMatched, today }: Dates,
-): Deadlines {
-  const lastDay = timeLimitDays === null ? null : addDays(start, timeLimitDays - 1);
+export function lastDayOf({ timeLimitDays }: ParsedPlan, start: string): string | null {
+  return timeLimitDays === null ? null : addDays(start, timeLimitDays - 1);
+}
+
+export function deadlinesOf(rules: ParsedPlan, { start, lastTraded, lastMatched, today }: Dates): Deadlines {
+  const { inactivityDays } = rules;
+  const lastDay = lastDayOf(rules, start);
   const idleUntil = inactivityDays === null ? null : addDays(lastTraded, inactivityDays - 1);
   // An account that was still open after that date has had a trade that the log lacks.
   const tradeBy = idleUntil !== null && idleUntil >= lastMatched ? idleUntil : null;

@@ -1,30 +1,39 @@
-import type { Decimal } from '@/domain/money';
-
-import { lastDayThat } from './days';
-import type { Trail } from './floor';
+// What the log cannot show.
+import type { Account } from './account';
+import { isDailyFloorKnown } from './dailyLimit';
 import { hits } from './hit';
-import type { ParsedPlan } from './parsedPlan';
-import type { Day, Doubt } from './types';
+import type { Doubt, WalkedDay } from './types';
 
-/** Why a day's figures cannot prove that an intraday floor held, or null when they can. */
-export function doubtAbout(
-  rules: ParsedPlan,
-  day: Day,
-  hasPeak: boolean,
-  low: Decimal | null,
-  atOpen: Trail,
-): Doubt['reason'] | null {
-  const wasTraded = !day.closedPnl.isZero() || day.entry?.countsAsTradingDay;
-  if (wasTraded && !hasPeak && !atOpen.locked) return 'noPeak';
-  return low !== null && hits(rules, low, day.floor) ? 'low' : null;
+export const isAboutFloor = ({ reason }: Doubt): boolean =>
+  reason === 'noFloor' || reason === 'noPeak' || reason === 'low';
+
+/** The walk's doubts, then those that depend on today. `current` is today and any later date. */
+export function doubtsOf(account: Account, current: WalkedDay[]): Doubt[] {
+  const { rules, facts, days, start, doubts } = account;
+  const { today, isJoinedMidway, pendingPayouts = [], idleSpans = [] } = facts;
+  const last = days.at(-1);
+  const openSince = last?.open?.date ?? last?.date;
+  const isStale = last && (!last.isOpenKnown || (last.open && last.open.date < today));
+
+  const dates: Partial<Record<Doubt['reason'], string[]>> = {
+    unmatched: isJoinedMidway && !last ? [start] : [],
+    payout: pendingPayouts.map(({ date }) => date),
+    staleOpen: isStale && openSince ? [openSince] : [],
+    noDailyFloor: current.filter((day) => !isDailyFloorKnown(rules, day)).map(({ date }) => date),
+    futureIdle: idleSpans.map(({ to }) => to).filter((date) => date >= today),
+    future: current.map(({ date }) => date).filter((date) => date > today),
+  };
+  return doubts.concat(
+    Object.entries(dates).flatMap(([reason, all]) => all.map((date) => ({ date, reason }) as Doubt)),
+  );
 }
 
 /**
  * An unseen high cannot move a floor that has locked. It still may have locked it sooner, which matters if
  * the account has been down to the lock level since.
  */
-export function liveDoubtsOf(rules: ParsedPlan, doubts: Doubt[], days: Day[], trail: Trail): Doubt[] {
+export function liveDoubtsOf({ rules, days, trail }: Account, doubts: Doubt[]): Doubt[] {
   if (!trail.locked || doubts.length === 0) return doubts;
-  const lastAtRisk = lastDayThat(days, ({ lowest }) => hits(rules, lowest, trail.floor))?.date ?? '';
-  return doubts.filter(({ date, reason }) => reason === 'future' || date <= lastAtRisk);
+  const lastAtRisk = days.findLast(({ lowest }) => hits(rules, lowest, trail.floor))?.date ?? '';
+  return doubts.filter((doubt) => !isAboutFloor(doubt) || doubt.date <= lastAtRisk);
 }

@@ -1,20 +1,24 @@
-import { addDays, earlierOf, laterOf } from '@/domain/dates';
-import { Decimal, lowerOf, ZERO } from '@/domain/money';
+import { addDays, byDate, dayNumberOf, earlierOf, laterOf } from '@/domain/dates';
+import { Decimal, ZERO } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
+import type { IdleSpan } from '@/domain/records';
 
+import { type Account, unloggedSinceMatch } from './account';
 import { blockersOf } from './blockers';
 import { assessProfit } from './consistency';
-import { startDay } from './dailyLimit';
-import { dayOn, daysAfter, lastDayThat } from './days';
-import { deadlinesOf } from './deadlines';
-import { liveDoubtsOf } from './doubt';
-import { floorUntilTonight, lastRaiseOf, startingTrail } from './floor';
-import { countDaysTraded } from './minimumDays';
+import { dailyLimitOf } from './dailyLimit';
+import { rowsOf } from './days';
+import { deadlinesOf, lastDayOf } from './deadlines';
+import { doubtsOf, liveDoubtsOf } from './doubt';
+import { floorUntilTonight, lastRaiseOf } from './floor';
+import { hits } from './hit';
+import { countDays } from './minimumDays';
+import { equityOf, lessOpenLoss } from './openTrades';
 import { parsePlan } from './parsedPlan';
 import { leastBufferOf, roomWithin } from './room';
-import { unloggedSessions } from './sessions';
-import type { Blocker, ChallengeFacts, Day, Limit, RiskState, Standing } from './types';
-import { walk } from './walk';
+import { stepSession } from './sessions';
+import type { Blocker, ChallengeFacts, Day, Limit, RiskState, Standing, WalkedDay } from './types';
+import { beginDay, walk } from './walk';
 
 function stateOf(blockers: Blocker[], paused: boolean, warnedBy: Limit[]): RiskState {
   if (blockers.includes('breach')) return 'breached';
@@ -23,41 +27,55 @@ function stateOf(blockers: Blocker[], paused: boolean, warnedBy: Limit[]): RiskS
   return warnedBy.length > 0 ? 'warning' : 'ok';
 }
 
+function unloggedOf(account: Account): string[] {
+  const { rules, start, facts } = account;
+  const lastDay = lastDayOf(rules, start);
+  return unloggedSinceMatch(
+    account,
+    dayNumberOf(lastDay ? earlierOf(facts.today, addDays(lastDay, 1)) : facts.today),
+  );
+}
+
 /** Every figure of one challenge, from scratch. */
 export function evaluateChallenge(facts: ChallengeFacts): Standing {
-  const { startDate, confirmedTo, today, warningPct } = facts;
-  const yesterday = addDays(today, -1);
+  const { today, warningPct } = facts;
   const rules = parsePlan(facts.rules);
-  const { balance, openPnl, trail, days, hits, doubts } = walk(rules, facts);
-  const equity = openPnl ? balance.plus(openPnl) : balance;
-  const startingFloor = startingTrail(rules).floor;
+  const account = walk(rules, facts);
+  const { start, days, trail } = account;
 
-  const start = earlierOf(startDate, days[0]?.date ?? startDate);
-  const lastDate = (holds: (day: Day) => unknown): string => lastDayThat(days, holds)?.date ?? start;
-  const lastMatched = lastDate(({ checkpoint }) => checkpoint);
+  // Today, and any date in the future, which must not hide it.
+  const current = days.slice(days.findLastIndex(({ date }) => date < today) + 1);
+  const last = current.at(-1) ?? beginDay(account, { date: today, entry: null, statements: [] });
+  if (current.length === 0) current.push(last);
+  const todaysDay = current.find(({ date }) => date === today);
+  const { balance, open } = last;
+
+  const lastDate = (holds: (day: WalkedDay) => unknown): string => days.findLast(holds)?.date ?? start;
+  const lastMatched = account.matches.at(-1)?.checkpoint.date ?? start;
   const lastTraded = lastDate(({ closedPnl }) => !closedPnl.isZero());
   // A clock that was set back must not bring back time.
-  const latest = laterOf(today, days.at(-1)?.date ?? today);
+  const latest = laterOf(today, last.date);
   const deadlines = deadlinesOf(rules, { start, lastTraded, lastMatched, today: latest });
   const { lastDay, timeIsUp } = deadlines;
 
-  const happened = hits.filter(({ source, loggedOn }) => source !== 'reset' || loggedOn < today);
+  const happened = account.hits
+    .filter(({ source, loggedOn }) => source !== 'reset' || loggedOn < today)
+    .sort(byDate);
   const breachHit = happened.find(({ isPause }) => !isPause) ?? null;
-  const paused = happened.some(({ isPause, date }) => isPause && date >= today);
+  const isUsedUp =
+    todaysDay?.sharedLoss && hits(rules, todaysDay.opening, dailyLimitOf(rules, todaysDay).dailyFloor);
+  const paused = isUsedUp === true || happened.some(({ isPause, date }) => isPause && date >= today);
   const mayTrade = !breachHit && !paused && !timeIsUp;
 
-  const current = daysAfter(days, yesterday);
-  const daily = leastBufferOf(
-    current.length > 0 ? current : [{ ...startDay(rules, balance, openPnl), equity }],
-  );
-  const headroom = lowerOf(balance, equity).minus(trail.floor);
+  const daily = leastBufferOf(rules, current);
+  const value = lessOpenLoss(balance, open);
+  const headroom = value.minus(trail.floor);
   const room = roomWithin(rules, daily, headroom, mayTrade, warningPct);
 
-  const todaysDay = dayOn({ days }, today);
-  const todayPnl = todaysDay?.entry ? todaysDay.closedPnl : null;
-  const profit = lowerOf(balance, equity).minus(rules.accountSize);
+  const todayPnl = todaysDay?.isLogged && todaysDay.isResultKnown ? todaysDay.closedPnl : null;
+  const profit = value.minus(rules.accountSize);
   const { isBestDayUnknown, ...goal } = assessProfit(rules, profit, days, todayPnl);
-  const daysTraded = countDaysTraded(rules, days);
+  const daysTraded = countDays(rules, days, today).count;
   const hasTarget = !rules.profitTarget.isZero();
   const unmet = {
     breach: breachHit !== null,
@@ -67,27 +85,30 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     bestDay: isBestDayUnknown,
   };
   const blockers = blockersOf(unmet, timeIsUp, lastDay !== null && lastDate(({ entry }) => entry) > lastDay);
+  // Closing them is the last step, so it is named only when nothing else is left.
+  if (open && blockers.length === 0) blockers.push('openTrades');
 
-  const unknownFrom = confirmedTo ? laterOf(lastMatched, addDays(confirmedTo, 1)) : lastMatched;
-  return {
+  const unlogged = unloggedOf(account);
+  const doubts = doubtsOf(account, current);
+  const figures: Omit<Standing, 'days'> = {
     start,
     today: latest,
     state: stateOf(blockers, paused, room.warnedBy),
     startingBalance: rules.accountSize,
     balance,
-    openPnl,
-    equity,
+    openPnl: open?.pnl ?? null,
+    equity: equityOf(last),
     todayPnl,
     highWater: trail.highWater,
-    startingFloor,
+    startingFloor: rules.startingFloor,
     floor: trail.floor,
     floorLocked: trail.locked,
-    floorRaisedOn: lastRaiseOf(days, startingFloor, trail.floor),
+    floorRaisedOn: lastRaiseOf(days, rules.startingFloor, trail.floor),
     floorUntilTonight: floorUntilTonight(rules, todaysDay),
     headroom,
     ...daily,
     stopLevel: Decimal.max(trail.floor, daily.dailyFloor ?? trail.floor),
-    hitAtReset: happened.length < hits.length,
+    hitAtReset: happened.length < account.hits.length,
     mayTrade,
     ...room,
     breach: breachHit && { date: breachHit.date, rule: breachHit.rule },
@@ -100,11 +121,27 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     ...goal,
     blockers,
     ...deadlines,
-    ...unloggedSessions(rules, days, unknownFrom, earlierOf(yesterday, lastDay ?? today)),
+    unloggedDays: unlogged.length,
+    firstUnlogged: unlogged[0] ?? null,
+    lastUnlogged: unlogged.at(-1) ?? null,
     doubts,
-    liveDoubts: liveDoubtsOf(rules, doubts, days, trail),
-    days,
+    liveDoubts: liveDoubtsOf(account, doubts),
   };
+  // Not a getter in the literal above: Babel's spread would read it at once.
+  let rows: Day[] | undefined;
+  const get = (): Day[] => (rows ??= rowsOf(account, doubts));
+  return Object.defineProperty(figures as Standing, 'days', { get, enumerable: true });
+}
+
+/** The unlogged sessions, in runs that hold no logged one. */
+export function unloggedSpansOf(facts: ChallengeFacts): IdleSpan[] {
+  const spans: IdleSpan[] = [];
+  for (const date of unloggedOf(walk(parsePlan(facts.rules), facts))) {
+    const last = spans.at(-1);
+    if (last && stepSession(facts.rules, last.to, 1) === date) last.to = date;
+    else spans.push({ from: date, to: date });
+  }
+  return spans;
 }
 
 /** How a plan stands before any trade. Its figures do not depend on the date. */

@@ -1,7 +1,7 @@
 import type { Decimal } from '@/domain/money';
 
 import type { ParsedPlan } from './parsedPlan';
-import type { Day } from './types';
+import type { WalkedDay } from './types';
 
 /** The high-water mark and the floor that hangs from it. */
 export interface Trail {
@@ -11,8 +11,8 @@ export interface Trail {
 }
 
 /** The mark starts at the account size, so a losing first day cannot sink the floor. */
-export function startingTrail({ accountSize, maxDrawdown }: ParsedPlan): Trail {
-  return { highWater: accountSize, floor: accountSize.minus(maxDrawdown), locked: false };
+export function startingTrail({ accountSize, startingFloor }: ParsedPlan): Trail {
+  return { highWater: accountSize, floor: startingFloor, locked: false };
 }
 
 /** The trail once the account has reached `high`. It is the same object when that is no new high. */
@@ -29,7 +29,7 @@ export function trailAfter(rules: ParsedPlan, trail: Trail, high: Decimal): Trai
 }
 
 /** The date on which the floor reached its present level, or null if it has never risen. */
-export function lastRaiseOf(days: Day[], startingFloor: Decimal, floor: Decimal): string | null {
+export function lastRaiseOf(days: WalkedDay[], startingFloor: Decimal, floor: Decimal): string | null {
   if (floor.eq(startingFloor)) return null;
   let first = days.length - 1;
   // Days share one Decimal while the floor stands still, which spares most comparisons.
@@ -37,7 +37,10 @@ export function lastRaiseOf(days: Day[], startingFloor: Decimal, floor: Decimal)
   return days[first]?.date ?? null;
 }
 
-export function floorUntilTonight({ drawdownType }: ParsedPlan, today: Day | undefined): Decimal | null {
+export function floorUntilTonight(
+  { drawdownType }: ParsedPlan,
+  today: WalkedDay | undefined,
+): Decimal | null {
   return drawdownType !== 'intradayTrailing' && today?.floor.gt(today.openingFloor)
     ? today.openingFloor
     : null;

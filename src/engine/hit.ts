@@ -1,48 +1,93 @@
+// Holding the points that an account passed through against its limits, as they stood then.
 import { addDays } from '@/domain/dates';
 import { type Decimal, lowerOf } from '@/domain/money';
 
-import { startDay } from './dailyLimit';
+import type { Account } from './account';
+import { dailyLimitOf, leastDailyFloor, limitFrom } from './dailyLimit';
+import { isCheckpoint } from './log';
+import { equityOf, isAsAtReset } from './openTrades';
 import type { ParsedPlan } from './parsedPlan';
-import type { Day, Hit, Limit } from './types';
+import type { Hit, Limit, OpenTrades, Statement, WalkedDay } from './types';
 
 /** A level is hit by a value below it, or on it where touching counts. */
-export function hits(rules: ParsedPlan, value: Decimal, level: Decimal): boolean {
-  return rules.touchBreaches ? value.lte(level) : value.lt(level);
+export function hits(rules: ParsedPlan, value: Decimal, level: Decimal | null): level is Decimal {
+  return level !== null && (rules.touchBreaches ? value.lte(level) : value.lt(level));
 }
+
+type Contact = Pick<Hit, 'rule' | 'value' | 'level'>;
+
+const contactOf = (rules: ParsedPlan, rule: Limit, value: Decimal, level: Decimal | null): Contact | null =>
+  hits(rules, value, level) ? { rule, value, level } : null;
 
 export function hitOf(
   rules: ParsedPlan,
-  loggedOn: string,
-  source: Hit['source'],
-  rule: Limit,
-  value: Decimal,
-  level: Decimal | null,
-): Hit | null {
-  if (!level || !hits(rules, value, level)) return null;
-  const date = source === 'reset' ? addDays(loggedOn, 1) : loggedOn;
-  const isPause = rule === 'daily' && rules.dailyAction === 'pause';
-  return { date, rule, loggedOn, source, value, level, isPause };
+  contact: Contact,
+  date: string,
+  statement: Statement,
+  equity = contact.value,
+): Hit {
+  const isDaily = contact.rule === 'daily';
+  return {
+    ...contact,
+    date,
+    loggedOn: date,
+    statement,
+    source: isCheckpoint(statement) ? 'checkpoint' : 'day',
+    isPause: isDaily && rules.dailyAction === 'pause',
+    // A result hits a fixed limit from any opening. A low is an account value, so it does not.
+    restsOnOpening: !isDaily || rules.dailyBasis !== 'fixed' || !hits(rules, equity, contact.level),
+  };
 }
 
-/** What a day hit, in the order that it did. `worst` is the lower of its closing and its lowest equity. */
-export function hitsOf(rules: ParsedPlan, day: Day, worst: Decimal, floorAtOpen: Decimal): Hit[] {
-  const { date, balance, equity, openPnl, floor } = day;
+/** What the account hit where a statement has just put it, in the order that it did. */
+export function hitsAt(account: Account, day: WalkedDay, statement: Statement, low: Decimal | null): Hit[] {
+  const { rules, trail, floorForLows } = account;
+  const { date, balance, isOpenKnown } = day;
+  const equity = isOpenKnown ? equityOf(day) : balance;
+  const worst = low ? lowerOf(equity, low) : equity;
+  // A running profit can lift an intraday floor past the balance, with no harm done.
+  const value = statement.at && rules.drawdownType === 'intradayTrailing' ? equity : lowerOf(balance, equity);
+  const lowest = lowerOf(worst, value);
+  day.lowest = statement === day.statements[0] ? lowest : lowerOf(day.lowest, lowest);
 
-  // The low is not held against the new floor: it may have come before the peak that raised it.
+  // The low is not held against the present floor: it may have come before the peak that raised it.
   const drawdown =
-    hitOf(rules, date, 'day', 'drawdown', day.lowest, floorAtOpen) ??
-    (floor === floorAtOpen ? null : hitOf(rules, date, 'day', 'drawdown', lowerOf(balance, equity), floor));
-  const daily = hitOf(rules, date, 'day', 'daily', worst, day.dailyFloor);
-  const atReset =
-    day.entry &&
-    openPnl &&
-    hitOf(rules, date, 'reset', 'daily', equity, startDay(rules, balance, openPnl).dailyFloor);
+    contactOf(rules, 'drawdown', lowest, floorForLows) ??
+    (trail.floor === floorForLows ? null : contactOf(rules, 'drawdown', value, trail.floor));
 
-  if (!drawdown && !daily && !atReset) return [];
+  let daily = contactOf(rules, 'daily', worst, dailyLimitOf(rules, day).dailyFloor);
+  if (daily) {
+    daily = isOpenKnown ? contactOf(rules, 'daily', worst, leastDailyFloor(rules, day)) : null;
+    if (!daily) account.doubts.push({ date, reason: 'noDailyFloor' });
+  }
+  if (!drawdown && !daily) return [];
 
-  // When a day breaks both, the level that stood higher was reached first.
-  const isDailyFirst = daily && !daily.isPause && daily.level.gt(floorAtOpen);
-  return (isDailyFirst ? [daily, drawdown, atReset] : [drawdown, daily, atReset]).filter(
-    (hit) => hit !== null,
+  // When a point breaks both, the level that stood higher was reached first.
+  const isDailyFirst = rules.dailyAction !== 'pause' && daily?.level.gt(floorForLows);
+  return (isDailyFirst ? [daily, drawdown] : [drawdown, daily]).flatMap((contact) =>
+    contact ? hitOf(rules, contact, date, statement, equity) : [],
   );
+}
+
+/** Holds trades that a day leaves open against the next day's limits. */
+export function passReset(account: Account, day: WalkedDay, open: OpenTrades): void {
+  const { rules, trail, facts } = account;
+  const { date, balance } = day;
+  const isBreached = account.hits.some(({ rule, loggedOn }) => rule === 'drawdown' && loggedOn === date);
+  const contacts = [
+    contactOf(rules, 'daily', equityOf(day), limitFrom(rules, balance, open).dailyFloor),
+    contactOf(rules, 'drawdown', equityOf(day), isBreached ? null : trail.floor),
+  ].filter((contact) => contact !== null);
+
+  if (contacts.length > 0 && date < facts.today && !isAsAtReset(rules, open)) {
+    account.doubts.push({ date, reason: 'atReset' });
+    return;
+  }
+  for (const contact of contacts) {
+    account.hits.push({
+      ...hitOf(rules, contact, date, open.statement),
+      date: addDays(date, 1),
+      source: 'reset',
+    });
+  }
 }

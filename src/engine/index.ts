@@ -1,15 +1,12 @@
-export { includedPnl } from './checkpoint';
-export { dayOn, lastDayThat, openingOn } from './days';
-export { evaluateChallenge, firstDayOf } from './evaluate';
+export { raisedGoalOf } from './consistency';
+export { needsDailyFloor } from './dailyLimit';
+export { dayBy, dayOn, type Line, linesOf } from './days';
+export { evaluateChallenge, firstDayOf, unloggedSpansOf } from './evaluate';
 export { dayOpensAt, nextRollover, tradingDate } from './firmDay';
-export { isSession, stepSession } from './sessions';
-export type { Blocker, ChallengeFacts, Day, Doubt, Hit, Limit, RiskState, Standing } from './types';
-export {
-  floorMisfit,
-  isBalanceTooLow,
-  isUnlikelyProfit,
-  lowMisfit,
-  misfitsIn,
-  peakMisfit,
-} from './plausibility';
+export * from './likelyAnswers';
+export { amountsOf, instantAfter, isCheckpoint, isInMatch, summaryOf } from './log';
+export { uncountedDaysOf } from './minimumDays';
+export * from './plausibility';
+export { isFutures, isSession, sharesDailyLimit, stepSession } from './sessions';
+export type * from './types';
 export * from './unlikelyRules';

@@ -1,26 +1,24 @@
 import { Decimal, fractionOf, lowerOf, ZERO } from '@/domain/money';
 
+import { dailyLimitOf } from './dailyLimit';
+import { equityOf } from './openTrades';
 import type { ParsedPlan } from './parsedPlan';
-import type { Day, DayStart, Limit, Standing } from './types';
+import type { Limit, Standing, WalkedDay } from './types';
 
 type DailyRoom = Pick<Standing, 'dailyBase' | 'dailyLimit' | 'dailyFloor' | 'dailyUsed' | 'buffer'>;
 type Room = Pick<Standing, 'room' | 'roomShare' | 'limitedBy' | 'warnedBy'>;
 
-function dailyRoomOf({
-  dailyBase,
-  dailyLimit,
-  dailyFloor,
-  equity,
-}: DayStart & Pick<Day, 'equity'>): DailyRoom {
+function dailyRoomOf(rules: ParsedPlan, day: WalkedDay): DailyRoom {
+  const { dailyBase, dailyLimit, dailyFloor } = dailyLimitOf(rules, day);
   // A day's profit adds nothing to its buffer, which errs on the safe side.
-  const buffer = dailyLimit && dailyFloor && lowerOf(dailyLimit, equity.minus(dailyFloor));
+  const buffer = dailyLimit && dailyFloor && lowerOf(dailyLimit, equityOf(day).minus(dailyFloor));
   return { dailyBase, dailyLimit, dailyFloor, dailyUsed: buffer && dailyLimit.minus(buffer), buffer };
 }
 
 /** The least buffer of some days, the latest on a tie, so that a day dated in the future hides no loss. */
-export function leastBufferOf(days: (DayStart & Pick<Day, 'equity'>)[]): DailyRoom {
+export function leastBufferOf(rules: ParsedPlan, days: WalkedDay[]): DailyRoom {
   return days
-    .map(dailyRoomOf)
+    .map((day) => dailyRoomOf(rules, day))
     .reduce((least, day) => (day.buffer && least.buffer?.lt(day.buffer) ? least : day));
 }
 

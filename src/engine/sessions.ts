@@ -1,48 +1,42 @@
+// The days on which a plan's market is open.
 import { dateOfDayNumber, dayNumberOf, isWeekendNumber } from '@/domain/dates';
 import type { Plan } from '@/domain/plan';
 
-import type { Day, Standing } from './types';
+import holidays from './futuresHolidays.json';
 
-type Week = Pick<Plan, 'weekends'>;
+type Market = Pick<Plan, 'weekends' | 'holidays'>;
 
-const isSessionNumber = ({ weekends }: Week, day: number): boolean => weekends || !isWeekendNumber(day);
+const [CLOSED, SHORT] = [new Set(holidays.closed.map(dayNumberOf)), new Set(holidays.short.map(dayNumberOf))];
 
-export function isSession(week: Week, date: string): boolean {
-  return isSessionNumber(week, dayNumberOf(date));
+export const isFutures = (market: Market): boolean =>
+  market.holidays === 'futures' || market.holidays === 'futuresJoined';
+
+export function isSessionNumber(market: Market, day: number): boolean {
+  return (market.weekends || !isWeekendNumber(day)) && !(isFutures(market) && CLOSED.has(day));
+}
+
+export function isSession(market: Market, date: string): boolean {
+  return isSessionNumber(market, dayNumberOf(date));
+}
+
+function stepSessionNumber(market: Market, from: number, step: 1 | -1): number {
+  let day = from + step;
+  while (!isSessionNumber(market, day)) day += step;
+  return day;
 }
 
 /** The session after a date, or the one before it. */
-export function stepSession(week: Week, date: string, step: 1 | -1): string {
-  let day = dayNumberOf(date) + step;
-  while (!isSessionNumber(week, day)) day += step;
-  return dateOfDayNumber(day);
+export function stepSession(market: Market, date: string, step: 1 | -1): string {
+  return dateOfDayNumber(stepSessionNumber(market, dayNumberOf(date), step));
 }
 
-/** The sessions from `from` to `to` with no entry. In day numbers: a Date for each would double the engine's time. */
-export function unloggedSessions(
-  week: Week,
-  days: Day[],
-  from: string,
-  to: string,
-): Pick<Standing, 'unloggedDays' | 'firstUnlogged' | 'lastUnlogged'> {
-  const unlogged: number[] = [];
-  let next = dayNumberOf(from);
-  const skipTo = (logged: number): void => {
-    for (; next < logged; next += 1) if (isSessionNumber(week, next)) unlogged.push(next);
-    next = logged + 1;
-  };
-  const end = dayNumberOf(to) + 1;
-  for (const { date, entry } of days) {
-    const day = dayNumberOf(date);
-    if (entry && day >= next && day < end) skipTo(day);
-  }
-  skipTo(end);
+export function sharesDailyLimit(market: Market, date: string): boolean {
+  return firstJoinedSession(market, dayNumberOf(date)) < dayNumberOf(date);
+}
 
-  const dateOf = (day: number | undefined): string | null =>
-    day === undefined ? null : dateOfDayNumber(day);
-  return {
-    unloggedDays: unlogged.length,
-    firstUnlogged: dateOf(unlogged[0]),
-    lastUnlogged: dateOf(unlogged.at(-1)),
-  };
+/** The first of the short sessions that share a day's limit, or the day itself. */
+export function firstJoinedSession(market: Market, day: number): number {
+  if (market.holidays !== 'futuresJoined') return day;
+  const previous = stepSessionNumber(market, day, -1);
+  return SHORT.has(previous) ? firstJoinedSession(market, previous) : day;
 }

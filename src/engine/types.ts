@@ -1,22 +1,32 @@
 import type { Decimal } from '@/domain/money';
 import type { Plan } from '@/domain/plan';
-import type { Checkpoint, DayEntry } from '@/domain/records';
+import type { Amount, Checkpoint, DayEntry, IdleSpan, LedgerItem } from '@/domain/records';
 
 export interface ChallengeFacts {
   rules: Plan;
   startDate: string;
-  /** In any order, at most one for each date. So are the checkpoints. */
+  /** In any order, at most one for each date. */
   entries: readonly DayEntry[];
   checkpoints?: readonly Checkpoint[];
+  idleSpans?: readonly IdleSpan[];
+  /** An idle span from the start to this date. */
   confirmedTo?: string | null;
+  holdsOvernight?: boolean | null;
+  isJoinedMidway?: boolean;
+  /** Those that have yet to leave the account, or to be matched. */
+  pendingPayouts?: readonly LedgerItem[];
   /** The firm's date. */
   today: string;
   warningPct: number;
 }
 
 export type Limit = 'daily' | 'drawdown';
-export type Blocker = 'breach' | 'expired' | 'target' | 'days' | 'consistency' | 'bestDay';
+export type Blocker = 'breach' | 'expired' | 'target' | 'days' | 'consistency' | 'bestDay' | 'openTrades';
 export type RiskState = 'breached' | 'expired' | 'paused' | 'warning' | 'ok';
+
+/** An amount that was logged, or one worked out from the later match that `explains` its date. */
+export type WalkedAmount = Amount & { explainedBy?: Checkpoint };
+export type Statement = WalkedAmount | Checkpoint;
 
 export interface Breach {
   date: string;
@@ -27,47 +37,105 @@ export interface Breach {
 export interface Hit extends Breach {
   /** The walked date that holds the figure: the day before `date` for a hit at the reset. */
   loggedOn: string;
+  statement: Statement;
   source: 'checkpoint' | 'day' | 'reset';
   value: Decimal;
   level: Decimal;
   /** It ends the day, not the account. */
   isPause: boolean;
+  /** It is real only if the log had the day's opening balance right. */
+  restsOnOpening: boolean;
 }
 
+/** docs/rules.md says when each arises and what clears it. */
 export interface Doubt {
   date: string;
-  reason: 'noFloor' | 'noPeak' | 'low' | 'future';
+  reason:
+    | 'noFloor'
+    | 'noPeak'
+    | 'low'
+    | 'noDailyFloor'
+    | 'atReset'
+    | 'staleOpen'
+    | 'partlyMatched'
+    | 'unmatched'
+    | 'payout'
+    | 'futureIdle'
+    | 'future';
 }
 
-/** How a day begins. The last three are null with no daily limit. */
-export interface DayStart {
-  /** The opening balance, after any checkpoint. */
+/** The P&L of open trades, and the date and the statement that gave it. */
+export interface OpenTrades {
+  pnl: Decimal;
+  date: string;
+  statement: Statement;
+}
+
+/** Where a day stands at one moment. */
+export interface Position {
   opening: Decimal;
-  /** The P&L of trades carried into the day, or null for none. */
-  carriedPnl: Decimal | null;
+  closedPnl: Decimal;
+  balance: Decimal;
+  /** False after a match that gave no result and may hold trades that the log lacks. */
+  isResultKnown: boolean;
+  open: OpenTrades | null;
+}
+
+export interface Match {
+  checkpoint: Checkpoint;
+  /** By the log just before it, and by the dashboard. */
+  logged: Position;
+  matched: Position;
+  /** How far it moved the opening balance, or null when it did not. */
+  movedBy: Decimal | null;
+  /** The earlier sessions that the log lacks, since the match or the start before it. */
+  unlogged: string[];
+}
+
+/** The little that the walk keeps of a date. Its position is the last. */
+export interface WalkedDay extends Position {
+  date: string;
+  dayNumber: number;
+  entry: DayEntry | null;
+  /** In the order in which they count. */
+  statements: Statement[];
+  matches: Match[];
+  /** It has an amount, or a match with a result other than 0. */
+  isLogged: boolean;
+  /** The trades that were open as it began, as last stated. */
+  carried: OpenTrades | null;
+  /** True too where the log cannot rule that out. */
+  mayHaveCarried: boolean;
+  /** Its last statement settled what is open. */
+  isOpenKnown: boolean;
+  /** The loss of the short sessions that share its daily limit: null for none. */
+  sharedLoss: Decimal | null;
+  isSharedLossKnown: boolean;
+  matchedDailyFloor: Checkpoint['dailyFloor'];
+  /** The lowest of its balances, its equities and its logged lows. */
+  lowest: Decimal;
+  /** As its last match gave it, else as it began. */
+  openingFloor: Decimal;
+  floor: Decimal;
+}
+
+/** All null with no daily limit. */
+export interface DailyLimit {
   /** What the daily limit is measured from. */
   dailyBase: Decimal | null;
   dailyLimit: Decimal | null;
   dailyFloor: Decimal | null;
 }
 
-/** One walked date. */
-export interface Day extends DayStart {
-  date: string;
-  entry: DayEntry | null;
+/** One row of the curve and of Day history. */
+export interface Day extends WalkedDay, DailyLimit {
+  /** Its last. */
   checkpoint: Checkpoint | null;
-  /** How far the checkpoint moved the balance, or null when it did not. */
+  /** How far its matches moved the opening balance in all, or null. */
   movedBy: Decimal | null;
-  closedPnl: Decimal;
-  /** The P&L of trades left open, or null for none. */
+  carriedPnl: Decimal | null;
   openPnl: Decimal | null;
-  balance: Decimal;
   equity: Decimal;
-  /** The lowest of its balance, its equity and its logged low. */
-  lowest: Decimal;
-  /** After any checkpoint, before the day's result. */
-  openingFloor: Decimal;
-  floor: Decimal;
   /** The first of its hits, and of its doubts, that still stands. */
   hit: Hit | null;
   doubt: Doubt['reason'] | null;
@@ -90,7 +158,7 @@ export interface Standing {
   openPnl: Decimal | null;
   /** The balance plus the open P&L. */
   equity: Decimal;
-  /** The closed result logged for the given date, or null with no entry. */
+  /** The closed result of the given date, or null until it is logged and known. */
   todayPnl: Decimal | null;
 
   /** The high from which a trailing floor hangs. */
@@ -108,7 +176,7 @@ export interface Standing {
   /** The lower of balance and equity, less the floor. */
   headroom: Decimal;
 
-  /** These three are of the day that sets the buffer: see `DayStart`. */
+  /** These three are of the day that sets the buffer: see `DailyLimit`. */
   dailyBase: Decimal | null;
   dailyLimit: Decimal | null;
   dailyFloor: Decimal | null;
@@ -181,8 +249,8 @@ export interface Standing {
   lastUnlogged: string | null;
   /** Days that the figures cannot clear, in date order, with the future ones last. */
   doubts: Doubt[];
-  /** Those that still bear on the floor or on a breach. */
+  /** Those that still bear on the room or on a breach. */
   liveDoubts: Doubt[];
-  /** One for each walked date, in order. */
-  days: Day[];
+  /** One for each walked date, in order. They are built when first read, which the list never does. */
+  readonly days: Day[];
 }

@@ -1,123 +1,126 @@
-import { byDate } from '@/domain/dates';
-import { Decimal, decimalOrNull, lowerOf, nonZero, ZERO } from '@/domain/money';
+// The one pass over what a trader has said: by date, and within a date by time.
+import { dayNumberOf } from '@/domain/dates';
+import { Decimal, nonZero, ZERO } from '@/domain/money';
 
-import { type Account, correct, includedPnl } from './checkpoint';
-import { startDay } from './dailyLimit';
-import { daysAfter } from './days';
-import { doubtAbout } from './doubt';
-import { startingTrail, trailAfter } from './floor';
-import { hitsOf } from './hit';
+import { type Account, openAccount, unloggedBetween } from './account';
+import { trailAfter } from './floor';
+import { passReset } from './hit';
+import { type DatedStatements, type ExplainedSession, isCheckpoint, timelineOf } from './log';
 import type { ParsedPlan } from './parsedPlan';
-import type { ChallengeFacts, Day, Doubt, Hit } from './types';
+import { firstJoinedSession } from './sessions';
+import { takeAmount } from './takeAmount';
+import { takeMatch } from './takeMatch';
+import type { ChallengeFacts, Match, Statement, WalkedDay } from './types';
 
-type Dated = Pick<Day, 'date' | 'entry' | 'checkpoint'>;
+const NO_MATCHES: Match[] = [];
+/** A session's worked-out result comes after all that was said of it. */
+const LAST_INSTANT = '9999-12-31T00:00:00.000Z';
 
-export interface History extends Account {
-  days: Day[];
-  /** Those that stand, in the order that they happened. */
-  hits: Hit[];
-  doubts: Doubt[];
+/** A loss on a short session counts against the next one's limit too. A profit carries nothing over. */
+function shareShortSessions(account: Account, day: WalkedDay, first: number, knownFrom: number): void {
+  const joined = account.days.slice(first - day.dayNumber).filter(({ dayNumber }) => dayNumber >= first);
+  day.sharedLoss = nonZero(
+    joined.reduce((loss, { closedPnl }) => Decimal.max(0, loss.minus(closedPnl)), ZERO),
+  );
+  day.isSharedLossKnown = unloggedBetween(account, Math.max(first, knownFrom), day.dayNumber).length === 0;
 }
 
-function timelineOf({ entries, checkpoints = [] }: ChallengeFacts): Dated[] {
-  const timeline: Dated[] = [];
-  for (const fact of [...checkpoints, ...entries].sort(byDate)) {
-    const { date } = fact;
-    const last = timeline[timeline.length - 1];
-    if ('dayPnl' in fact) timeline.push({ date, entry: null, checkpoint: fact });
-    else if (last?.date === date) last.entry = fact;
-    else timeline.push({ date, entry: fact, checkpoint: null });
-  }
-  return timeline;
-}
-
-/** A floor never falls, so one that the dashboard shows lower than the log was never higher. */
-function lowerPastFloors(days: Day[], floor: Decimal): void {
-  for (let index = days.length - 1; index >= 0; index -= 1) {
-    const day = days[index];
-    if (!day?.floor.gt(floor)) return;
-    day.floor = floor;
-  }
-}
-
-/** The one pass over a challenge's dates: on each, first the checkpoint and then the entry. */
-export function walk(rules: ParsedPlan, facts: ChallengeFacts): History {
-  const isIntraday = rules.drawdownType === 'intradayTrailing';
-  const days: Day[] = [];
-  let account: Account = { balance: rules.accountSize, openPnl: null, trail: startingTrail(rules) };
-  // A later checkpoint may withdraw these, so the days are marked with them only at the end.
-  let hits: { day: Day; hit: Hit }[] = [];
-  let doubts: { day: Day; reason: Doubt['reason'] }[] = [];
-
-  for (const { date, entry, checkpoint } of timelineOf(facts)) {
-    const correction = checkpoint && correct(rules, account, checkpoint, entry);
-    const { balance: opening, openPnl: carriedPnl, trail: atOpen }: Account = correction?.account ?? account;
-    const { dailyBase, dailyLimit, dailyFloor } = startDay(rules, opening, carriedPnl);
-
-    const closedPnl = entry ? new Decimal(entry.closedPnl) : ZERO;
-    const openPnl = entry ? nonZero(entry.openPnl) : carriedPnl;
-    const balance = opening.plus(closedPnl);
-    const equity = openPnl ? balance.plus(openPnl) : balance;
-    const low = decimalOrNull(entry?.equityLow);
-    const worst = low ? lowerOf(equity, low) : equity;
-    const peak = isIntraday ? decimalOrNull(entry?.equityPeak) : null;
-    const hasPeak = peak !== null && peak.gte(balance);
-
-    let trail = atOpen;
-    if (hasPeak || closedPnl.isPositive()) trail = trailAfter(rules, trail, hasPeak ? peak : balance);
-    if (isIntraday && openPnl) trail = trailAfter(rules, trail, equity);
-
-    const day: Day = {
-      date,
-      entry,
-      checkpoint,
-      movedBy: correction && correction.movedBy,
-      opening,
-      carriedPnl,
-      dailyBase,
-      dailyLimit,
-      dailyFloor,
-      closedPnl,
-      openPnl,
-      balance,
-      equity,
-      lowest: openPnl ? lowerOf(worst, balance) : worst,
-      openingFloor: atOpen.floor,
-      floor: trail.floor,
-      hit: null,
-      doubt: null,
-    };
-
-    if (correction) {
-      lowerPastFloors(days, atOpen.floor);
-      if (correction.withdrawsBreaches) hits = hits.filter(({ hit }) => hit.rule !== 'drawdown');
-      // In front, so that it also comes before a hit at this day's reset.
-      if (correction.hit) hits.unshift({ day, hit: correction.hit });
-      if (correction.setsFloor) doubts = [];
-      if (correction.lacksFloor) doubts.push({ day, reason: 'noFloor' });
-    }
-
-    // A day that is only a closed profit can hit nothing.
-    if (closedPnl.isNegative() || low || hasPeak || openPnl || carriedPnl || correction) {
-      for (const hit of hitsOf(rules, day, worst, correction?.floorAtOpen ?? atOpen.floor))
-        hits.push({ day, hit });
-    }
-
-    const isSettled = checkpoint && correction?.setsFloor && closedPnl.eq(includedPnl(checkpoint, entry));
-    const reason = isIntraday && !isSettled && doubtAbout(rules, day, hasPeak, low, atOpen);
-    if (reason) doubts.push({ day, reason });
-
-    days.push(day);
-    account = { balance, openPnl, trail };
-  }
-
-  for (const day of daysAfter(days, facts.today)) doubts.push({ day, reason: 'future' });
-  for (const { day, reason } of doubts) day.doubt ??= reason;
-  for (const { day, hit } of hits) day.hit ??= hit;
-  return {
-    ...account,
-    days,
-    hits: hits.map(({ hit }) => hit).sort(byDate),
-    doubts: doubts.map(({ day, reason }) => ({ date: day.date, reason })),
+/** A date as it begins, after the days walked so far. */
+export function beginDay(account: Account, { date, entry, statements }: DatedStatements): WalkedDay {
+  const { rules, facts, days, trail } = account;
+  const previous = days[days.length - 1];
+  const balance = previous?.balance ?? rules.accountSize;
+  const open = previous?.open ?? null;
+  const dayNumber = dayNumberOf(date);
+  const day: WalkedDay = {
+    date,
+    dayNumber,
+    entry,
+    statements,
+    matches: NO_MATCHES,
+    isLogged: false,
+    opening: balance,
+    closedPnl: ZERO,
+    balance,
+    isResultKnown: true,
+    carried: open,
+    mayHaveCarried: open !== null || previous?.isOpenKnown === false,
+    open,
+    isOpenKnown: true,
+    sharedLoss: null,
+    isSharedLossKnown: true,
+    matchedDailyFloor: undefined,
+    lowest: balance,
+    openingFloor: trail.floor,
+    floor: trail.floor,
   };
+
+  const firstJoined = firstJoinedSession(rules, dayNumber);
+  if (!facts.holdsOvernight && firstJoined === dayNumber) return day;
+  // An account that is first heard of through a match may be older than its start date.
+  const mayBeOlder = !previous && statements.slice(0, 1).some(isCheckpoint);
+  const start = dayNumberOf(account.start);
+  if (firstJoined < dayNumber) shareShortSessions(account, day, firstJoined, mayBeOlder ? 0 : start);
+  if (facts.holdsOvernight) {
+    day.mayHaveCarried ||=
+      mayBeOlder || unloggedBetween(account, previous?.dayNumber ?? start, dayNumber).length > 0;
+  }
+  return day;
+}
+
+/** Whether an amount is partly in one match, and has yet to be followed by another. */
+function awaitsMatch(statements: Statement[]): boolean {
+  const lastMatched = statements.findLast(isCheckpoint)?.at ?? '';
+  return statements.some(
+    (said) => !isCheckpoint(said) && said.kind === 'partlyInMatch' && `${said.at}` > lastMatched,
+  );
+}
+
+function walkDay(account: Account, dated: DatedStatements): void {
+  const day = beginDay(account, dated);
+  const { date, statements } = day;
+  account.floorForLows = day.floor;
+
+  const correction = statements.length > 1 ? statements.findLast(({ corrects }) => corrects) : undefined;
+  let isCorrected = correction !== undefined;
+  for (const statement of statements) {
+    if (statement === correction) isCorrected = false;
+    if (isCheckpoint(statement)) takeMatch(account, day, statement);
+    else takeAmount(account, day, statement, isCorrected);
+  }
+  if (day.matches.length > 0 && awaitsMatch(statements))
+    account.doubts.push({ date, reason: 'partlyMatched' });
+
+  // An end-of-day floor follows only the day's last balance.
+  const mayHaveRisen = day.closedPnl.isPositive() && account.rules.drawdownType !== 'intradayTrailing';
+  if (mayHaveRisen || day.matches.length > 0) {
+    account.trail = trailAfter(account.rules, account.trail, day.balance);
+  }
+  day.floor = account.trail.floor;
+  account.days.push(day);
+  // A match with no instant says what was open as its day began, not as it ended.
+  if (day.open?.date === date && (day.entry ?? day.open.statement.at)) passReset(account, day, day.open);
+}
+
+function walkOnce(rules: ParsedPlan, facts: ChallengeFacts, explained: ExplainedSession[]): Account {
+  const timeline = timelineOf([...(facts.checkpoints ?? []), ...explained, ...facts.entries]);
+  const account = openAccount(rules, facts, timeline[0]?.date);
+  for (const dated of timeline) walkDay(account, dated);
+  return account;
+}
+
+/** It holds only while that session is the one that the log lacks. */
+function sessionExplainedBy({ checkpoint, unlogged, movedBy }: Match): ExplainedSession | [] {
+  const { explains: date } = checkpoint;
+  if (!date || unlogged.join() !== date) return [];
+  return {
+    date,
+    amount: { kind: 'trade', at: LAST_INSTANT, pnl: movedBy?.toFixed() ?? '0', explainedBy: checkpoint },
+  };
+}
+
+export function walk(rules: ParsedPlan, facts: ChallengeFacts): Account {
+  const asLogged = walkOnce(rules, facts, []);
+  const explained = asLogged.matches.flatMap(sessionExplainedBy);
+  return explained.length > 0 ? walkOnce(rules, facts, explained) : asLogged;
 }

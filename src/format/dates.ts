@@ -1,5 +1,5 @@
 import type { Clock } from '@/domain/clock';
-import { utcMidnight } from '@/domain/dates';
+import { daysBetween, utcDateOf, utcMidnight } from '@/domain/dates';
 import { zoneReading } from '@/domain/zones';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -30,6 +30,27 @@ export function weekdayAndTime(instant: Date, { zone, uses24Hours }: Clock): [st
     ? `${String(hours).padStart(2, '0')}:${minutes}`
     : `${hours % 12 || 12}:${minutes}\u00a0${hours < 12 ? 'AM' : 'PM'}`;
   return [`${WEEKDAYS[reading.getUTCDay()]}`, time];
+}
+
+/** "Tue" within a week of `near`, else "Tue 12 Jan". */
+export function shortDayName(date: string, clock: Clock, near = clock.date): string {
+  const name = dayName(date, clock);
+  return Math.abs(daysBetween(near, date)) < 7 ? name.slice(0, 3) : name;
+}
+
+export function phoneDateOf(instant: Date | string, { zone }: Clock): string {
+  return utcDateOf(zoneReading(zone, new Date(instant).getTime()));
+}
+
+/** "18:00" on the phone's clock, after its day unless that is `near`. */
+export function momentName(instant: Date | string, clock: Clock, near = clock.date): string {
+  const date = phoneDateOf(instant, clock);
+  const [, time] = weekdayAndTime(new Date(instant), clock);
+  return date === near ? time : `${shortDayName(date, clock, near)}\u00a0${time}`;
+}
+
+export function spanName({ from, to }: { from: string; to: string }, clock: Clock): string {
+  return from === to ? dayName(from, clock) : `${dayName(from, clock)} to ${dayName(to, clock)}`;
 }
 
 /** "America/New_York" becomes "New York". */

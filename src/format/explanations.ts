@@ -1,7 +1,7 @@
 // Each of the Gauge's figures, in the trader's own numbers.
 import type { Clock } from '@/domain/clock';
 import type { Plan } from '@/domain/plan';
-import { lastDayThat, type Standing } from '@/engine';
+import type { Standing } from '@/engine';
 
 import { dayName } from './dates';
 import { type Money, percent } from './money';
@@ -28,7 +28,7 @@ const lines = (...all: (string | false | null | undefined)[]): string[] =>
 
 function balance({ standing, money, clock }: Facts): Explanation {
   const { days, startingBalance, openPnl, equity } = standing;
-  const matched = lastDayThat(days, ({ checkpoint }) => checkpoint)?.checkpoint;
+  const matched = days.findLast(({ checkpoint }) => checkpoint)?.checkpoint;
   const from = matched?.balance ?? startingBalance;
   const source = matched ? `matched on ${dayName(matched.date, clock)}` : 'account size';
   const term = (signed: string): string => signed.replace(/^[+−]?/, (sign) => `${sign || '+'} `);

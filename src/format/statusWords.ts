@@ -2,7 +2,7 @@ import type { Clock } from '@/domain/clock';
 import type { Hit } from '@/engine';
 import type { Concern, Status } from '@/policy/status';
 
-import { dayName } from './dates';
+import { dayName, shortDayName } from './dates';
 import type { Money } from './money';
 import { counted, LIMIT_NAMES } from './words';
 
@@ -20,6 +20,13 @@ export function concernWords({ kind, date, count }: Concern, clock: Clock): stri
   const [day, days] = [dayName(date, clock), counted(count, 'day')];
   return {
     future: `${day} is in the future`,
+    futureIdle: `“I didn't trade” runs to ${day}`,
+    unmatched: 'Not matched yet',
+    payout: 'Payout not matched yet',
+    partlyMatched: 'Needs a new match',
+    staleOpen: `Trades open since ${shortDayName(date, clock)}`,
+    atReset: 'Limit may have been hit at reset',
+    noDailyFloor: 'Daily floor not matched',
     hitAtReset: 'Open loss hits the limit at reset',
     unlogged: `${days} not logged`,
     noFloor: 'Floor not matched',
@@ -39,6 +46,6 @@ export function statusInWords(status: Status, concern: Concern | undefined, cloc
 
 /** The figure, and the level that it hit. */
 export function hitSentence({ rule, source, value, level }: Hit, money: Money): string {
-  const figure = { checkpoint: 'Matched balance', day: 'Equity', reset: 'At the reset, equity' }[source];
+  const figure = { checkpoint: 'Matched equity', day: 'Equity', reset: 'At the reset, equity' }[source];
   return `${figure} of ${money.amount(value)} hit the ${LIMIT_NAMES[rule]} at ${money.level(level)}.`;
 }

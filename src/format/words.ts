@@ -1,6 +1,7 @@
 import type { DrawdownType, Plan } from '@/domain/plan';
 import { type Challenge, type LedgerItem, outcomeOf } from '@/domain/records';
-import type { Blocker, Limit, Standing } from '@/engine';
+import { type Blocker, type Limit, type Standing, uncountedDaysOf } from '@/engine';
+import { type Concern, statusOf } from '@/policy/status';
 import type { FirmPreset } from '@/presets';
 
 import { percent } from './money';
@@ -49,14 +50,30 @@ export function statusName(challenge: Challenge): string {
   return [...statuses].map((status) => STATUS_NAMES[status]).join(' · ');
 }
 
-export function verdictOf({ blockers: [first] }: Standing, { consistencyPct }: Plan): string {
-  const verdicts: Record<Blocker, string> = {
+/** What would settle a pass that meets every rule by the log, but rests on something in question. */
+const SETTLED_BY: Partial<Record<Concern['kind'], string>> = {
+  unlogged: 'log the missing days',
+  future: 'correct the future date',
+  futureIdle: 'correct the future date',
+};
+
+function daysVerdict(standing: Standing, rules: Plan): string {
+  const { isLowerBound, awaitsReset } = uncountedDaysOf(rules, standing);
+  if (awaitsReset && standing.daysNeeded === 1) return 'Not yet: today counts once it has ended';
+  return isLowerBound ? 'Not yet: trading days unknown' : 'Not yet: minimum trading days not met';
+}
+
+export function verdictOf(standing: Standing, rules: Plan): string {
+  const verdicts: Record<Exclude<Blocker, 'days'>, string> = {
     breach: 'Not safe: a limit was breached',
     expired: 'Not safe: time limit has passed',
     target: 'Not yet: profit target not reached',
-    days: 'Not yet: minimum trading days not met',
-    consistency: `Not safe: best day exceeds ${consistencyPct && percent(consistencyPct)}`,
+    consistency: `Not safe: best day exceeds ${rules.consistencyPct && percent(rules.consistencyPct)}`,
     bestDay: 'Not yet: best day unknown',
+    openTrades: 'Not yet: close your open trades',
   };
-  return first ? verdicts[first] : 'Safe to request pass';
+  const [first] = standing.blockers;
+  if (first) return first === 'days' ? daysVerdict(standing, rules) : verdicts[first];
+  const { concern } = statusOf(standing);
+  return concern ? `Not yet: ${SETTLED_BY[concern.kind] ?? 'match the dashboard'}` : 'Safe to request pass';
 }

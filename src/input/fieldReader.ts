@@ -1,10 +1,9 @@
 import type * as z from 'zod';
 
-import { dateField, percentField, signedAmountField } from '@/domain/fields';
-import { Decimal } from '@/domain/money';
+import { dateField, percentField } from '@/domain/fields';
 import type { Currency } from '@/domain/records';
 
-import { foreignMarkIn, parseAmount, type Sign, type SignChoice, tidy } from './amount';
+import { foreignMarkIn, parseAmount, tidy } from './amount';
 
 export type Problems<Name extends string> = Partial<Record<Name, string>>;
 
@@ -19,13 +18,6 @@ export interface FieldReader<Name extends string> {
   optionalAmount(name: Name, field: z.ZodType<string>, text: string): string | null | undefined;
   /** Whether a text is blank or 0. */
   isNone(text: string): boolean;
-  /** A switch and its amount. 0 needs no sign. */
-  signed(
-    names: [Name, Name],
-    sign: SignChoice | undefined,
-    text: string,
-    unchosen: string,
-  ): string | undefined;
   percent(name: Name, text: string): string | undefined;
   date(name: Name, text: string, latest: string): string | undefined;
   /** Blank is null, which the field may refuse. */
@@ -60,12 +52,6 @@ export function createFieldReader<Name extends string>(
       const parsed = parseAmount(withoutPercentSign(text), decimalSign);
       return parsed.ok ? parsed.value === '0' : text.trim() === '';
     },
-    signed([signName, name], sign, text, unchosen) {
-      const amount = sign === 'none' ? '0' : reader.amount(name, signedAmountField, text);
-      if (amount === '0') return amount;
-      if (!sign) return reader.refuse(signName, unchosen);
-      return amount && amount.replace(/^-?/, sign === 'loss' ? '-' : '');
-    },
     percent(name, text) {
       const parsed = parseAmount(withoutPercentSign(text), decimalSign);
       return parsed.ok
@@ -90,10 +76,4 @@ export function hasPercentSign(text: string): boolean {
 
 export function withoutPercentSign(text: string): string {
   return tidy(text).replace(/^%|%$/, '');
-}
-
-export function signOf(amount: Decimal | string | null | undefined): Sign | undefined {
-  const value = new Decimal(amount ?? 0);
-  if (value.isZero()) return undefined;
-  return value.isPositive() ? 'profit' : 'loss';
 }

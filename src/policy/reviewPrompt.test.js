@@ -1,6 +1,6 @@
 import { clockAt } from '@/domain/clock';
-import { changeSettings, putEntry } from '@/state/changes';
-import { challenge, entries, entry, records } from '@tests/support/builders';
+import { changeSettings } from '@/state/changes';
+import { challenge, entries, entry, putTotal, records } from '@tests/support/builders';
 
 import { isReviewDue } from './reviewPrompt';
 
@@ -13,7 +13,7 @@ const TWO = records({
 
 describe('the review prompt', () => {
   const logged = TWO.entries[1];
-  const breach = (challengeId, date) => putEntry(entry({ challengeId, date, closedPnl: '-2500' }));
+  const breach = (challengeId, date) => putTotal(entry({ challengeId, date, closedPnl: '-2500' }));
 
   test.each([
     ['after five logged days', changeSettings({}), true],

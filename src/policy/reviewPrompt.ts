@@ -1,8 +1,9 @@
 import type { Clock } from '@/domain/clock';
 import { DAY_MS } from '@/domain/dates';
-import type { DayEntry, Records } from '@/domain/records';
+import type { Records } from '@/domain/records';
 import { askForReview } from '@/services/storeReview';
 import { changeSettings } from '@/state/changes';
+import type { DayKey } from '@/state/logChanges';
 import { viewOf } from '@/state/selectors';
 import type { Store } from '@/state/store';
 
@@ -10,7 +11,7 @@ const LEAST_LOGGED_DAYS = 5;
 const QUIET_DAYS = 90;
 
 /** Whether to ask for a store review, now that `logged` has been saved. */
-export function isReviewDue(records: Records, logged: DayEntry, clock: Clock): boolean {
+export function isReviewDue(records: Records, logged: DayKey, clock: Clock): boolean {
   const { loggedDayCount, lastReviewPromptAt } = records.settings;
   if (loggedDayCount < LEAST_LOGGED_DAYS) return false;
   if (lastReviewPromptAt && clock.now.getTime() - Date.parse(lastReviewPromptAt) < QUIET_DAYS * DAY_MS)
@@ -27,7 +28,7 @@ export function isReviewDue(records: Records, logged: DayEntry, clock: Clock): b
   });
 }
 
-export function offerReview(store: Store, logged: DayEntry, clock: Clock): void {
+export function offerReview(store: Store, logged: DayKey, clock: Clock): void {
   const records = store.snapshot()?.records;
   if (!records || !isReviewDue(records, logged, clock)) return;
   void store.remember(changeSettings({ lastReviewPromptAt: clock.now.toISOString() })).then(askForReview);

@@ -1,11 +1,13 @@
 // Creating a challenge, on its own or from another: its next phase or account, a new attempt or a duplicate.
 import type { Clock } from '@/domain/clock';
+import { addDays } from '@/domain/dates';
 import type { Plan } from '@/domain/plan';
 import { type Challenge, outcomeOf, type Records } from '@/domain/records';
 import { findPlan } from '@/presets';
-import { confirmIdle, editChallenge, inOrder } from '@/state/changes';
+import { editChallenge, inOrder } from '@/state/changes';
 import { type Cost, putChallengeAndCost } from '@/state/cost';
 import { firmDateOf } from '@/state/firmClock';
+import { addIdleSpans } from '@/state/logChanges';
 import { type ChallengeView, viewOf } from '@/state/selectors';
 import type { Change } from '@/state/store';
 
@@ -116,7 +118,6 @@ export function createChallenge(
     status: 'active',
     outcome: null,
     createdAt: clock.now.toISOString(),
-    confirmedTo: null,
     costItemId: null,
     followsId: replacedBy(sequel) ?? null,
     // To the trader, what follows a pass is the same account.
@@ -127,7 +128,9 @@ export function createChallenge(
   return inOrder(
     putChallengeAndCost(challenge, cost && { ...cost, id }),
     // An account bought in the evening has already missed a session, which is not one to log.
-    isUntraded && details.startDate < firmDate && confirmIdle(id, firmDate),
+    isUntraded &&
+      details.startDate < firmDate &&
+      addIdleSpans(id, [{ from: details.startDate, to: addDays(firmDate, -1) }]),
     outcome && editChallenge(sequel.source.id, { status: 'archived', outcome }),
   );
 }

@@ -3,7 +3,8 @@ import { evaluateChallenge } from '@/engine';
 import { checkpoint, entries, plan, START } from '@tests/support/builders';
 import { NOW, sceneRecords } from '@tests/support/scenes';
 
-import { shelvesOf, statusOf } from './status';
+import { shelvesOf } from './shelves';
+import { statusOf } from './status';
 
 const INTRADAY = { drawdownType: 'intradayTrailing' };
 
@@ -36,7 +37,7 @@ test.each([
     warningPct: 25,
   };
   const found = statusOf(evaluateChallenge(facts));
-  expect([found.status, found.concern?.kind]).toEqual([status, kind]);
+  expect([found.status, (found.concern ?? found.deadline)?.kind]).toEqual([status, kind]);
 });
 
 test('a matched balance with no floor is in question', () => {

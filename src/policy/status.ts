@@ -1,11 +1,5 @@
 // What is urgent: the one status of the Gauge and the list.
-import type { Clock } from '@/domain/clock';
-import type { Plan } from '@/domain/plan';
-import type { Challenge, Records } from '@/domain/records';
 import type { Doubt, RiskState, Standing } from '@/engine';
-import { viewOf } from '@/state/selectors';
-
-import { hasJustEnded } from './dayChoice';
 
 /** Counting today. */
 const URGENT_DAYS = 3;
@@ -14,101 +8,88 @@ export type Status = RiskState | 'check';
 
 /** Something that keeps the app from saying "OK". */
 export interface Concern {
-  kind: Doubt['reason'] | 'hitAtReset' | 'unlogged' | 'passEarned' | 'idle' | 'lastDay' | 'tradeBy';
+  kind: Doubt['reason'] | 'hitAtReset' | 'unlogged' | 'idle' | 'passEarned' | 'lastDay' | 'tradeBy';
   /** The first day that it is about, or the deadline. */
   date: string;
   /** How many days it is about, or are left. */
   count: number;
 }
 
-/** Most serious first. */
-function concernsOf(standing: Standing): Concern[] {
-  const { today, hitAtReset, firstUnlogged, unloggedDays, liveDoubts } = standing;
-  const { lastDay, daysLeft, tradeBy, daysLeftToTrade } = standing;
-  const doubted = (kind: Doubt['reason']): Concern | undefined => {
-    const [first, ...others] = liveDoubts.filter(({ reason }) => reason === kind);
-    return first && { kind, date: first.date, count: others.length + 1 };
-  };
-  const due = (
-    kind: Concern['kind'],
-    date: string | null,
-    count: number | null,
-    within: number,
-  ): Concern | null => (date !== null && count !== null && count <= within ? { kind, date, count } : null);
+/** A match settles the days before it too, so what needs one comes before the days that are not logged. */
+const MOST_SERIOUS_FIRST: Concern['kind'][] = [
+  'future',
+  'futureIdle',
+  'unmatched',
+  'hitAtReset',
+  'partlyMatched',
+  'staleOpen',
+  'unlogged',
+  'atReset',
+  'noDailyFloor',
+  'noFloor',
+  'noPeak',
+  'low',
+  'payout',
+  'idle',
+];
 
-  const concerns: (Concern | null | undefined)[] = [
-    doubted('future'),
-    hitAtReset ? { kind: 'hitAtReset', date: today, count: 1 } : null,
-    firstUnlogged ? { kind: 'unlogged', date: firstUnlogged, count: unloggedDays } : null,
-    doubted('noFloor'),
-    doubted('noPeak'),
-    doubted('low'),
-    due('passEarned', lastDay, daysLeft, 0),
-    due('idle', tradeBy, daysLeftToTrade, 0),
-    due('lastDay', lastDay, daysLeft, URGENT_DAYS),
-    due('tradeBy', tradeBy, daysLeftToTrade, URGENT_DAYS),
-  ];
-  return concerns.filter((concern) => concern !== null && concern !== undefined);
+function due(
+  kind: Concern['kind'],
+  date: string | null,
+  count: number | null,
+  within: number,
+): Concern | undefined {
+  return date !== null && count !== null && count <= within ? { kind, date, count } : undefined;
 }
 
-/** Once a challenge has ended, only a day that is missing or misdated could change that. */
-function couldReverse({ kind, date }: Concern, { breach }: Standing): boolean {
+/** What puts the figures in question, most serious first. */
+function concernsOf(standing: Standing): Concern[] {
+  const { today, hitAtReset, firstUnlogged, unloggedDays, liveDoubts, tradeBy, daysLeftToTrade } = standing;
+  const found: Partial<Record<Concern['kind'], Concern>> = { idle: due('idle', tradeBy, daysLeftToTrade, 0) };
+  if (hitAtReset) found.hitAtReset = { kind: 'hitAtReset', date: today, count: 1 };
+  if (firstUnlogged) found.unlogged = { kind: 'unlogged', date: firstUnlogged, count: unloggedDays };
+  for (const { reason: kind, date } of liveDoubts) (found[kind] ??= { kind, date, count: 0 }).count += 1;
+  return MOST_SERIOUS_FIRST.flatMap((kind) => found[kind] ?? []);
+}
+
+function deadlineOf({ lastDay, daysLeft, tradeBy, daysLeftToTrade }: Standing): Concern | undefined {
+  const isTradeOverdue = daysLeftToTrade !== null && daysLeftToTrade <= 0;
   return (
-    kind === 'future' ||
-    (kind === 'unlogged' && (!breach || (breach.rule === 'drawdown' && date < breach.date)))
+    due('passEarned', lastDay, daysLeft, 0) ??
+    due('lastDay', lastDay, daysLeft, URGENT_DAYS) ??
+    due('tradeBy', isTradeOverdue ? null : tradeBy, daysLeftToTrade, URGENT_DAYS)
   );
+}
+
+/** Once a challenge has ended, only a missing or misdated day, or a payout, could change that. */
+function couldReverse({ kind, date }: Concern, { breachHit }: Standing): boolean {
+  if (kind === 'future') return true;
+  if (!breachHit) return kind === 'unlogged';
+  return breachHit.restsOnOpening && (kind === 'payout' || (kind === 'unlogged' && date < breachHit.date));
 }
 
 export function hasEnded({ state }: Standing): boolean {
   return state === 'breached' || state === 'expired';
 }
 
-export function isPassEarned({ timeIsUp, blockers }: Standing): boolean {
-  return timeIsUp && blockers.length === 0;
+export interface Assessment {
+  /** It is `ok` only when nothing is in question or due. */
+  status: Status;
+  /** The most serious thing that puts the figures in question. */
+  concern: Concern | undefined;
+  /** The nearest deadline, which leaves the figures exact. */
+  deadline: Concern | undefined;
+  /** Every rule is met, and nothing is in question. */
+  isPassSafe: boolean;
 }
 
-const DEADLINES: Concern['kind'][] = ['passEarned', 'lastDay', 'tradeBy'];
-
-/** A deadline, or a session that has only just ended: what even a trader who logs every day will meet. */
-export function isRoutine({ kind, date }: Concern, rules: Plan, clock: Clock): boolean {
-  return kind === 'unlogged' ? hasJustEnded(rules, clock, date) : DEADLINES.includes(kind);
-}
-
-/** Whether open trades moved a limit on days without a trade, so that "I didn't trade" would settle nothing. */
-export function idleDaysMatter({ dailyStart, drawdownType }: Plan, { openPnl }: Standing): boolean {
-  return openPnl !== null && (dailyStart !== 'balance' || drawdownType === 'intradayTrailing');
-}
-
-/** What the log leaves out that could overturn the verdict. */
-export function doubtAboutPass(standing: Standing): Concern | undefined {
-  return concernsOf(standing).find(
-    ({ kind }) => !DEADLINES.includes(kind) && (kind !== 'unlogged' || standing.blockers.length === 0),
-  );
-}
-
-/** The status, and the most serious concern. It is `ok` only when nothing is in question. */
-export function statusOf(standing: Standing): { status: Status; concern: Concern | undefined } {
-  const concern = concernsOf(standing).find((each) => !hasEnded(standing) || couldReverse(each, standing));
-  return { status: standing.state === 'ok' && concern ? 'check' : standing.state, concern };
-}
-
-const RANKS: Record<Status, number> = { warning: 0, paused: 0, check: 0, ok: 1, breached: 2, expired: 2 };
-const FINISHED_RANK = 3;
-
-/** The home list: those that need attention, those that are OK, the ended and the finished, each newest first. */
-export function shelvesOf(records: Records, clock: Clock): Record<'open' | 'archived', Challenge[]> {
-  const newestFirst = [...records.challenges].reverse();
-  const ranked = newestFirst
-    .filter(({ status }) => status !== 'archived')
-    .map((challenge) => ({
-      challenge,
-      rank:
-        challenge.status === 'active'
-          ? RANKS[statusOf(viewOf(records, challenge, clock).standing).status]
-          : FINISHED_RANK,
-    }));
-  return {
-    open: ranked.sort((first, second) => first.rank - second.rank).map(({ challenge }) => challenge),
-    archived: newestFirst.filter(({ status }) => status === 'archived'),
-  };
+export function statusOf(standing: Standing): Assessment {
+  const { state, blockers, buffer, headroom } = standing;
+  const isOver = hasEnded(standing);
+  const concern = concernsOf(standing).find((each) => !isOver || couldReverse(each, standing));
+  const deadline = isOver ? undefined : deadlineOf(standing);
+  // Past a limit with no hit, the figure is only a guess from an old one.
+  const isUnproven = state === 'warning' && concern && (buffer?.lt(0) || headroom.lt(0));
+  const status = isUnproven || (state === 'ok' && (concern ?? deadline)) ? 'check' : state;
+  return { status, concern, deadline, isPassSafe: blockers.length === 0 && !concern };
 }

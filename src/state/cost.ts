@@ -16,11 +16,9 @@ export function putChallengeAndCost(challenge: Challenge, cost: Cost | null): Ch
     const old = before && costItemOf(records.ledger, before);
     const date = old && old.date !== before.startDate ? old.date : startDate;
     const item = cost && { ...cost, challengeId, note: '', ...old, amount: cost.amount, date };
-    // An earlier start brings in sessions that the trader never confirmed as idle.
-    const confirmedTo = before && startDate < before.startDate ? null : challenge.confirmedTo;
     const number = numberIfFree(records.challenges, challenge);
     return inOrder(
-      putChallenge({ ...challenge, number, confirmedTo, costItemId: item?.id ?? null }),
+      putChallenge({ ...challenge, number, costItemId: item?.id ?? null }),
       (latest) => ({ ...latest, challenges: withNumbers(latest.challenges) }),
       item ? putLedgerItem(item) : old && removeLedgerItem(old),
     )(records);

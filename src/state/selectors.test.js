@@ -1,7 +1,7 @@
 import { clockAt } from '@/domain/clock';
-import { challenge, entries, entry, plan, records } from '@tests/support/builders';
+import { challenge, entries, entry, plan, putTotal, records } from '@tests/support/builders';
 
-import { changeSettings, putEntry, setStatus } from './changes';
+import { changeSettings, setStatus } from './changes';
 import { viewOf } from './selectors';
 
 const NOW = new Date('2027-01-05T04:00:00Z');
@@ -15,7 +15,7 @@ const views = (data, now = NOW) => data.challenges.map((each) => viewOf(data, ea
 describe('a view', () => {
   test('is derived again only for the challenge that changed', () => {
     const [a, b] = views(TWO);
-    const [nextA, nextB] = views(putEntry(entry({ challengeId: 'b', closedPnl: '75' }))(TWO));
+    const [nextA, nextB] = views(putTotal(entry({ challengeId: 'b', closedPnl: '75' }))(TWO));
     expect(nextA).toBe(a);
     expect([b, nextB].map(({ standing }) => standing.balance.toFixed())).toEqual(['50050', '50075']);
   });
@@ -26,8 +26,8 @@ describe('a view', () => {
     expect(views(TWO, new Date('2027-01-06T04:00:00Z'))[0].standing.buffer.toFixed()).toBe('1000');
   });
 
-  test('of a finished challenge stands as of its last entry', () => {
+  test('of a finished challenge stands as of the reset after its last entry', () => {
     const [view] = views(setStatus('a', 'failed')(TWO), new Date('2028-01-01'));
-    expect(view.standing).toMatchObject({ today: '2027-01-05', timeIsUp: false, doubts: [] });
+    expect(view.standing).toMatchObject({ today: '2027-01-06', timeIsUp: false, doubts: [] });
   });
 });

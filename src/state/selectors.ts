@@ -1,7 +1,9 @@
 import type { Clock } from '@/domain/clock';
-import { laterOf } from '@/domain/dates';
-import type { Challenge, Checkpoint, DayEntry, Records } from '@/domain/records';
-import { evaluateChallenge, type Standing } from '@/engine';
+import { addDays, laterOf } from '@/domain/dates';
+import { ownedBy } from '@/domain/ownership';
+import { matchAfter } from '@/domain/payouts';
+import type { Challenge, Checkpoint, DayEntry, LedgerItem, Records } from '@/domain/records';
+import { type ChallengeFacts, evaluateChallenge, type Standing } from '@/engine';
 
 import { firmDateOf } from './firmClock';
 import type { Change } from './store';
@@ -9,6 +11,7 @@ import type { Change } from './store';
 /** A challenge with all that is derived from it. It stays the same object until one of its inputs changes. */
 export interface ChallengeView {
   challenge: Challenge;
+  facts: ChallengeFacts;
   standing: Standing;
   firmDate: string;
 }
@@ -16,30 +19,14 @@ export interface ChallengeView {
 interface Inputs {
   entries: DayEntry[];
   checkpoints: Checkpoint[];
+  ledger: LedgerItem[];
   firmDate: string;
   warningPct: number;
 }
 
-type Owned = { challengeId: string };
-
-const groupings = new WeakMap<Owned[], Map<string, Owned[]>>();
 const derivations = new WeakMap<Challenge, Inputs & { view: ChallengeView }>();
 
-function ownedBy<Item extends Owned>(list: Item[], challengeId: string): Item[] {
-  let groups = groupings.get(list);
-  if (!groups) {
-    groups = new Map();
-    for (const item of list) {
-      const group = groups.get(item.challengeId);
-      if (group) group.push(item);
-      else groups.set(item.challengeId, [item]);
-    }
-    groupings.set(list, groups);
-  }
-  return (groups.get(challengeId) ?? []) as Item[];
-}
-
-function sameItems(first: Owned[], second: Owned[]): boolean {
+function sameItems(first: object[], second: object[]): boolean {
   return (
     first === second ||
     (first.length === second.length && first.every((item, index) => item === second[index]))
@@ -50,28 +37,26 @@ function inputsOf(records: Records, { id, rules }: Challenge, clock: Clock): Inp
   return {
     entries: ownedBy(records.entries, id),
     checkpoints: ownedBy(records.checkpoints, id),
+    ledger: ownedBy(records.ledger, id),
     firmDate: firmDateOf(rules, clock),
     warningPct: records.settings.warningPct,
   };
 }
 
-/** The one place that builds the engine's input. A finished challenge stands as of its last logged date. */
-function derive(challenge: Challenge, { entries, checkpoints, firmDate, warningPct }: Inputs): ChallengeView {
-  const { rules, startDate, confirmedTo, status } = challenge;
-  const today =
-    status === 'active'
-      ? firmDate
-      : [...entries, ...checkpoints].map(({ date }) => date).reduce(laterOf, startDate);
-  const standing = evaluateChallenge({
-    rules,
-    startDate,
-    entries,
-    checkpoints,
-    confirmedTo,
-    today,
-    warningPct,
-  });
-  return { challenge, standing, firmDate };
+/** A finished challenge stands as of the reset after its last record, which may have ended it. */
+function dateToStandOn({ status, startDate }: Challenge, { entries, checkpoints, firmDate }: Inputs): string {
+  if (status === 'active') return firmDate;
+  const last = [...entries, ...checkpoints].map(({ date }) => date).reduce(laterOf, startDate);
+  return last < firmDate ? addDays(last, 1) : last;
+}
+
+/** The one place that builds the engine's input. */
+function derive(challenge: Challenge, inputs: Inputs): ChallengeView {
+  const { entries, checkpoints, ledger, firmDate, warningPct } = inputs;
+  const pendingPayouts = ledger.filter((item) => item.leavesAccount && !matchAfter(checkpoints, item));
+  const today = dateToStandOn(challenge, inputs);
+  const facts = { ...challenge, entries, checkpoints, pendingPayouts, today, warningPct };
+  return { challenge, facts, standing: evaluateChallenge(facts), firmDate };
 }
 
 export function viewOf(records: Records, challenge: Challenge, clock: Clock): ChallengeView {
@@ -81,7 +66,8 @@ export function viewOf(records: Records, challenge: Challenge, clock: Clock): Ch
     last?.firmDate === inputs.firmDate &&
     last.warningPct === inputs.warningPct &&
     sameItems(last.entries, inputs.entries) &&
-    sameItems(last.checkpoints, inputs.checkpoints);
+    sameItems(last.checkpoints, inputs.checkpoints) &&
+    sameItems(last.ledger, inputs.ledger);
   const view = isCurrent ? last.view : derive(challenge, inputs);
   derivations.set(challenge, { ...inputs, view });
   return view;

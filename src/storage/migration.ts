@@ -1,6 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
-import { type Challenge, outcomeOf, type Records } from '@/domain/records';
+import { addDays } from '@/domain/dates';
+import { withNumbers } from '@/domain/numbering';
+import { ownedBy } from '@/domain/ownership';
+import { type Challenge, type DayEntry, outcomeOf, type Records } from '@/domain/records';
+import { unloggedSpansOf } from '@/engine';
 import { findFirm, findPlan } from '@/presets';
 
 /** Version 1 took any later challenge on the next plan to follow a pass. Here each follows one, the likeliest. */
@@ -60,8 +64,23 @@ function withFirmsCounting(challenge: Challenge): Challenge {
   };
 }
 
+/** Version 2 confirmed every session up to a date that had no entry. A span names only those sessions. */
+function withIdleSpans({ confirmedTo, ...challenge }: Challenge, entries: DayEntry[]): Challenge {
+  const today = confirmedTo && addDays(confirmedTo, 1);
+  const idleSpans = today ? unloggedSpansOf({ ...challenge, entries, today, warningPct: 0 }) : [];
+  return idleSpans.length > 0 ? { ...challenge, idleSpans } : challenge;
+}
+
 function fromVersion2(records: Records): Records {
-  return { ...records, challenges: records.challenges.map(withFirmsCounting) };
+  const entriesOf = (id: string): DayEntry[] => ownedBy(records.entries, id);
+  const challenges = records.challenges.map((each) =>
+    withIdleSpans(withFirmsCounting(each), entriesOf(each.id)),
+  );
+  // Version 2 read a checkpoint's result as 0 where its date had no entry.
+  const checkpoints = records.checkpoints.map((each) =>
+    entriesOf(each.challengeId).some(({ date }) => date === each.date) ? each : { ...each, dayPnl: '0' },
+  );
+  return { ...records, challenges: withNumbers(challenges), checkpoints };
 }
 
 /** Each version only adds to the one before, so one schema reads them all. This fills in what a default cannot. */

@@ -158,6 +158,7 @@ describe('the review prompt', () => {
     await tap('Log day');
     await enter('Loss', '250');
     await tap("Whole day's total", 'radio');
+    await tap('No', 'radio');
     await tap('Save');
     await seesFigure('room-today', '$1,760.00');
     expect(requestReview).not.toHaveBeenCalled();

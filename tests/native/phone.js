@@ -14,7 +14,8 @@ import { challenge } from '../support/builders';
 export const { disk } = jest.requireMock('expo-file-system');
 
 /** A challenge with nothing left to log before today. */
-export const upToDate = (overrides) => challenge({ confirmedTo: '2027-01-11', ...overrides });
+export const upToDate = (overrides) =>
+  challenge({ idleSpans: [{ from: '2027-01-04', to: '2027-01-11' }], ...overrides });
 
 // 22:00 on Tuesday 12 January on the phone, and the same date at every firm.
 const NOW = new Date('2027-01-12T14:00:00Z');

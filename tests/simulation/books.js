@@ -84,7 +84,7 @@ export class Books {
       peak: equity,
       low: equity,
     });
-    this.tick(0);
+    this.tick();
   }
 
   /** Moves equity by a running trade's P&L. At a limit the firm closes everything, and this gives false. */
@@ -93,16 +93,16 @@ export class Books {
     const hits = (value, level) => value < level || (rules.touchBreaches && value === level);
     const level = Math.max(this.floor, this.dailyFloor);
     const wasHit = today.isHit;
-    let equity = this.equity + running;
-    const isHit = !wasHit && (hits(equity, level) || hits(this.balance, this.floor));
+    let equity = this.equity + (running ?? 0);
+    const isHit = !wasHit && (hits(equity, level) || (this.open !== null && hits(this.balance, this.floor)));
     if (isHit) {
-      if (running !== 0) equity = Math.max(equity, Math.floor(level) - (rules.touchBreaches ? 0 : 1));
+      if (running !== undefined) equity = Math.max(equity, Math.floor(level) - (rules.touchBreaches ? 0 : 1));
       const isFatal = hits(Math.min(equity, this.balance), this.floor) || rules.dailyAction === 'breach';
       if (isFatal) this.breachedOn ??= today.date;
       today.isHit = true;
       const wasOpen = this.open !== null;
       this.open = null;
-      if (wasOpen || running !== 0) this.book(equity - this.balance);
+      if (wasOpen || running !== undefined) this.book(equity - this.balance);
     }
     today.open = this.open;
     today.peak = Math.max(today.peak, equity);
@@ -121,20 +121,20 @@ export class Books {
   trade(path) {
     this.today.hasOpened = true;
     if (path.every((pnl) => this.tick(pnl))) this.book(path.at(-1));
-    this.tick(0);
+    this.tick();
   }
 
   hold(fee) {
     this.today.hasOpened = true;
     this.open ??= -1;
     this.book(0 - fee);
-    this.tick(0);
+    this.tick();
   }
 
   drift(by) {
     if (this.open === null) return;
     this.open = this.open + by || -1;
-    this.tick(0);
+    this.tick();
   }
 
   close(isWhole) {
@@ -142,14 +142,14 @@ export class Books {
     const pnl = isWhole ? this.open : Math.trunc(this.open / 2);
     this.open = isWhole ? null : this.open - pnl;
     this.book(pnl);
-    this.tick(0);
+    this.tick();
   }
 
   /** A withdrawal is no loss, so the daily limit moves with it. */
   payOut(amount) {
     this.balance -= amount;
     this.today.base -= amount;
-    this.tick(0);
+    this.tick();
   }
 
   /** What can still be lost, with the position at some value. */

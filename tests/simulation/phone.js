@@ -1,31 +1,16 @@
 // The app without its screens: the sheets' own reading and saving code, answered from what the trader knows.
-import { clockAt } from '@/domain/clock';
-import { addDays } from '@/domain/dates';
-import { dayOn } from '@/engine';
-import { moneyIn } from '@/format/money';
+import { dayOn, unloggedSpansOf } from '@/engine';
 import { verdictOf } from '@/format/words';
 import { hasJustEnded } from '@/policy/dayChoice';
-import { idleDaysMatter, statusOf } from '@/policy/status';
-import { openingPlacing, targetOf } from '@/screens/log/dayTarget';
-import { readDay } from '@/screens/log/readDay';
-import { matchTargetOf } from '@/screens/match/matchDraft';
-import { readMatch } from '@/screens/match/readMatch';
-import { confirmIdle, putLedgerItem, removeCheckpoint, removeEntry } from '@/state/changes';
-import { viewOf } from '@/state/selectors';
+import { statusOf } from '@/policy/status';
 
-import { ledgerItem, records } from '../support/builders';
-import { presetChallenge } from '../support/scenes';
-
-const DEADLINES = ['passEarned', 'idle', 'lastDay', 'tradeBy'];
+import { Sheets } from '../support/sheets';
+import { dayAfter } from './books';
 
 const text = (cents) => (Math.abs(cents) / 100).toFixed(2);
 const signOf = (cents) => (cents < 0 ? 'loss' : 'profit');
 const signOrNone = (cents) => (cents ? signOf(cents) : 'none');
 const cents = (amount) => amount && amount.times(100).toNumber();
-
-const clocks = new Map();
-let lastId = 0;
-const newId = () => String((lastId += 1));
 
 export class Refusal extends Error {
   constructor(problems, { isSlip }) {
@@ -34,158 +19,136 @@ export class Refusal extends Error {
   }
 }
 
-/** Types what was volunteered, then answers whatever the sheet will not do without. */
-function fillIn(read, volunteered, answers, said) {
+/** Answers whatever the sheet will not be saved without, and gives the names of those fields. */
+function answer(sheet, answers, said) {
   const asked = [];
-  let typed = volunteered;
-  for (let reading = read(typed); ; reading = read(typed)) {
-    if (reading.proposal) return { reading, asked };
-    const field = Object.keys(reading.problems).find((name) => answers[name] && !asked.includes(name));
-    if (!field) throw new Refusal(reading.problems, said);
+  while (!sheet.reading.proposal) {
+    const field = Object.keys(sheet.reading.problems).find((name) => answers[name] && !asked.includes(name));
+    if (!field) throw new Refusal(sheet.reading.problems, said);
     asked.push(field);
-    typed = { ...typed, ...answers[field](reading) };
+    sheet.type(answers[field]);
   }
+  return asked;
 }
 
-export class Phone {
+export class Phone extends Sheets {
   constructor(planId, startDate, zone, note) {
-    Object.assign(this, {
-      zone,
-      note,
-      records: records({ challenges: [presetChallenge(planId, { startDate })] }),
-    });
+    super(planId, { startDate, zone, holdsOvernight: null });
+    this.note = note;
   }
 
   twin() {
     return Object.assign(Object.create(Phone.prototype), this, { note() {} });
   }
 
-  setClock(time) {
-    const key = time + this.zone;
-    if (!clocks.has(key)) clocks.set(key, clockAt(new Date(time), this.zone));
-    this.clock = clocks.get(key);
-  }
-
-  get view() {
-    const { clock } = this;
-    return { ...viewOf(this.records, this.records.challenges[0], clock), clock, money: moneyIn('USD') };
-  }
-
-  save(change, line) {
-    this.records = change(this.records);
-    this.note(`${this.view.firmDate} ${line}`);
-  }
-
   gauge() {
     const { standing, challenge } = this.view;
-    const { status, concern } = statusOf(standing);
-    const verdict = verdictOf(standing, challenge.rules);
+    const { status, concern, isPassSafe } = statusOf(standing);
     const figures = ['room', 'balance', 'equity', 'floor', 'buffer', 'stopLevel', 'bestDay'];
     return {
       ...Object.fromEntries(figures.map((name) => [name, cents(standing[name])])),
       status,
-      verdict,
+      verdict: verdictOf(standing, challenge.rules),
       state: standing.state,
       daysTraded: standing.daysTraded,
-      concern: DEADLINES.includes(concern?.kind) ? undefined : concern?.kind,
+      concern: concern?.kind === 'idle' ? undefined : concern?.kind,
       mayBeClosed: concern?.kind === 'idle',
-      isSafe: verdict === 'Safe to request pass',
+      isSafe: isPassSafe,
     };
   }
 
   hasEveryDay() {
-    return this.records.checkpoints.length === 0;
+    return this.view.standing.days.every(({ matches }) =>
+      matches.every(({ unlogged }) => unlogged.length === 0),
+    );
   }
 
-  log(said) {
+  log(said, corrected) {
     const { view, clock } = this;
-    const { rules } = view.challenge;
+    const sheet = this.logDay(corrected);
+    const usual = sheet.day.date;
     // Just after the reset, a trader who finishes last night's total takes the date that the sheet opens on.
-    const usual = openingPlacing(view, clock, undefined);
-    const takesDefault =
-      said.isTotal && dayOn(view.standing, said.date) && hasJustEnded(rules, clock, said.date);
-    const target = targetOf(
-      openingPlacing(view, clock, (takesDefault && usual.dateText) || said.date),
-      view,
-      clock,
-    );
-    const isTrade = target.mayAddTrade ? !said.isTotal && said.inMatch === 'no' : undefined;
-    const amount = isTrade ? said.pnl : said.total;
-    const peak = rules.drawdownType === 'intradayTrailing' && { peak: text(said.peak) };
-    const open = { openSign: signOrNone(said.open), open: text(said.open) };
-    const { reading, asked } = fillIn(
-      (typed) => readDay(typed, { view, target, records: this.records, decimalSign: '.', newId: newId() }),
-      {
-        ...{ isTrade, sign: signOf(amount), amount: text(amount) },
-        ...((said.isThorough || said.givesPeak) && peak),
-        ...(said.isThorough && { low: text(said.low) }),
-        ...(said.holds && open),
-      },
-      {
-        wasMatched: () => ({ wasMatched: said.inMatch === 'yes' }),
-        peak: ({ draft }) => (draft.peak ? { peak: '' } : peak),
-        low: () => ({ low: '' }),
-      },
-      said,
-    );
-    this.save(reading.proposal.change, `logs ${JSON.stringify(reading.entry)}`);
-    return {
-      asked: usual.dateText ? asked : ['date', ...asked],
-      entry: reading.entry,
-      replaced: target.replaced,
+    const isInHurry =
+      said.isTotal && dayOn(view.standing, said.date) && hasJustEnded(view.challenge.rules, clock, said.date);
+    if (!usual || !isInHurry || dayOn(view.standing, usual)) sheet.pick(said.date);
+
+    const isTotal = said.isTotal && sheet.reading.asks.kinds.includes('total');
+    const kind = isTotal ? 'total' : { no: 'trade', yes: 'inMatch', partly: 'partlyInMatch' }[said.inMatch];
+    const usualKind = sheet.reading.draft.kind;
+    const amount = (usualKind ?? kind) === 'total' ? said.total : said.pnl;
+    const onlyOpens =
+      said.pnl === 0 && said.open !== null && said.inMatch === 'no' && !said.isSlip && !corrected;
+    sheet.type({
+      ...{ sign: onlyOpens ? 'none' : signOf(amount), amount: text(amount) },
+      ...((said.isThorough || said.givesPeak) && { peak: text(said.peak) }),
+      ...(said.isThorough && { low: text(said.low) }),
+      ...(said.isThorough &&
+        view.challenge.rules.dayCounting === 'opening' &&
+        said.beganOpen && { countsAsTradingDay: said.hasOpened }),
+    });
+    const answers = {
+      kind: { kind },
+      openSign: { openSign: signOrNone(said.open), open: text(said.open) },
+      holdsOvernight: { holdsOvernight: said.holds },
+      wasReal: { wasReal: said.wasHit },
     };
+    const asked = answer(sheet, answers, said);
+    const saved = sheet.save();
+    this.note(`${view.firmDate} logs for ${sheet.day.date} ${JSON.stringify(saved.amount)}`);
+    return { ...saved, asked: usual ? asked : ['date', ...asked] };
   }
 
-  match(said, { payout, editedDate } = {}) {
-    const { view } = this;
-    const target = matchTargetOf(view, editedDate);
-    const context = { view, target, records: this.records, decimalSign: '.', payout: payout && text(payout) };
-    const open = said.equity - said.balance;
-    const result = { daySign: signOrNone(said.result), day: text(said.result) };
-    const { reading } = fillIn(
-      (typed) => readMatch(typed, { ...context, newIds: [newId(), newId()] }),
-      {
-        ...{ balance: text(said.balance), floor: text(said.floor) },
-        ...(said.isThorough && {
-          ...result,
-          bestDay: text(said.bestDay),
-          daysTraded: String(said.daysTraded),
-        }),
-      },
-      {
-        daySign: () => result,
-        isResult: ({ difference }) => ({
-          isResult: cents(difference.result) === said.resultOn(difference.session),
-        }),
-        carriedSign: () => ({ carriedSign: signOrNone(said.openAtReset), carried: text(said.openAtReset) }),
-        openSign: () => ({ openSign: signOrNone(open), open: text(open) }),
-      },
-      said,
-    );
+  match(said, { payout, corrected } = {}) {
     if (payout) this.expectPayout(payout);
-    this.save(reading.proposal.change, `matches ${JSON.stringify(reading.checkpoint)}`);
-    return { gaveResult: true, checkpoint: reading.checkpoint };
+    const sheet = this.matchDashboard(corrected);
+    const result = { sign: signOrNone(said.result), text: text(said.result) };
+    const equity = said.equity === said.balance ? null : text(said.equity);
+    sheet.type({ balance: text(said.balance), floor: text(said.floor) });
+    if (said.isThorough) {
+      sheet.type({ result, equity });
+      if (sheet.basis.asksDailyFloor || said.holds) sheet.type({ holdsOvernight: said.holds });
+      if (sheet.basis.asksDailyFloor)
+        sheet.type({ dailyFloor: said.isUsualDay ? null : text(said.dailyFloor) });
+      if (said.givesCounts) sheet.type({ bestDay: text(said.bestDay), daysTraded: String(said.daysTraded) });
+    }
+    const hasLeft = Object.fromEntries(
+      this.view.facts.pendingPayouts.map(({ id }) => [id, said.hasPayoutLeft]),
+    );
+    const answers = {
+      resultSign: { result },
+      equity: { equity },
+      hasLeft: { hasLeft },
+      holdsOvernight: { holdsOvernight: said.holds },
+      wasReal: { wasReal: said.wasHit },
+    };
+    answer(sheet, answers, said);
+    const [session] = sheet.basis.unlogged;
+    const { likely } = sheet.reading;
+    if (likely.session && cents(likely.session) === said.resultOn(session))
+      sheet.type({ explains: session, result });
+    const saved = sheet.save();
+    this.note(`${this.view.firmDate} matches ${JSON.stringify(saved.checkpoint)}`);
+    return { ...saved, gaveResult: saved.checkpoint.dayPnl !== null };
   }
 
   expectPayout(amount) {
-    const item = ledgerItem({ id: newId(), type: 'payout', amount: text(amount), date: this.clock.date });
-    this.save(putLedgerItem(item), `records a payout of ${amount}`);
+    this.recordPayout(text(amount));
+    this.note(`${this.view.firmDate} records a payout of ${amount}`);
   }
 
   /** Taps "I didn't trade" where it is offered, and true. */
   sayIdle(wasIdle) {
-    const { standing, challenge, firmDate } = this.view;
-    if (!standing.firstUnlogged || idleDaysMatter(challenge.rules, standing)) return;
-    for (let date = standing.firstUnlogged; date < firmDate; date = addDays(date, 1))
-      if (!wasIdle(date)) return;
-    this.save(confirmIdle(challenge.id, firmDate), "didn't trade");
+    const isTrue = ({ from, to }) => from > to || (wasIdle(from) && isTrue({ from: dayAfter(from), to }));
+    if (this.gauge().concern !== 'unlogged' || !unloggedSpansOf(this.view.facts).every(isTrue)) return;
+    this.didNotTrade();
+    this.note(`${this.view.firmDate} didn't trade`);
   }
 
-  mend(how, { entry, replaced, checkpoint }, right, total) {
-    if (checkpoint && how === 'correct')
-      this.match({ ...right, isThorough: false }, { editedDate: checkpoint.date });
-    else if (checkpoint) this.save(removeCheckpoint(checkpoint), 'deletes the match');
-    else if (replaced || total !== 0 || how === 'correct') this.log({ ...right, total, isTotal: true });
-    else this.save(removeEntry(entry), 'deletes the day');
+  mend(how, saved, right) {
+    this.note(`${how}s it`);
+    if (how === 'undo') saved.undo();
+    else if (how === 'delete') this.delete(saved);
+    else if (saved.checkpoint) this.match(right, { corrected: saved.checkpoint });
+    else this.log(right, saved);
   }
 }

@@ -12,6 +12,7 @@ const HOURS = { early: 60 * MINUTE, late: 16 * 60 * MINUTE };
 class Month {
   faults = {};
   story = [];
+  causes = {};
   looks = { all: 0, check: 0, upToDate: 0, checkUpToDate: 0 };
   /** Whether the log holds all that a verdict needs. */
   isWhole = true;
@@ -52,6 +53,8 @@ class Month {
     this.looks.check += isCheck;
     this.looks.upToDate += isUpToDate;
     this.looks.checkUpToDate += isCheck && isUpToDate;
+    const cause = gauge.concern ?? 'a deadline';
+    if (isCheck) this.causes[cause] = (this.causes[cause] ?? 0) + 1;
     this.wasSafe ||= gauge.isSafe;
   }
 
@@ -83,16 +86,30 @@ class Month {
     if (this.mayTrade) this.books.close(isWhole);
   }
 
-  /** A twin phone takes the same days in the opposite order. */
+  /** A session that was begun is finished first. A twin phone takes the others in the opposite order. */
   log(days, manner) {
+    const begun = days.slice(0, -1).filter((day) => this.trader.unfinished.includes(day));
+    if (begun.length > 0) {
+      for (const day of begun) this.log([day], manner);
+      return this.log(
+        days.filter((day) => !begun.includes(day)),
+        manner,
+      );
+    }
     const amounts = days.map((day) => this.trader.amountsFor(day, manner));
     const twin = days.length > 1 && this.phone.twin();
-    for (const amount of amounts.flat()) this.phone.log(amount);
+    const asked = amounts.flat().flatMap((amount) => this.phone.log(amount).asked);
     if (amounts.flat().some(({ inMatch }) => inMatch !== 'no')) this.isWhole = false;
     if (!manner.isThorough && days.some(({ beganOpen }) => beganOpen)) this.isWhole = false;
     if (!twin) return;
-    for (const amount of amounts.reverse().flat()) twin.log(amount);
-    this.blame({ order: differences(twin.gauge(), this.phone.gauge()) });
+    asked.push(
+      ...amounts
+        .reverse()
+        .flat()
+        .flatMap((amount) => twin.log(amount).asked),
+    );
+    // That answer is one more statement, which the other phone may not have been given.
+    this.blame({ order: !asked.includes('wasReal') && differences(twin.gauge(), this.phone.gauge()) });
   }
 
   match(isThorough, payout) {
@@ -184,7 +201,7 @@ class Month {
       this.trade(market);
       tellBoth(tell());
     }
-    phone.mend(mend, saved, right, today.result);
+    phone.mend(mend, saved, right);
     this.blame({ mending: differences(phone.gauge(), twin.gauge()) });
   }
 
@@ -206,6 +223,7 @@ class Month {
       const from = openingOf(today.date, books.rules.rollover) + sinceReset;
       phone.setClock(from);
       this.hasJustReported = false;
+      if (part === 'late' && this.trader.payout) this.payout({});
       if (part === 'late') this.look();
       for (const [turn, { action, ...details }] of day[part].entries()) {
         const was = [books.balance, books.open].join();
@@ -247,6 +265,6 @@ export function play(setup) {
   }
   const { planId, zone, habit, start } = setup;
   const story = [`${planId} from ${start}, in ${zone}, habit: ${habit}`, ...month.story].join('\n');
-  const { faults, looks, wasSafe, books } = month;
-  return { faults, story, looks, wasSafe, wasBreached: Boolean(books.breachedOn) };
+  const { faults, looks, causes, wasSafe, books } = month;
+  return { faults, story, looks, causes, wasSafe, wasBreached: Boolean(books.breachedOn) };
 }

@@ -32,7 +32,7 @@ export function standingFaults(gauge, books, trader) {
       !gauge.concern &&
       isGenerous &&
       `room ${gauge.room} above ${gauge.stopLevel}, for ${room} above ${level}`,
-    falseBreach: owed.length === 0 && isFalse && gauge.state,
+    falseBreach: owed.length === 0 && !trader.payout?.hasLeft && isFalse && gauge.state,
     wrongSafe: couldKnow && gauge.isSafe && !books.isPassed && 'Safe',
   };
 }

@@ -46,6 +46,7 @@ export class Trader {
       peak: day.peak,
       low: day.low,
       open: day.open,
+      beganOpen: day.beganOpen,
       hasOpened: Boolean(day.hasOpened),
       wasHit: Boolean(day.isHit),
       holds: this.holds,
@@ -71,7 +72,8 @@ export class Trader {
     const { balance, equity, floor, dailyFloor, bestDay, daysTraded, today, days } = this.books;
     return {
       ...{ balance, equity, floor, bestDay, daysTraded, isThorough },
-      date: today.date,
+      // They are asked for once the target is near.
+      givesCounts: balance > this.books.size * 1.04,
       result: today.result,
       dailyFloor: Math.ceil(dailyFloor),
       isUsualDay: !today.beganOpen && today.sharedLoss === 0,

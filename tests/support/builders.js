@@ -1,5 +1,6 @@
 import { addDays } from '@/domain/dates';
 import { NO_RECORDS } from '@/domain/records';
+import { putAmount } from '@/state/logChanges';
 
 export const START = '2027-01-04';
 
@@ -38,10 +39,10 @@ export const challenge = (overrides) => ({
   status: 'active',
   outcome: null,
   createdAt: '2027-01-04T12:00:00.000Z',
-  confirmedTo: null,
   currency: 'USD',
   costItemId: null,
   followsId: null,
+  holdsOvernight: false,
   ...overrides,
 });
 
@@ -96,3 +97,7 @@ export const records = ({ settings, ...lists } = {}) => ({
   ...lists,
   settings: { ...NO_RECORDS.settings, disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z', ...settings },
 });
+
+/** The change that Log day makes for a day's total. */
+export const putTotal = ({ id, challengeId, date, closedPnl }) =>
+  putAmount({ id, challengeId, date }, { kind: 'total', at: `${date}T15:00:00.000Z`, pnl: closedPnl });

@@ -1,4 +1,4 @@
-// docs/rules.md transcribed step by step with no shortcut, for the engine to be compared with.
+// The rules for records with no instants, step by step with no shortcut, for the engine to be compared with.
 import { addDays } from '@/domain/dates';
 import { Decimal } from '@/domain/money';
 
@@ -24,7 +24,9 @@ const withBuffer = (daily, equity) => ({
   buffer: daily.dailyLimit && min(daily.dailyLimit, equity.minus(daily.dailyFloor)),
 });
 
-function walk({ rules, entries, checkpoints, today }) {
+function walk(facts) {
+  const { rules, startDate, entries, checkpoints, today } = facts;
+  const start = sorted(startDate, entries[0]?.date, checkpoints[0]?.date)[0];
   const hit = (value, level) =>
     level !== null && (value.lt(level) || (rules.touchBreaches && value.eq(level)));
   const intraday = rules.drawdownType === 'intradayTrailing';
@@ -33,20 +35,23 @@ function walk({ rules, entries, checkpoints, today }) {
   const size = new Decimal(rules.accountSize);
   const floorOf = (high) => min((trails ? high : size).minus(rules.maxDrawdown), rules.lockLevel ?? Infinity);
 
-  let [balance, highWater, floor, open, daysTraded, hitAtReset] = [size, size, floorOf(size), '0', 0, false];
-  let [breaches, doubts] = [[], []];
-  const [days, dailyHits, buffers, moved] = [[], [], [], []];
-  const dailyHit = (date) => {
-    dailyHits.push(date);
-    if (rules.dailyAction === 'breach') breaches.push({ date, rule: 'daily' });
-  };
+  let [balance, highWater, floor, open, daysTraded] = [size, size, floorOf(size), '0', 0];
+  let [hits, doubts] = [[], []];
+  const [days, buffers, moved, results] = [[], [], [], []];
 
   for (const date of new Set(sorted(...[...entries, ...checkpoints].map((each) => each.date)))) {
     const entry = entries.find((each) => each.date === date);
     const point = checkpoints.find((each) => each.date === date);
-    const dayPnl = new Decimal((entry && point?.dayPnl) ?? 0);
+    const dayPnl = new Decimal(point?.dayPnl ?? 0);
     const hasFloor = trails && Boolean(point?.floor);
     let openFloor = floor;
+    const note = (rule, on = date, byLow = false) =>
+      hits.push({
+        date: on,
+        rule,
+        loggedOn: date,
+        needsOpening: rule === 'drawdown' || rules.dailyBasis !== 'fixed' || byLow,
+      });
 
     if (point) {
       const [logged, loggedFloor, shown] = [balance, floor, new Decimal(point.balance)];
@@ -57,13 +62,17 @@ function walk({ rules, entries, checkpoints, today }) {
       highWater = max(highWater, size, balance, intraday ? shown : 0);
       floor = floorOf(highWater);
       for (const day of days) day.floor = min(day.floor, floor);
-      if (hit(shown, floor)) {
-        const [earlier, sameDay] = [true, false].map((is) =>
-          breaches.filter((each) => each.date < date === is),
+      const earlier = checkpoints.filter((each) => each.date < date);
+      const { firstUnlogged } = unlogged({ ...facts, checkpoints: earlier, today: date }, start, null);
+      const followsGap = (day) =>
+        (earlier.length === 0 && start < startDate) || (firstUnlogged && firstUnlogged < day);
+      if (hit(shown, floor)) note('drawdown');
+      else {
+        const wasWrong = balance.minus(floor).gt(logged.minus(loggedFloor));
+        hits = hits.filter(
+          (each) =>
+            !(wasWrong && each.rule === 'drawdown') && !(each.needsOpening && followsGap(each.loggedOn)),
         );
-        breaches = [...earlier, { date, rule: 'drawdown' }, ...sameDay];
-      } else if (balance.minus(floor).gt(logged.minus(loggedFloor))) {
-        breaches = breaches.filter(({ rule }) => rule === 'daily');
       }
       const mayHaveRaised = !dayPnl.isZero() && (intraday || floor.eq(floorOf(shown)));
       openFloor = mayHaveRaised ? min(loggedFloor, floor) : floor;
@@ -71,9 +80,10 @@ function walk({ rules, entries, checkpoints, today }) {
       else if (trails && moved.includes(date) && !locked(floor)) doubts.push({ date, reason: 'noFloor' });
     }
 
-    const lockedAtOpen = locked(floor);
+    const [lockedAtOpen, matchedFloor] = [locked(floor), floor];
     const daily = dailyFigures(rules, balance, open);
-    const pnl = new Decimal(entry?.closedPnl ?? 0);
+    const pnl = new Decimal(entry?.closedPnl ?? dayPnl);
+    results.push({ date, pnl });
     balance = balance.plus(pnl);
     if (entry) open = entry.openPnl ?? '0';
     const equity = balance.plus(open);
@@ -81,14 +91,19 @@ function walk({ rules, entries, checkpoints, today }) {
     floor = floorOf(highWater);
 
     const worst = min(equity, entry?.equityLow ?? equity);
-    const drawdown = hit(min(worst, balance), openFloor) || hit(min(equity, balance), floor);
+    const drawdown =
+      hit(min(worst, balance), openFloor) || hit(min(equity, balance), intraday ? floor : matchedFloor);
     const isDailyHit = hit(worst, daily.dailyFloor);
-    if (isDailyHit && daily.dailyFloor.gt(openFloor)) dailyHit(date);
-    if (drawdown) breaches.push({ date, rule: 'drawdown' });
-    if (isDailyHit) dailyHit(date);
-    if (entry && Number(open) !== 0 && hit(equity, dailyFigures(rules, balance, open).dailyFloor)) {
-      if (date < today) dailyHit(addDays(date, 1));
-      else hitAtReset = true;
+    const byLow = !hit(equity, daily.dailyFloor);
+    if (isDailyHit && daily.dailyFloor.gt(openFloor)) note('daily', date, byLow);
+    if (drawdown) note('drawdown');
+    if (isDailyHit) note('daily', date, byLow);
+    const atReset = {
+      daily: dailyFigures(rules, balance, open).dailyFloor,
+      drawdown: hits.some((each) => each.rule === 'drawdown' && each.loggedOn === date) ? null : floor,
+    };
+    for (const [rule, level] of Object.entries(atReset)) {
+      if (entry && Number(open) !== 0 && hit(equity, level)) note(rule, addDays(date, 1));
     }
 
     const counts =
@@ -97,7 +112,7 @@ function walk({ rules, entries, checkpoints, today }) {
     const firmsCount = point?.daysTraded ?? null;
     daysTraded = (firmsCount ?? daysTraded) + Number(counts && (firmsCount === null || dayPnl.isZero()));
 
-    if (intraday && !(hasFloor && pnl.eq(dayPnl))) {
+    if (intraday && entry && !(hasFloor && pnl.eq(dayPnl))) {
       const needsPeak = !lockedAtOpen && (!pnl.isZero() || entry?.countsAsTradingDay);
       if (needsPeak && balance.gt(entry.equityPeak ?? 0)) doubts.push({ date, reason: 'noPeak' });
       else if (entry?.equityLow && hit(new Decimal(entry.equityLow), floor))
@@ -108,12 +123,17 @@ function walk({ rules, entries, checkpoints, today }) {
   }
 
   const equity = balance.plus(open);
+  const isToCome = ({ date, loggedOn }) => date > loggedOn && loggedOn >= today;
+  const hitAtReset = hits.some(isToCome);
+  hits = hits.filter((each) => !isToCome(each));
+  const first = hits.find(({ rule }) => rule === 'drawdown' || rules.dailyAction === 'breach');
   const least = buffers.findLast(({ buffer }) => buffers.every((other) => !buffer?.gt(other.buffer)));
   return {
     ...(least ?? withBuffer(dailyFigures(rules, balance, open), equity)),
-    ...{ balance, equity, highWater, floor, daysTraded, hitAtReset, dailyHits, moved },
+    ...{ balance, equity, highWater, floor, daysTraded, hitAtReset, moved, results },
+    dailyHits: hits.filter(({ rule }) => rule === 'daily').map(({ date }) => date),
     floorLocked: locked(floor),
-    breach: breaches[0] ?? null,
+    breach: first ? { date: first.date, rule: first.rule } : null,
     days,
     doubts: [
       ...doubts,
@@ -156,7 +176,8 @@ function unlogged({ rules, entries, checkpoints, confirmedTo, today }, start, la
   const from = sorted(start, confirmedTo && addDays(confirmedTo, 1), checkpoints.at(-1)?.date).at(-1);
   for (let date = from; date < today && !(lastDay && date > lastDay); date = addDays(date, 1)) {
     const isSession = rules.weekends || ![0, 6].includes(new Date(date).getUTCDay());
-    if (isSession && !entries.some((entry) => entry.date === date)) dates.push(date);
+    const logged = [...entries, ...checkpoints.filter(({ dayPnl }) => Number(dayPnl) !== 0)];
+    if (isSession && !logged.some((each) => each.date === date)) dates.push(date);
   }
   return { unloggedDays: dates.length, firstUnlogged: dates[0] ?? null };
 }
@@ -164,13 +185,13 @@ function unlogged({ rules, entries, checkpoints, confirmedTo, today }, start, la
 /** Takes entries and checkpoints in date order. */
 export function literalStanding(facts) {
   const { rules, startDate, entries, checkpoints, today, warningPct } = facts;
-  const { dailyHits, moved, ...walked } = walk(facts);
+  const { dailyHits, moved, results, ...walked } = walk(facts);
   const { balance, equity, floor, buffer, dailyLimit, dailyFloor, days } = walked;
   const start = sorted(startDate, days[0]?.date)[0];
   const net = min(balance, equity).minus(rules.accountSize);
   const headroom = min(balance, equity).minus(floor);
 
-  const pnls = entries.map(({ closedPnl }) => new Decimal(closedPnl));
+  const pnls = results.map(({ pnl }) => pnl);
   const given = checkpoints.filter(({ bestDay }) => bestDay !== null);
   const latestGiven = new Decimal(given.at(-1)?.bestDay ?? 0);
   const bestDay = max(latestGiven, ...pnls);
@@ -178,7 +199,7 @@ export function literalStanding(facts) {
   const overCap = (amount) => rules.consistencyBasis === 'targetCap' && cap.lt(amount);
 
   const lastDay = rules.timeLimitDays && addDays(start, rules.timeLimitDays - 1);
-  const lastTrade = entries.findLast((_, index) => !pnls[index].isZero())?.date ?? start;
+  const lastTrade = results.findLast(({ pnl }) => !pnl.isZero())?.date ?? start;
   const tradeBy = rules.inactivityDays && addDays(lastTrade, rules.inactivityDays - 1);
   const late = lastDay !== null && sorted(today, days.at(-1)?.date).at(-1) > lastDay;
   const unmet = {
@@ -198,6 +219,8 @@ export function literalStanding(facts) {
   });
   const paused = dailyHits.some((date) => date >= today);
 
+  const blockers = thoseThatHold({ breach: walked.breach, expired, ...unmet });
+
   return {
     ...walked,
     ...unlogged(facts, start, lastDay),
@@ -213,7 +236,7 @@ export function literalStanding(facts) {
     consistencyOk: ok,
     profitNeeded: max(0, needed).toDP(2, Decimal.ROUND_UP),
     dayCap: cap && cap.toDP(2, Decimal.ROUND_DOWN),
-    blockers: thoseThatHold({ breach: walked.breach, expired, ...unmet }),
+    blockers: blockers.length === 0 && !equity.eq(balance) ? ['openTrades'] : blockers,
     lastDay,
     tradeBy: tradeBy < checkpoints.at(-1)?.date ? null : tradeBy,
   };

@@ -65,11 +65,17 @@ const SCENES = {
   future: [presetChallenge('fundingpips-2-step-pro-10000-1', { startDate: '2027-01-12' }), ['-50', '120']],
   bestDay: [presetChallenge('topstep-combine-50000-1', { startDate: '2027-01-11' }), ['900', '2200']],
   earned: [
-    presetChallenge('apex-eod-tradovate-25000-1', { startDate: '2026-12-07', confirmedTo: '2027-01-05' }),
+    presetChallenge('apex-eod-tradovate-25000-1', {
+      startDate: '2026-12-07',
+      idleSpans: [{ from: '2026-12-09', to: '2027-01-05' }],
+    }),
     ['900', '700'],
   ],
   lastDays: [
-    presetChallenge('apex-eod-tradovate-150000-1', { startDate: '2026-12-15', confirmedTo: '2027-01-11' }),
+    presetChallenge('apex-eod-tradovate-150000-1', {
+      startDate: '2026-12-15',
+      idleSpans: [{ from: '2026-12-17', to: '2027-01-11' }],
+    }),
     ['900', '700'],
   ],
   passed: [presetChallenge('ftmo-2-step-50000-1', { status: 'passed' }), ['1500', '1400', '-300', '2600']],

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import { type SignChoice, statedSign, withoutSign } from '@/input/amount';
 
@@ -14,6 +13,8 @@ export const RESULTS: Option<SignChoice>[] = [
 
 export const RESULTS_OR_NONE: Option<SignChoice>[] = [{ value: 'none', label: 'No trades' }, ...RESULTS];
 
+export const CLOSED_RESULTS: Option<SignChoice>[] = [{ value: 'none', label: 'None closed' }, ...RESULTS];
+
 export const OPEN_TRADES: Option<SignChoice>[] = [
   { value: 'none', label: 'None' },
   { value: 'profit', label: 'Winning', tone: 'gain' },
@@ -25,47 +26,26 @@ interface SignedFieldProps {
   options: Option<SignChoice>[];
   sign: SignChoice | undefined;
   signProblem: string | undefined;
-  onChoose(sign: SignChoice): void;
   amountLabel: string;
   text: string;
   problem: string | undefined;
-  onChangeText(text: string): void;
+  onChange(sign: SignChoice | undefined, text: string): void;
   caution?: string;
   isLarge?: boolean;
 }
 
-/** A switch and an amount, because a number pad has no minus key. A sign that is typed or pasted moves the switch. */
+/** A switch and an amount. A sign that is typed or pasted moves the switch, but never from a loss to a profit. */
 export function SignedField(props: SignedFieldProps): ReactNode {
-  const {
-    label,
-    options,
-    sign,
-    signProblem,
-    onChoose,
-    amountLabel,
-    text,
-    problem,
-    onChangeText,
-    caution,
-    isLarge,
-  } = props;
+  const { label, options, sign, signProblem, amountLabel, text, onChange, ...amount } = props;
   const input = useRef<TextInput>(null);
   const [focusRequests, setFocusRequests] = useState(0);
   useEffect(() => {
     if (focusRequests > 0) input.current?.focus();
   }, [focusRequests]);
 
-  // One function for good, so that typing does not draw the switch again.
-  const choose = useLatestCallback((chosen: SignChoice) => {
-    onChoose(chosen);
-    if (statedSign(text)) onChangeText(withoutSign(text));
+  function choose(chosen: SignChoice): void {
+    onChange(chosen, statedSign(text) ? withoutSign(text) : text);
     if (text === '') setFocusRequests((count) => count + 1);
-  });
-
-  function type(typed: string): void {
-    const stated = statedSign(typed);
-    if (stated) onChoose(stated);
-    onChangeText(typed);
   }
 
   return (
@@ -81,12 +61,10 @@ export function SignedField(props: SignedFieldProps): ReactNode {
       {(sign ?? options[0]?.value) !== 'none' && (
         <AmountField
           ref={input}
-          isLarge={isLarge}
           label={amountLabel}
           value={text}
-          onChangeText={type}
-          problem={problem}
-          caution={caution}
+          onChangeText={(typed) => onChange(sign === 'loss' ? sign : (statedSign(typed) ?? sign), typed)}
+          {...amount}
         />
       )}
     </>

@@ -15,12 +15,12 @@ import { moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
 import { statusInWords } from '@/format/statusWords';
 import { statusName } from '@/format/words';
-import { isPassEarned, statusOf } from '@/policy/status';
+import { statusOf } from '@/policy/status';
 import type { ChallengeView } from '@/state/selectors';
 import { fonts, space, type Tone, tones } from '@/theme';
 
 import { gaugeHref } from '../shared/navigation';
-import { FIGURE_TONES, outcomeTone, STATUS_TONES } from '../shared/tones';
+import { figureTone, outcomeTone, STATUS_TONES } from '../shared/tones';
 
 interface Summary {
   label: string;
@@ -43,18 +43,19 @@ function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summar
     };
   }
 
-  const { status, concern } = statusOf(standing);
+  const { status, concern, deadline } = statusOf(standing);
   const { room, buffer, breach, mayTrade } = standing;
-  const words = statusInWords(status, concern, clock);
+  const words = statusInWords(status, concern ?? deadline, clock);
   return {
     label: 'Room today',
     amount: money.amount(room),
-    amountTone: FIGURE_TONES[status],
-    words: isPassEarned(standing)
-      ? 'Pass earned'
-      : breach
-        ? `${words} ${dayName(breach.date, clock)}`
-        : words,
+    amountTone: figureTone(standing),
+    words:
+      deadline?.kind === 'passEarned'
+        ? 'Pass earned'
+        : breach
+          ? `${words} ${dayName(breach.date, clock)}`
+          : words,
     tone: STATUS_TONES[status],
     // Once trading has stopped, a leftover buffer would read as room.
     aside: !mayTrade ? '' : buffer ? `Buffer ${money.amount(buffer)}` : 'No daily limit',

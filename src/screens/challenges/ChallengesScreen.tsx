@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { FoldHeader } from '@/components/Fold';
 import { Column } from '@/components/layout';
 import { Screen, useContentStyle } from '@/components/Screen';
-import { shelvesOf } from '@/policy/status';
+import { shelvesOf } from '@/policy/shelves';
 import { placeholderAds } from '@/services/ads';
 import { viewOf } from '@/state/selectors';
 import { useStore } from '@/state/StoreContext';

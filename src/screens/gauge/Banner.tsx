@@ -10,11 +10,11 @@ import { Text } from '@/components/Text';
 import { dayName } from '@/format/dates';
 import { hitSentence } from '@/format/statusWords';
 import { LIMIT_NAMES } from '@/format/words';
-import { hasEnded } from '@/policy/status';
+import { hasEnded, statusOf } from '@/policy/status';
 import { colours, space, tones } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
-import { hitHref, openPage } from '../shared/navigation';
+import { openPage, statementHref } from '../shared/navigation';
 
 interface Message {
   testID: string;
@@ -45,7 +45,7 @@ function messageFor(view: ChallengeProps): Message | null {
     return {
       title: `Breached ${dayName(breachHit.date, clock)}`,
       detail: hitSentence(breachHit, money),
-      trace: () => router.navigate(hitHref(challenge.id, breachHit, standing)),
+      trace: () => router.navigate(statementHref(challenge.id, breachHit.loggedOn, breachHit.statement)),
       testID: 'breach-banner',
       icon: 'x-octagon',
       colour: colours.breach,
@@ -72,7 +72,7 @@ function messageFor(view: ChallengeProps): Message | null {
       isLight: true,
     };
   }
-  if (state !== 'warning') return null;
+  if (statusOf(standing).status !== 'warning') return null;
   return { ...warningFor(view), testID: 'warning-banner', icon: 'alert-triangle', colour: tones.loss.text };
 }
 

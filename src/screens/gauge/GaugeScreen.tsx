@@ -1,10 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/layout';
-import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
 import { useStore } from '@/state/StoreContext';
 
@@ -16,16 +15,6 @@ import { PassCard } from './PassCard';
 import { useActions } from './useActions';
 import { Workings } from './Workings';
 import type { ChallengeProps } from '../shared/forChallenge';
-
-/** Confirms a payout, which may change no figure here, until the next change. */
-function PayoutNotice({ view: { challenge, money } }: { view: ChallengeProps }): ReactNode {
-  const { records } = useStore();
-  const [[before, latest], setSeen] = useState([records, records] as const);
-  if (latest !== records) setSeen([latest, records]);
-  const added = records.ledger.length === before.ledger.length + 1 ? records.ledger.at(-1) : undefined;
-  if (added?.type !== 'payout' || added.challengeId !== challenge.id) return null;
-  return <Notice isNews tone="gain" icon="check" text={`Payout of ${money.amount(added.amount)} recorded`} />;
-}
 
 export function GaugeScreen(view: ChallengeProps): ReactNode {
   const { challenge, name } = view;
@@ -57,7 +46,6 @@ export function GaugeScreen(view: ChallengeProps): ReactNode {
       }
     >
       <Banner view={view} onMarkFailed={markFailed} />
-      <PayoutNotice view={view} />
       {challenge.status === 'active' ? <LiveHero view={view} /> : <FinalHero view={view} />}
       <EquityCurve view={view} />
       {view.standing.targetBalance && <PassCard view={view} />}

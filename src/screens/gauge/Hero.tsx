@@ -7,16 +7,17 @@ import { Column, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { STATUS_WORDS } from '@/format/statusWords';
+import { dayName } from '@/format/dates';
+import { concernWords, STATUS_WORDS } from '@/format/statusWords';
 import { statusName } from '@/format/words';
-import { isPassEarned, statusOf } from '@/policy/status';
+import { statusOf } from '@/policy/status';
 import { fonts, space, type Tone } from '@/theme';
 
-import { Prompt } from './Prompt';
+import { Prompt, Reminder } from './Prompt';
 import { BufferTile, HeadroomTile, StatTile, Tiles } from './Tiles';
 import { useExplain } from './useExplain';
 import type { ChallengeProps } from '../shared/forChallenge';
-import { amountTone, FIGURE_TONES, outcomeTone, STATUS_TONES } from '../shared/tones';
+import { amountTone, figureTone, outcomeTone, STATUS_TONES } from '../shared/tones';
 
 function Pair({
   label,
@@ -68,8 +69,8 @@ function StopLevel({ view }: { view: ChallengeProps }): ReactNode {
 
 export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
   const { standing, money } = view;
-  const { status, concern } = statusOf(standing);
-  const isEarned = isPassEarned(standing);
+  const { status, concern, deadline } = statusOf(standing);
+  const isEarned = deadline?.kind === 'passEarned';
 
   return (
     <Column>
@@ -85,15 +86,24 @@ export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
             Pass earned
           </Figure>
         ) : (
-          <Figure variant="hero" tone={FIGURE_TONES[status]} testID="room-today">
+          <Figure variant="hero" tone={figureTone(standing)} testID="room-today">
             {money.amount(standing.room)}
           </Figure>
         )}
       </Touch>
       {!isEarned && (
-        <Meter label="Room as a share of its limit" share={standing.roomShare} tone={FIGURE_TONES[status]} />
+        <Meter label="Room as a share of its limit" share={standing.roomShare} tone={figureTone(standing)} />
       )}
       {concern && <Prompt key={concern.kind} view={view} concern={concern} />}
+      {deadline && (
+        <Reminder
+          words={
+            isEarned
+              ? `Ended ${dayName(deadline.date, view.clock)}. Confirm with the firm.`
+              : concernWords(deadline, view.clock)
+          }
+        />
+      )}
       {standing.mayTrade ? <StopLevel view={view} /> : <Column style={styles.gap} />}
       <Tiles>
         <BufferTile view={view} />

@@ -5,16 +5,14 @@ import { Fact } from '@/components/Fact';
 import { Icon } from '@/components/Icon';
 import { Card, Column, Divider, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
-import { Notice } from '@/components/Notice';
 import { Caption, Text } from '@/components/Text';
 import { addDays } from '@/domain/dates';
-import { lastDayThat } from '@/engine';
+import { dayOn, isCheckpoint } from '@/engine';
 import { dayName } from '@/format/dates';
 import { percent, sharePercent, wholePercent } from '@/format/money';
-import { concernWords } from '@/format/statusWords';
 import { counted, verdictOf } from '@/format/words';
 import { nextFreeSession } from '@/policy/dayChoice';
-import { doubtAboutPass, hasEnded } from '@/policy/status';
+import { hasEnded, statusOf } from '@/policy/status';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
@@ -73,27 +71,27 @@ function bestDayWords({ challenge: { rules }, standing, money }: ChallengeProps)
   return bestDay.isZero() ? 'None yet' : money.plain(bestDay);
 }
 
+/** Asks for the dashboard's figure, with the match that was just made or with a new one. */
+function AskDashboard({ view, label }: { view: ChallengeProps; label: string }): ReactNode {
+  const { challenge, standing, firmDate } = view;
+  const lastWord = dayOn(standing, firmDate)?.statements.at(-1);
+  const params = { forPass: 'yes', ...(lastWord && isCheckpoint(lastWord) && { match: lastWord.id }) };
+  return <Button small kind="soft" label={label} onPress={() => openPage(challenge.id, 'match', params)} />;
+}
+
 /** Where one unseen day is above a cap, others may be too, so only the log itself can settle it. */
 function BestDayLink({ view }: { view: ChallengeProps }): ReactNode {
   const { challenge, standing, firmDate } = view;
-  const matched = lastDayThat(standing.days, ({ checkpoint }) => checkpoint)?.checkpoint;
-  return matched?.bestDay === null ? (
-    <Button
-      small
-      kind="soft"
-      label="Enter best day"
-      onPress={() => openPage(challenge.id, 'match', { date: matched.date })}
-    />
-  ) : (
+  const given = standing.days.findLast(({ checkpoint }) => checkpoint)?.checkpoint?.bestDay;
+  const isAboveCap = challenge.rules.consistencyBasis === 'targetCap' && given && standing.dayCap?.lt(given);
+  if (!isAboveCap) return <AskDashboard view={view} label="Enter best day" />;
+  const date = nextFreeSession(view, addDays(standing.start, -1)) ?? firmDate;
+  return (
     <Button
       small
       kind="soft"
       label="Log the earlier days"
-      onPress={() =>
-        openPage(challenge.id, 'log', {
-          date: nextFreeSession(view, addDays(standing.start, -1)) ?? firmDate,
-        })
-      }
+      onPress={() => openPage(challenge.id, 'log', { date })}
     />
   );
 }
@@ -102,9 +100,8 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
   const { challenge, standing, clock } = view;
   const { rules } = challenge;
   const { blockers, targetProgress, daysTraded, lastDay, tradeBy } = standing;
-  const isSafe = blockers.length === 0;
+  const isSafe = statusOf(standing).isPassSafe;
   const isLive = challenge.status === 'active' && !hasEnded(standing);
-  const doubt = isLive && doubtAboutPass(standing);
 
   return (
     <Card gap="sm">
@@ -127,7 +124,6 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
         tone={isSafe ? 'gain' : 'accent'}
       />
       {isLive && <NextStep view={view} />}
-      {doubt && <Notice tone="warning" text={`${concernWords(doubt, clock)}. Check the firm's dashboard.`} />}
       <Divider />
       <Condition
         label="Trading days"

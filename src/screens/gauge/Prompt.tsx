@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,16 +8,17 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Appear } from '@/components/motion';
 import { Caption, Text } from '@/components/Text';
-import { useSave } from '@/editing/useSave';
+import { idleProposal } from '@/editing/idleDays';
+import { useAskAndSave } from '@/editing/useSave';
 import { dayOn } from '@/engine';
 import { dayName } from '@/format/dates';
 import { concernWords } from '@/format/statusWords';
-import { type Concern, idleDaysMatter, isRoutine } from '@/policy/status';
-import { confirmIdle } from '@/state/changes';
+import { hasJustEnded } from '@/policy/dayChoice';
+import type { Concern } from '@/policy/status';
 import { radii, space, tones } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
-import { openPage } from '../shared/navigation';
+import { openPage, statementHref } from '../shared/navigation';
 
 interface Remedies {
   detail?: string;
@@ -26,17 +28,18 @@ interface Remedies {
 function remediesFor({ kind, date, count }: Concern, view: ChallengeProps, sayIdle: () => void): Remedies {
   const { id } = view.challenge;
   const day = dayName(date, view.clock);
-  const open = (): void => openPage(id, dayOn(view.standing, date)?.entry ? 'log' : 'match', { date });
+  const walked = dayOn(view.standing, date);
+  const lastWord = walked?.statements.at(-1);
+  const open = (): void => lastWord && router.navigate(statementHref(id, date, lastWord));
+  const log = (): void => openPage(id, 'log', { date });
   const match = (): void => openPage(id, 'match');
   switch (kind) {
     case 'unlogged':
       return {
-        detail: count === 1 ? day : `From ${day}`,
+        detail: `${count === 1 ? day : `From ${day}`}${walked ? ', after the match' : ''}`,
         actions: {
           [count === 1 ? 'Log it' : 'Log them']: () => openPage(id, 'log', { date, catchUp: 'yes' }),
-          ...(idleDaysMatter(view.challenge.rules, view.standing)
-            ? { 'Match instead': match }
-            : { "I didn't trade": sayIdle }),
+          "I didn't trade": sayIdle,
         },
       };
     case 'noPeak':
@@ -53,45 +56,47 @@ function remediesFor({ kind, date, count }: Concern, view: ChallengeProps, sayId
       return { actions: { 'Open it': open, 'Match the floor': match } };
     case 'future':
       return { actions: { 'Open it': open } };
+    case 'futureIdle':
+      return { detail: 'That is in the future.', actions: { 'Open it': () => openPage(id, 'history') } };
     case 'hitAtReset':
-      return { detail: 'Close or cut it before then.', actions: { 'Update today': open } };
+      return { detail: 'Close or cut it before then.', actions: { 'Update today': log } };
+    case 'atReset':
+      return {
+        detail: `Say what was open as ${day} ended.`,
+        actions: { 'Log it': log, 'Match instead': match },
+      };
+    case 'payout':
+      return { actions: { 'It has left: match it': match } };
     case 'idle':
       return { detail: `You had to trade by ${day}.`, actions: { 'It is open: match it': match } };
-    case 'passEarned':
-    case 'lastDay':
-    case 'tradeBy':
-      return { actions: {} };
+    default:
+      return { actions: { 'Match now': match } };
   }
 }
 
-/** The most serious concern, with its remedy. One that is part of a trader's routine is only a line. */
-export function Prompt({ view, concern }: { view: ChallengeProps; concern: Concern }): ReactNode {
-  const { challenge, firmDate, clock } = view;
-  const save = useSave();
-  const words = concernWords(concern, clock);
+/** What is part of a trader's routine is only a line. */
+export function Reminder({ words }: { words: string }): ReactNode {
   useAnnouncement(words);
-
-  if (isRoutine(concern, challenge.rules, clock)) {
-    const day = dayName(concern.date, clock);
-    const lines: Partial<Record<Concern['kind'], string>> = {
-      unlogged: `${day} is still to log`,
-      passEarned: `Ended ${day}. Confirm with the firm.`,
-    };
-    return (
-      <Row gap="xs" style={styles.line}>
-        <Icon name="clock" tone="warning" size={15} />
-        <Text variant="label" tone="warning">
-          {lines[concern.kind] ?? words}
-        </Text>
-      </Row>
-    );
-  }
-
-  const { detail, actions } = remediesFor(
-    concern,
-    view,
-    () => void save(confirmIdle(challenge.id, firmDate)),
+  return (
+    <Row gap="xs" style={styles.line}>
+      <Icon name="clock" tone="warning" size={15} />
+      <Text variant="label" tone="warning">
+        {words}
+      </Text>
+    </Row>
   );
+}
+
+/** The most serious concern, with its remedy. */
+export function Prompt({ view, concern }: { view: ChallengeProps; concern: Concern }): ReactNode {
+  const { challenge, clock } = view;
+  const askAndSave = useAskAndSave();
+  const words = concernWords(concern, clock);
+  const isRoutine = concern.kind === 'unlogged' && hasJustEnded(challenge.rules, clock, concern.date);
+  useAnnouncement(isRoutine ? null : words);
+  if (isRoutine) return <Reminder words={`${dayName(concern.date, clock)} is still to log`} />;
+
+  const { detail, actions } = remediesFor(concern, view, () => void askAndSave(idleProposal([view], clock)));
   return (
     <Appear testID="prompt" style={styles.prompt}>
       <Column>

@@ -7,7 +7,7 @@ import { challengeDeletion } from '@/editing/deletions';
 import { useAskAndSave } from '@/editing/useSave';
 import { verdictOf } from '@/format/words';
 import { type Sequel, successionOf } from '@/policy/sequels';
-import { isPassEarned } from '@/policy/status';
+import { statusOf } from '@/policy/status';
 import { setStatus } from '@/state/changes';
 import type { ChallengeView } from '@/state/selectors';
 import { useStore } from '@/state/StoreContext';
@@ -53,7 +53,7 @@ export function useActions(view: ChallengeView): Actions {
     const question = { title: 'Mark it passed?', message, yes: 'Mark passed', no: 'Cancel' };
     void askAndSave({
       change: setStatus(id, 'passed'),
-      questions: standing.blockers.length > 0 ? [question] : [],
+      questions: statusOf(standing).isPassSafe ? [] : [question],
       done: DONE.passed,
     });
   }
@@ -98,7 +98,7 @@ export function useActions(view: ChallengeView): Actions {
 
   const succession = successionOf(records, view);
   const usual = {
-    active: isPassEarned(standing) ? pass : log,
+    active: statusOf(standing).deadline?.kind === 'passEarned' ? pass : log,
     passed: archive,
     failed: archive,
     archived: null,

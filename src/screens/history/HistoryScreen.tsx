@@ -1,49 +1,38 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Screen, useContentStyle } from '@/components/Screen';
-import { SwipeRow } from '@/components/SwipeRow';
-import { Caption } from '@/components/Text';
-import { checkpointDeletion, entryDeletion } from '@/editing/deletions';
+import { Caption, Text } from '@/components/Text';
+import { byDate } from '@/domain/dates';
+import type { IdleSpan } from '@/domain/records';
+import { idleSpanDeletion } from '@/editing/deletions';
 import { useAskAndSave } from '@/editing/useSave';
-import type { Day } from '@/engine';
-import { space } from '@/theme';
+import { spanName } from '@/format/dates';
+import { colours, radii, space } from '@/theme';
 
-import { CheckpointLine, EntryLine } from './DayLine';
+import { DayRows } from './DayRows';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
 
-/** A date's entry, above the checkpoint that was walked before it. */
-const DayRows = memo(function DayRows({ view, day }: { view: ChallengeProps; day: Day }): ReactNode {
-  const { challenge, money } = view;
-  const { date, entry, checkpoint } = day;
+function IdleRow({ view, span }: { view: ChallengeProps; span: IdleSpan }): ReactNode {
   const askAndSave = useAskAndSave();
+  const dates = spanName(span, view.clock);
+  const remove = (): void => void askAndSave(idleSpanDeletion(view.challenge.id, span, view));
   return (
-    <Column gap="sm">
-      {entry && (
-        <SwipeRow
-          onEdit={() => openPage(challenge.id, 'log', { date })}
-          onDelete={() => askAndSave(entryDeletion(entry, money))}
-        >
-          <EntryLine view={view} day={day} entry={entry} />
-        </SwipeRow>
-      )}
-      {checkpoint && (
-        <SwipeRow
-          onEdit={() => openPage(challenge.id, 'match', { date })}
-          onDelete={() => askAndSave(checkpointDeletion(checkpoint))}
-        >
-          <CheckpointLine view={view} day={day} checkpoint={checkpoint} />
-        </SwipeRow>
-      )}
-    </Column>
+    <Row style={styles.idle}>
+      <Column grow>
+        <Text variant="strong">{dates}</Text>
+        <Caption>{"I didn't trade"}</Caption>
+      </Column>
+      <IconButton kind="soft" icon="trash-2" label={`Delete “I didn't trade”, ${dates}`} onPress={remove} />
+    </Row>
   );
-});
+}
 
 export function HistoryScreen(view: ChallengeProps): ReactNode {
   const { challenge, standing, name } = view;
@@ -51,7 +40,8 @@ export function HistoryScreen(view: ChallengeProps): ReactNode {
   const contentStyle = useContentStyle();
 
   const peakless = only === 'noPeak' ? standing.days.filter(({ doubt }) => doubt === 'noPeak') : [];
-  const days = [...(peakless.length > 0 ? peakless : standing.days)].reverse();
+  const idle = (challenge.idleSpans ?? []).map((span) => ({ date: span.to, span }));
+  const days = (peakless.length > 0 ? peakless : [...standing.days, ...idle]).sort(byDate).reverse();
 
   const header =
     peakless.length > 0 ? (
@@ -64,15 +54,17 @@ export function HistoryScreen(view: ChallengeProps): ReactNode {
         />
       </Notice>
     ) : (
-      <Caption>Tap or swipe a day to edit or delete it.</Caption>
+      <Caption>Tap or swipe a line to correct or delete it.</Caption>
     );
 
   return (
     <Screen title="Day history" subtitle={name.whole}>
       <FlatList
         data={days}
-        keyExtractor={({ date }) => date}
-        renderItem={({ item }) => <DayRows view={view} day={item} />}
+        keyExtractor={(item) => ('span' in item ? `${item.span.from} ${item.date}` : item.date)}
+        renderItem={({ item }) =>
+          'span' in item ? <IdleRow view={view} span={item.span} /> : <DayRows view={view} day={item} />
+        }
         initialNumToRender={10}
         windowSize={3}
         ListHeaderComponent={days.length > 0 ? header : null}
@@ -90,3 +82,12 @@ export function HistoryScreen(view: ChallengeProps): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  idle: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colours.frosted,
+  },
+});

@@ -3,8 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
+import { useAsk } from '@/components/Dialog';
 import { CalendarField } from '@/components/form/CalendarField';
-import { ChoiceField, optionsOf, YES_OR_NO } from '@/components/form/ChoiceField';
+import { ChoiceField, optionsOf } from '@/components/form/ChoiceField';
 import { FoldedStep } from '@/components/form/FoldedStep';
 import { FormScreen } from '@/components/form/FormScreen';
 import { AmountField, TextField } from '@/components/form/TextField';
@@ -12,6 +13,7 @@ import { Card, Section } from '@/components/layout';
 import { laterOf } from '@/domain/dates';
 import { amountField, noteField } from '@/domain/fields';
 import { isCost } from '@/domain/ledger';
+import { matchAfter } from '@/domain/payouts';
 import type { LedgerItem } from '@/domain/records';
 import { itemDeletion } from '@/editing/deletions';
 import { useDraft } from '@/editing/useDraft';
@@ -26,9 +28,11 @@ import { useStore } from '@/state/StoreContext';
 import { MatchFields } from '../match/MatchFields';
 import { useMatch } from '../match/useMatch';
 import type { ChallengeProps } from '../shared/forChallenge';
+import { openPage } from '../shared/navigation';
 
-type ItemDraft = LedgerItem & { hasLeft: boolean | undefined };
+type ItemDraft = LedgerItem & { hasLeft: keyof typeof LEAVING | undefined };
 
+const LEAVING = { yes: 'Yes', notYet: 'Not yet', no: 'No' };
 const TYPES = optionsOf(LEDGER_NAMES);
 const RESET_HINT =
   'This records only its cost. For a fresh account, mark this one failed and tap Start again.';
@@ -36,9 +40,10 @@ const RESET_HINT =
 export function LedgerItemScreen(view: ChallengeProps): ReactNode {
   const { challenge, money, clock, name } = view;
   const params = useLocalSearchParams<{ item?: string; type?: string }>();
-  const stored = useStore().records.ledger.find(
-    ({ id, challengeId }) => id === params.item && challengeId === challenge.id,
-  );
+  const { ledger, checkpoints } = useStore().records;
+  const stored = ledger.find(({ id, challengeId }) => id === params.item && challengeId === challenge.id);
+  const itsMatch = stored && matchAfter(checkpoints, stored);
+  const ask = useAsk();
   const decimalSign = useDecimalSign();
   const [step, setStep] = useState<'item' | 'account'>('item');
   const [draft, edit] = useDraft<ItemDraft>(() => ({
@@ -49,33 +54,39 @@ export function LedgerItemScreen(view: ChallengeProps): ReactNode {
     note: '',
     ...stored,
     amount: amountText(stored?.amount, decimalSign),
-    hasLeft: undefined,
+    hasLeft: stored && (stored.leavesAccount ? 'notYet' : 'no'),
   }));
 
   const { id, challengeId, type, hasLeft } = draft;
   const latest = laterOf(clock.date, stored?.date ?? '');
-  const read = createFieldReader<keyof ItemDraft>(decimalSign);
+  const read = createFieldReader<keyof ItemDraft>(decimalSign, challenge.currency);
   // The ledger prints a cost with a minus.
   const amount = read.amount('amount', amountField, isCost(draft) ? withoutSign(draft.amount) : draft.amount);
   const date = read.date('date', draft.date, latest);
   const note = read.value('note', noteField, draft.note.trim());
-  const asksIfItLeft = !stored && type === 'payout' && challenge.status === 'active';
+  const asksIfItLeft = type === 'payout' && !itsMatch && challenge.status === 'active';
   const isUnanswered = asksIfItLeft && hasLeft === undefined;
-  const needsAccount = asksIfItLeft && hasLeft;
+  const needsAccount = asksIfItLeft && hasLeft === 'yes';
+  const leavesAccount = (type === 'payout' && hasLeft && hasLeft !== 'no') || undefined;
+  const item =
+    amount && date && note !== undefined
+      ? { id, challengeId, type, amount, date, note, leavesAccount }
+      : undefined;
 
-  const match = useMatch(view, { payout: amount });
-  const { refusals, isSaving, showProblems, submit } = useForm([draft, match.draft]);
+  const match = useMatch(view, undefined, item);
+  const { refusals, isSaving, showProblems, submit } = useForm([draft, match.sheet.balance]);
 
   function proceed(): void {
-    if (!amount || !date || note === undefined || isUnanswered) return showProblems(true);
-    const change = putLedgerItem({ id, challengeId, type, amount, date, note });
-    if (!needsAccount) return void submit({ change });
+    if (!item || isUnanswered) return showProblems(true);
+    const change = putLedgerItem(item);
+    const done = `${LEDGER_NAMES[type]} of ${money.amount(item.amount)} ${stored ? 'saved' : 'recorded'}`;
+    if (!needsAccount) return void submit({ change, done });
     if (step === 'item') {
       showProblems(false);
       return setStep('account');
     }
-    const proposal = view.hasDayTurned() ? null : match.proposal;
-    void submit(proposal && { ...proposal, change: inOrder(change, proposal.change) });
+    const proposal = view.hasDayTurned() ? undefined : match.reading.proposal;
+    void submit(proposal ? { ...proposal, change: inOrder(change, proposal.change), done } : null);
   }
 
   return (
@@ -88,7 +99,9 @@ export function LedgerItemScreen(view: ChallengeProps): ReactNode {
           <IconButton
             label="Delete item"
             icon="trash-2"
-            onPress={() => submit(itemDeletion(stored, money))}
+            onPress={() =>
+              itemDeletion(stored, itsMatch, money, ask).then((agreed) => agreed && submit(agreed))
+            }
           />
         )
       }
@@ -104,7 +117,7 @@ export function LedgerItemScreen(view: ChallengeProps): ReactNode {
             <FoldedStep name="Payout" choice={money.amount(amount)} onChange={() => setStep('item')} />
           </Card>
           <Section title="The account after it">
-            <MatchFields view={view} match={match} />
+            <MatchFields form={match} />
           </Section>
         </>
       ) : (
@@ -127,10 +140,10 @@ export function LedgerItemScreen(view: ChallengeProps): ReactNode {
             <ChoiceField
               fills
               label="Did the money leave this account?"
-              options={YES_OR_NO}
+              options={optionsOf(LEAVING)}
               value={hasLeft}
               onChoose={(chosen) => edit({ hasLeft: chosen })}
-              problem={isUnanswered ? 'Choose Yes or No' : undefined}
+              problem={isUnanswered ? 'Say whether it has left' : undefined}
             />
           )}
           <CalendarField
@@ -149,6 +162,13 @@ export function LedgerItemScreen(view: ChallengeProps): ReactNode {
             problem={read.problems.note}
           />
         </Card>
+      )}
+      {itsMatch && (
+        <Button
+          kind="white"
+          label="Open its match"
+          onPress={() => openPage(challenge.id, 'match', { match: itsMatch.id })}
+        />
       )}
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useAsk } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/layout';
 import { Screen, useContentStyle } from '@/components/Screen';
@@ -9,6 +10,7 @@ import { SwipeRow } from '@/components/SwipeRow';
 import { Caption, Text } from '@/components/Text';
 import { byDate } from '@/domain/dates';
 import { cashFlowOf } from '@/domain/ledger';
+import { matchAfter } from '@/domain/payouts';
 import { itemDeletion } from '@/editing/deletions';
 import { useAskAndSave } from '@/editing/useSave';
 import { dayName } from '@/format/dates';
@@ -21,8 +23,9 @@ import { openPage } from '../shared/navigation';
 import { NetRow } from '../shared/NetRow';
 import { amountTone } from '../shared/tones';
 
-export function LedgerScreen({ challenge, money, clock, name }: ChallengeProps): ReactNode {
-  const { ledger } = useStore().records;
+export function LedgerScreen({ challenge, facts, money, clock, name }: ChallengeProps): ReactNode {
+  const { ledger, checkpoints } = useStore().records;
+  const ask = useAsk();
   const contentStyle = useContentStyle();
   const askAndSave = useAskAndSave();
   const items = ledger
@@ -42,7 +45,11 @@ export function LedgerScreen({ challenge, money, clock, name }: ChallengeProps):
         renderItem={({ item }) => (
           <SwipeRow
             onEdit={() => openPage(challenge.id, 'ledger-item', { item: item.id })}
-            onDelete={() => askAndSave(itemDeletion(item, money))}
+            onDelete={() =>
+              itemDeletion(item, matchAfter(checkpoints, item), money, ask).then(
+                (agreed) => agreed && askAndSave(agreed),
+              )
+            }
           >
             <Row wrap spread>
               <Text variant="strong">{LEDGER_NAMES[item.type]}</Text>
@@ -50,7 +57,15 @@ export function LedgerScreen({ challenge, money, clock, name }: ChallengeProps):
                 {money.signed(cashFlowOf(item))}
               </Text>
             </Row>
-            <Caption>{[dayName(item.date, clock), item.note].filter(Boolean).join(' · ')}</Caption>
+            <Caption>
+              {[
+                dayName(item.date, clock),
+                facts.pendingPayouts?.includes(item) && 'Not matched yet',
+                item.note,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </Caption>
           </SwipeRow>
         )}
         ListHeaderComponent={

@@ -1,131 +1,138 @@
-import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useReducer, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Row } from '@/components/layout';
-import { Notice } from '@/components/Notice';
 import { goBack } from '@/components/Screen';
 import { Caption } from '@/components/Text';
-import type { DayEntry } from '@/domain/records';
-import { entryDeletion } from '@/editing/deletions';
+import { amountDeletion } from '@/editing/deletions';
 import { useForm } from '@/editing/useForm';
-import { lastDayThat } from '@/engine';
+import { amountsOf, dayOn } from '@/engine';
 import { dayName } from '@/format/dates';
-import { useDecimalSign } from '@/input/decimalSign';
 import { nextFreeSession } from '@/policy/dayChoice';
 import { offerReview } from '@/policy/reviewPrompt';
+import { chosenDayOf, openDaySheet, reduceDaySheet } from '@/sheets/daySheet';
+import { readDay } from '@/sheets/readDay';
 import { useStore } from '@/state/StoreContext';
 
 import { DateCard } from './DateCard';
-import { DayFields, MoreFields } from './DayFields';
-import { readDay } from './readDay';
-import { useDaySheet } from './useDaySheet';
+import { DayFields } from './DayFields';
 import type { ChallengeProps } from '../shared/forChallenge';
+import { pageHref } from '../shared/navigation';
 import { Outlook } from '../shared/Outlook';
+import { RoomAfter } from '../shared/SheetParts';
+import { useSheetContext } from '../shared/useSheetContext';
 
-interface Turn {
-  date: string | undefined;
-  lastSaved?: DayEntry;
-}
+/** The date that the sheet opens on, and the instant of the amount that it corrects. */
+type Opening = { date?: string; at?: string };
 
-interface DaySheetProps extends Turn {
+interface DayFormProps {
   view: ChallengeProps;
+  opening: Opening;
   /** Going through the sessions that were never logged. */
   isCatchingUp: boolean;
-  onContinue(next: Turn): void;
+  onReopen(next: Opening): void;
 }
 
-function DaySheet({ view, date: openedDate, lastSaved, isCatchingUp, onContinue }: DaySheetProps): ReactNode {
-  const { challenge, standing, money, clock, name } = view;
-  const { records, store } = useStore();
-  const decimalSign = useDecimalSign();
-  const [newId] = useState(() => randomUUID());
-  const { placing, typed, target, edit, pickDate, chooseMove } = useDaySheet(view, openedDate);
-  const reading = readDay(typed, { view, target, records, decimalSign, newId });
-  const { draft, problems, entry, proposal } = reading;
-  const { refusals, isSaving, submit } = useForm({ date: placing.dateText, ...draft });
+function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): ReactNode {
+  const { challenge, standing, firmDate, money, clock, name } = view;
+  const { store } = useStore();
+  const context = useSheetContext(view);
+  const [sheet, dispatch] = useReducer(reduceDaySheet, opening, (asked) => openDaySheet(context, asked));
+  const { corrected, dateText, pickedOn } = sheet;
+  const day = chosenDayOf({ corrected, dateText, pickedOn }, view, clock);
+  const { date } = day;
+  const reading = readDay(sheet, date, context);
+  const { draft, problems, after, proposal } = reading;
+  const { refusals, isSaving, submit } = useForm([dateText, sheet.draft]);
 
-  const { date, shown } = target;
-  const next = date && nextFreeSession(view, date);
-  const hasMoreToCatchUp =
-    isCatchingUp && Boolean(next && standing.lastUnlogged && next <= standing.lastUnlogged);
-  const laterMatch = date && lastDayThat(standing.days, (day) => day.checkpoint && day.date > date);
+  const entry = dayOn(standing, date)?.entry;
+  const lastAmount = entry && amountsOf(entry).at(-1);
+  const next = (date && !corrected && nextFreeSession(view, date)) || undefined;
+  const hasMoreToCatchUp = isCatchingUp && next !== undefined && next <= (standing.lastUnlogged ?? '');
+  const laterMatch = standing.days.findLast((each) => each.checkpoint && date && each.date > date);
+  const saveLabel =
+    corrected && corrected.entry.date !== dateText
+      ? 'Move it here'
+      : hasMoreToCatchUp
+        ? 'Save and next'
+        : 'Save';
 
-  const save = useLatestCallback((continues: boolean) => {
-    void submit(view.hasDayTurned() ? null : proposal, () => {
-      if (continues && next && entry) return onContinue({ date: next, lastSaved: entry });
+  function save(continues: boolean): void {
+    void submit(view.hasDayTurned() ? null : (proposal ?? null), () => {
+      if (draft.kind === 'partlyInMatch' && !corrected && !laterMatch)
+        return router.replace(pageHref(challenge.id, 'match'));
+      if (continues) return onReopen({ date: next });
       goBack();
-      if (entry && !shown) offerReview(store, entry, clock);
+      if (date && !entry && !corrected) offerReview(store, { challengeId: challenge.id, date }, clock);
     });
-  });
+  }
+
+  const action = corrected ? (
+    <IconButton
+      label="Delete amount"
+      icon="trash-2"
+      onPress={() => submit(amountDeletion(corrected.entry, corrected.amount, view))}
+    />
+  ) : (
+    lastAmount && (
+      <IconButton
+        label="Correct the last amount"
+        icon="edit-2"
+        onPress={() => onReopen({ date, at: String(lastAmount.at) })}
+      />
+    )
+  );
+  const footer = (
+    <>
+      <RoomAfter after={after} lacks={draft.amount !== '' && Object.values(problems)[0]} money={money} />
+      <Row>
+        {next && !entry && !isCatchingUp ? (
+          <Button grow={2} kind="soft" label="Save and add another" onPress={() => save(true)} />
+        ) : null}
+        <Button grow={1} label={saveLabel} onPress={() => save(hasMoreToCatchUp)} />
+      </Row>
+    </>
+  );
 
   return (
     <FormScreen
       kind="sheet"
-      title={target.isMove ? 'Move day' : shown ? 'Edit day' : 'Log day'}
+      title={corrected ? 'Edit day' : 'Log day'}
       subtitle={name.whole}
-      action={
-        shown && (
-          <IconButton label="Delete day" icon="trash-2" onPress={() => submit(entryDeletion(shown, money))} />
-        )
-      }
-      refusals={refusals}
-      isSaving={isSaving}
       symbol={money.symbol}
-      footer={
-        <Row>
-          {next && !shown && !isCatchingUp ? (
-            <Button grow={2} kind="soft" label="Save and add another" onPress={() => save(true)} />
-          ) : null}
-          <Button
-            grow={1}
-            label={hasMoreToCatchUp ? 'Save and next' : 'Save'}
-            onPress={() => save(hasMoreToCatchUp)}
-          />
-        </Row>
-      }
+      {...{ action, footer, refusals, isSaving }}
     >
-      {lastSaved && (
-        <Notice
-          isNews
-          tone="gain"
-          icon="check"
-          text={`Saved ${money.signed(lastSaved.closedPnl)} for ${dayName(lastSaved.date, clock)}.`}
-        />
-      )}
-      <DateCard view={view} target={target} onPick={pickDate} onMove={chooseMove} />
-      <DayFields view={view} target={target} reading={reading} offersNoTrades={isCatchingUp} edit={edit} />
-      <Outlook view={view} after={reading.after}>
-        {laterMatch ? (
-          <Caption>The balance matched on {dayName(laterMatch.date, clock)} already has this day.</Caption>
-        ) : null}
-      </Outlook>
-      <MoreFields
-        challenge={challenge}
-        low={draft.low}
-        note={draft.note}
-        countsAsTradingDay={draft.countsAsTradingDay}
-        lowProblem={problems.low}
-        noteProblem={problems.note}
-        edit={edit}
+      <DateCard
+        view={view}
+        day={day}
+        onPick={(picked) => dispatch({ type: 'datePicked', date: picked, today: firmDate })}
       />
+      <DayFields
+        {...{ context, date, reading, isCatchingUp }}
+        type={(changes) => dispatch({ type: 'typed', changes })}
+      >
+        <Outlook view={view} after={after ?? null}>
+          {laterMatch && (
+            <Caption>The balance matched on {dayName(laterMatch.date, clock)} already has this day.</Caption>
+          )}
+        </Outlook>
+      </DayFields>
     </FormScreen>
   );
 }
 
 export function LogDayScreen(view: ChallengeProps): ReactNode {
-  const { date, catchUp } = useLocalSearchParams<{ date?: string; catchUp?: string }>();
-  const [turn, setTurn] = useState<Turn>({ date });
+  const { date, at, catchUp } = useLocalSearchParams<Opening & { catchUp?: string }>();
+  const [opening, reopen] = useState<Opening>({ date, at });
   return (
-    <DaySheet
-      key={turn.lastSaved?.id}
-      {...turn}
+    <DayForm
+      key={`${opening.date} ${opening.at}`}
       view={view}
+      opening={opening}
       isCatchingUp={Boolean(catchUp)}
-      onContinue={setTurn}
+      onReopen={reopen}
     />
   );
 }

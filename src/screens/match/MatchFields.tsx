@@ -1,173 +1,137 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { Fold } from '@/components/Fold';
 import { ChoiceField } from '@/components/form/ChoiceField';
-import { OPEN_TRADES, RESULTS_OR_NONE, SignedField } from '@/components/form/SignedField';
 import { AmountField, DaysField } from '@/components/form/TextField';
 import { Card } from '@/components/layout';
-import type { Challenge } from '@/domain/records';
-import { dayName } from '@/format/dates';
+import type { Edit } from '@/editing/useDraft';
+import { floorHint } from '@/format/logWords';
 import { amountText } from '@/input/amount';
-import { useDecimalSign } from '@/input/decimalSign';
-import { signOf } from '@/input/fieldReader';
-import { findFirm, findPlan } from '@/presets';
+import { asksIfHolding } from '@/policy/asking';
+import type { MatchSheet } from '@/sheets/matchSheet';
 
 import { MatchOutlook } from './MatchOutlook';
-import type { Match } from './useMatch';
-import type { ChallengeProps } from '../shared/forChallenge';
+import { ResultField } from './ResultField';
+import type { MatchForm } from './useMatch';
+import { DisputeField, HoldingField, Offer } from '../shared/SheetParts';
 
-interface MatchFieldsProps {
-  view: ChallengeProps;
-  match: Match;
-}
+const HAS_LEFT = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'Not yet' },
+];
+const USUAL_DAYS = { openTrades: 'Nothing was open', sharedLoss: 'No loss on the holiday' };
 
-/** The platform's own name for the floor: that of the one which the programme names, else of each. */
-function floorHint({ presetId, planId }: Challenge): string {
-  const names = findFirm(presetId)?.floorNames ?? [];
-  const own = names.filter(({ platform }) => findPlan(planId)?.programme.includes(platform));
-  const hints = (own.length > 0 ? own : names).map(
-    ({ name, platform, isDistance }) => `${isDistance ? 'The balance less ' : ''}“${name}” in ${platform}`,
+export function MatchFields({ form, isForPass }: { form: MatchForm; isForPass?: boolean }): ReactNode {
+  const { context, sheet, reading, dispatch } = form;
+  const { view, basis, decimalSign } = context;
+  const { challenge, standing, money } = view;
+  const { drawdownType, consistencyPct, minDays } = challenge.rules;
+  const { problems, likely, dispute, pendingPayouts } = reading;
+  const type: Edit<MatchSheet> = (changes) => dispatch({ type: 'typed', changes });
+  const typeBalance = (balance: string): void => dispatch({ type: 'balanceTyped', balance });
+  const text = (name: 'floor' | 'equity' | 'dailyFloor' | 'bestDay' | 'daysTraded') => ({
+    value: sheet[name] ?? '',
+    problem: problems[name],
+    onChangeText: (value: string) => type({ [name]: value }),
+  });
+  const choice = (name: 'holdsOvernight' | 'wasReal') => ({
+    value: sheet[name],
+    problem: problems[name],
+    onChoose: (value: boolean) => type({ [name]: value }),
+  });
+
+  const equity = (
+    <>
+      <AmountField label="Equity now" {...text('equity')} value={sheet.equity ?? sheet.balance} />
+      {sheet.equity === '' && <Offer label="Same as balance" onPress={() => type({ equity: null })} />}
+    </>
   );
-  return hints.join(', or ') || 'The account value at which the firm closes it';
-}
-
-function DifferenceField({ view: { money, clock }, match }: MatchFieldsProps): ReactNode {
-  const { difference, draft, problems, target, edit } = match;
-  const decimalSign = useDecimalSign();
-  if (!difference) return null;
-  const { amount, session, result, isResult } = difference;
-  const offer = `Log ${money.signed(result)} for ${dayName(session, clock)}`;
-
-  // With no result for today yet, the offer fills in the field above.
-  if (session === target.date && result.eq(amount)) {
-    const fill = (): void => edit({ daySign: signOf(result), day: amountText(result.abs(), decimalSign) });
-    return <Button small kind="soft" label={offer} onPress={fill} />;
-  }
-  return (
-    <ChoiceField
-      label={`${money.amount(amount.abs())} ${amount.isNegative() ? 'less' : 'more'} than your log`}
-      options={[
-        { value: true, label: offer },
-        { value: false, label: 'Not from that day' },
-      ]}
-      value={isResult}
-      onChoose={(chosen) =>
-        edit({ isResult: chosen, daySign: draft.daySign ?? (chosen ? 'none' : undefined) })
-      }
-      problem={problems.isResult}
-    />
-  );
-}
-
-export function MatchFields({ view, match }: MatchFieldsProps): ReactNode {
-  const { challenge, money, clock } = view;
-  const { draft, problems, target, impliedFloor, edit } = match;
-  const decimalSign = useDecimalSign();
-  const [asksBestDay, asksDays] = [challenge.rules.consistencyPct !== null, challenge.rules.minDays > 0];
+  const usualDay = basis.asksDailyFloor && USUAL_DAYS[basis.asksDailyFloor];
+  const keepLevels = (): void =>
+    type({
+      balance: amountText(standing.balance, decimalSign),
+      floor:
+        sheet.floor ||
+        (drawdownType === 'intradayTrailing'
+          ? ''
+          : amountText(standing.floorUntilTonight ?? standing.floor, decimalSign)),
+    });
 
   return (
     <>
-      <Card gap="lg">
+      <Card>
         <AmountField
           isLarge
-          autoFocus={!target.edited}
+          autoFocus={!sheet.corrected && !basis.logged.open && !isForPass}
           label="Balance"
-          value={draft.balance}
-          onChangeText={(balance) => edit({ balance })}
+          value={sheet.balance}
+          onChangeText={typeBalance}
           problem={problems.balance}
         />
-        {target.asksFloor && (
+        {sheet.balance === '' && (basis.logged.open || isForPass) && (
+          <Offer label={`Still ${money.amount(standing.balance)}`} onPress={keepLevels} />
+        )}
+        {drawdownType !== 'static' && (
           <AmountField
             isLarge
             label="Floor"
             hint={floorHint(challenge)}
-            value={draft.floor}
-            onChangeText={(floor) => edit({ floor })}
-            problem={problems.floor}
+            {...text('floor')}
             remedy={
-              impliedFloor && (
-                <Button
-                  small
-                  kind="soft"
-                  label={`Use ${money.level(impliedFloor)}`}
-                  onPress={() => edit({ floor: amountText(impliedFloor, decimalSign) })}
+              likely.floor && (
+                <Offer
+                  label={`Use ${money.level(likely.floor)}`}
+                  onPress={() => type({ floor: amountText(likely.floor, decimalSign) })}
                 />
               )
             }
           />
         )}
-        {target.asksDay && (
-          <SignedField
-            label={`${dayName(target.date, clock)} ${target.edited ? 'when matched' : 'so far'}`}
-            options={RESULTS_OR_NONE}
-            sign={draft.daySign}
-            signProblem={problems.daySign}
-            onChoose={(daySign) => edit({ daySign, isResult: undefined })}
-            amountLabel="The day's result, after fees"
-            text={draft.day}
-            problem={problems.day}
-            onChangeText={(day) => edit({ day, isResult: undefined })}
+        {asksIfHolding(challenge) && (
+          <HoldingField {...choice('holdsOvernight')} value={basis.holdsOvernight} />
+        )}
+        {basis.asksEquity === 'required' && equity}
+        {pendingPayouts.map(({ id, amount }) => (
+          <ChoiceField
+            fills
+            key={id}
+            label={`Has the ${money.plain(amount)} payout left the account?`}
+            options={HAS_LEFT}
+            value={sheet.hasLeft?.[id]}
+            onChoose={(hasLeft) => type({ hasLeft: { ...sheet.hasLeft, [id]: hasLeft } })}
+            problem={problems.hasLeft}
+          />
+        ))}
+        <ResultField form={form} />
+        {usualDay && (
+          <AmountField
+            label="Daily floor"
+            hint="The equity at which today's limit is hit."
+            placeholder={sheet.dailyFloor === null ? usualDay : undefined}
+            {...text('dailyFloor')}
           />
         )}
-        <DifferenceField view={view} match={match} />
-        {target.asksCarried && (
-          <SignedField
-            label="Trades open as the day began"
-            options={OPEN_TRADES}
-            sign={draft.carriedSign}
-            signProblem={problems.carriedSign}
-            onChoose={(carriedSign) => edit({ carriedSign })}
-            amountLabel="Open P&L then"
-            text={draft.carried}
-            problem={problems.carried}
-            onChangeText={(carried) => edit({ carried })}
-          />
+        {usualDay && sheet.dailyFloor === '' && (
+          <Offer label={usualDay} onPress={() => type({ dailyFloor: null })} />
         )}
-        {match.asksOpen && (
-          <SignedField
-            label="Trades open now"
-            options={OPEN_TRADES}
-            sign={draft.openSign}
-            signProblem={problems.openSign}
-            onChoose={(openSign) => edit({ openSign })}
-            amountLabel="Open P&L now"
-            text={draft.open}
-            problem={problems.open}
-            onChangeText={(open) => edit({ open })}
-          />
-        )}
+        {dispute && <DisputeField dispute={dispute} money={money} {...choice('wasReal')} />}
       </Card>
-      <MatchOutlook view={view} checkpoint={match.checkpoint} after={match.after} />
-      {(asksBestDay || asksDays) && (
+      <MatchOutlook view={view} checkpoint={reading.checkpoint} after={reading.after ?? null} />
+      {(basis.asksEquity === 'optional' || consistencyPct !== null || minDays > 0) && (
         <Fold
-          title={asksBestDay ? `Best day${asksDays ? ' and days traded' : ''}` : 'Days traded'}
-          detail={
-            target.edited
-              ? `As they stood when you matched on ${dayName(target.date, clock)}`
-              : 'Needed only for the pass check'
-          }
-          startsOpen={Boolean(target.edited)}
-          mustShow={draft.bestDay !== '' || draft.daysTraded !== ''}
+          title="More"
+          mustShow={Boolean(
+            isForPass ||
+            sheet.bestDay ||
+            sheet.daysTraded ||
+            (basis.asksEquity === 'optional' && sheet.equity),
+          )}
         >
-          {asksBestDay && (
-            <AmountField
-              label="Best day"
-              placeholder="Optional"
-              value={draft.bestDay}
-              onChangeText={(bestDay) => edit({ bestDay })}
-              problem={problems.bestDay}
-            />
+          {consistencyPct !== null && (
+            <AmountField label="Best day" placeholder="Optional" {...text('bestDay')} />
           )}
-          {asksDays && (
-            <DaysField
-              label="Days traded"
-              placeholder="Optional"
-              value={draft.daysTraded}
-              onChangeText={(daysTraded) => edit({ daysTraded })}
-              problem={problems.daysTraded}
-            />
-          )}
+          {minDays > 0 && <DaysField label="Days traded" placeholder="Optional" {...text('daysTraded')} />}
+          {basis.asksEquity === 'optional' && equity}
         </Fold>
       )}
     </>

@@ -6,80 +6,49 @@ import { Notice } from '@/components/Notice';
 import type { Checkpoint } from '@/domain/records';
 import { dayOn, type Standing } from '@/engine';
 import { dayName } from '@/format/dates';
+import type { SheetContext } from '@/sheets/context';
 
-import type { ChallengeProps } from '../shared/forChallenge';
-import { hitHref, openPage } from '../shared/navigation';
+import { openPage, statementHref } from '../shared/navigation';
 import { Outlook } from '../shared/Outlook';
 
-interface Cause {
-  text: string;
-  link?: { label: string; page: 'history' | 'edit' };
-}
-
-/** Why the result is not what was typed. */
-function causeOf(
-  { date, balance, floor }: Checkpoint,
-  after: Standing,
-  { challenge, money }: ChallengeProps,
-): Cause | null {
-  const day = dayOn(after, date);
-  if (floor && day?.openingFloor.gt(floor)) {
-    return {
-      text: `The floor trails at most ${money.plain(challenge.rules.maxDrawdown)} behind, so this balance puts it at ${money.level(day.openingFloor)}.`,
-      link: { label: 'Check the rules', page: 'edit' },
-    };
-  }
-  const isFloorAsTyped = !floor || after.floor.eq(floor);
-  if (!after.balance.eq(balance) || (!isFloorAsTyped && !after.floorUntilTonight)) {
-    const text = 'These figures add what your log has after this match, open trades included.';
-    return { text, link: { label: 'Day history', page: 'history' } };
-  }
-  return isFloorAsTyped ? null : { text: "Today's profit raises the floor tonight." };
-}
-
 interface MatchOutlookProps {
-  view: ChallengeProps;
-  checkpoint: Checkpoint | null;
+  view: SheetContext['view'];
+  checkpoint: Checkpoint | undefined;
   after: Standing | null;
 }
 
+/** The result, and why it may not be what was typed. */
 export function MatchOutlook({ view, checkpoint, after }: MatchOutlookProps): ReactNode {
-  const { challenge, standing, clock } = view;
-  const cause = checkpoint && after && causeOf(checkpoint, after, view);
-  const link = cause?.link;
+  const {
+    challenge: { id, rules },
+    money,
+    clock,
+  } = view;
   const hit = after?.breachHit;
-  const isElsewhere = hit && hit.loggedOn !== checkpoint?.date && dayOn(standing, hit.loggedOn);
+  const day = after && dayOn(after, checkpoint?.date);
+  const isLastWord = after?.days.at(-1)?.statements.at(-1)?.at === checkpoint?.at;
+  const isFloorRaised = isLastWord && checkpoint?.floor && day?.openingFloor.gt(checkpoint.floor);
   return (
-    <Outlook
-      view={view}
-      after={after}
-      breachAction={
-        isElsewhere && (
+    <Outlook view={view} after={after}>
+      {hit && hit.statement.at !== checkpoint?.at && hit.loggedOn !== checkpoint?.explains && (
+        <Notice text="This match does not lift it. If a figure is wrong, correct it.">
           <Button
             small
             kind="white"
             label={`Open ${dayName(hit.loggedOn, clock)}`}
-            onPress={() => router.push(hitHref(challenge.id, hit, standing))}
+            onPress={() => router.push(statementHref(id, hit.loggedOn, hit.statement))}
           />
-        )
-      }
-    >
-      {isElsewhere && checkpoint && hit.date < checkpoint.date && (
-        <Notice
-          text={
-            hit.rule === 'daily'
-              ? 'A daily breach rests on its own day, so a match cannot lift it.'
-              : 'A match lifts a breach only by showing more headroom than your log.'
-          }
-        />
-      )}
-      {cause && (
-        <Notice text={cause.text}>
-          {link && (
-            <Button small kind="white" label={link.label} onPress={() => openPage(challenge.id, link.page)} />
-          )}
         </Notice>
       )}
+      {isFloorRaised && day ? (
+        <Notice
+          text={`The floor trails at most ${money.plain(rules.maxDrawdown)} behind, so this balance puts it at ${money.level(day.openingFloor)}.`}
+        >
+          <Button small kind="white" label="Check the rules" onPress={() => openPage(id, 'edit')} />
+        </Notice>
+      ) : null}
+      {isLastWord && after?.floorUntilTonight && <Notice text="This balance raises the floor tonight." />}
+      {!isLastWord && <Notice text="These figures add what you logged after this match." />}
     </Outlook>
   );
 }

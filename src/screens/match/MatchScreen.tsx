@@ -9,31 +9,51 @@ import { useForm } from '@/editing/useForm';
 import { MatchFields } from './MatchFields';
 import { useMatch } from './useMatch';
 import type { ChallengeProps } from '../shared/forChallenge';
+import { openPage } from '../shared/navigation';
+import { RoomAfter } from '../shared/SheetParts';
 
 export function MatchScreen(view: ChallengeProps): ReactNode {
-  const match = useMatch(view, { editedDate: useLocalSearchParams<{ date?: string }>().date });
-  const { refusals, isSaving, submit } = useForm(match.draft);
-  const { edited } = match.target;
+  const { challenge, facts, money, name } = view;
+  const params = useLocalSearchParams<{ match?: string; forPass?: string }>();
+  const form = useMatch(
+    view,
+    facts.checkpoints?.find(({ id }) => id === params.match),
+  );
+  const { sheet, reading, context } = form;
+  const { corrected } = sheet;
+  const { refusals, isSaving, submit } = useForm({ ...sheet, date: null });
+  const payouts = context.records.ledger.filter(({ id }) => corrected?.payoutIds?.includes(id));
+
+  const action = corrected && (
+    <IconButton
+      label="Delete match"
+      icon="trash-2"
+      onPress={() => submit(checkpointDeletion(corrected, view))}
+    />
+  );
+  const footer = (
+    <>
+      <RoomAfter after={reading.after} lacks={reading.lacks} money={money} />
+      <Button label="Save" onPress={() => submit(view.hasDayTurned() ? null : (reading.proposal ?? null))} />
+    </>
+  );
   return (
     <FormScreen
       kind="sheet"
-      title={edited ? 'Edit match' : 'Match dashboard'}
-      subtitle={view.name.whole}
-      action={
-        edited && (
-          <IconButton
-            label="Delete match"
-            icon="trash-2"
-            onPress={() => submit(checkpointDeletion(edited))}
-          />
-        )
-      }
-      refusals={refusals}
-      isSaving={isSaving}
-      symbol={view.money.symbol}
-      footer={<Button label="Save" onPress={() => submit(view.hasDayTurned() ? null : match.proposal)} />}
+      title={corrected ? 'Edit match' : 'Match dashboard'}
+      subtitle={name.whole}
+      symbol={money.symbol}
+      {...{ action, footer, refusals, isSaving }}
     >
-      <MatchFields view={view} match={match} />
+      <MatchFields form={form} isForPass={Boolean(params.forPass)} />
+      {payouts.map(({ id, amount }) => (
+        <Button
+          key={id}
+          kind="white"
+          label={`Open its ${money.plain(amount)} payout`}
+          onPress={() => openPage(challenge.id, 'ledger-item', { item: id })}
+        />
+      ))}
     </FormScreen>
   );
 }

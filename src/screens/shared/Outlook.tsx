@@ -13,7 +13,7 @@ import { statusOf } from '@/policy/status';
 import { fonts, type Tone } from '@/theme';
 
 import type { ChallengeProps } from './forChallenge';
-import { FIGURE_TONES, STATUS_TONES } from './tones';
+import { figureTone, STATUS_TONES } from './tones';
 
 function Cell({ text, tone, isAfter }: { text: string; tone?: Tone; isAfter?: boolean }): ReactNode {
   return (
@@ -77,7 +77,7 @@ interface OutlookProps {
 export function Outlook({ view, after, breachAction, children }: OutlookProps): ReactNode {
   const { challenge, standing, money, clock } = view;
   const isLive = challenge.status === 'active';
-  const { status, concern } = statusOf(after ?? standing);
+  const { status, concern, deadline } = statusOf(after ?? standing);
   const hit = after?.breachHit;
   return (
     <Card gap="sm" testID="live-card">
@@ -93,12 +93,12 @@ export function Outlook({ view, after, breachAction, children }: OutlookProps): 
           label="Room today"
           now={money.amount(standing.room)}
           after={after && money.amount(after.room)}
-          tone={FIGURE_TONES[status]}
+          tone={figureTone(after ?? standing)}
         />
       )}
       {after && isLive && !hit && status !== 'ok' && (
         <Row style={styles.status}>
-          <Pill label={statusInWords(status, concern, clock)} tone={STATUS_TONES[status]} />
+          <Pill label={statusInWords(status, concern ?? deadline, clock)} tone={STATUS_TONES[status]} />
         </Row>
       )}
       {hit && (

@@ -1,20 +1,27 @@
 import { type Href, router } from 'expo-router';
 
-import { dayOn, type Hit, type Standing } from '@/engine';
+import { isCheckpoint, type Statement } from '@/engine';
 
 type ChallengePage = 'edit' | 'log' | 'match' | 'history' | 'ledger' | 'ledger-item';
+type Params = Record<string, string>;
 
 export function gaugeHref(id: string): Href {
   return { pathname: '/challenge/[id]', params: { id } };
 }
 
-/** `navigate`, not `push`: a double tap opens the page once. */
-export function openPage(id: string, page: ChallengePage, params: Record<string, string> = {}): void {
-  router.navigate({ pathname: `/challenge/[id]/${page}`, params: { ...params, id } });
+export function pageHref(id: string, page: ChallengePage, params?: Params): Href {
+  return { pathname: `/challenge/[id]/${page}`, params: { ...params, id } };
 }
 
-/** The entry or the checkpoint that holds a hit's figure. */
-export function hitHref(id: string, { source, loggedOn }: Hit, standing: Standing): Href {
-  const isMatch = source === 'checkpoint' || !dayOn(standing, loggedOn)?.entry;
-  return { pathname: `/challenge/[id]/${isMatch ? 'match' : 'log'}`, params: { id, date: loggedOn } };
+/** `navigate`, not `push`: a double tap opens the page once. */
+export function openPage(id: string, page: ChallengePage, params?: Params): void {
+  router.navigate(pageHref(id, page, params));
+}
+
+/** The sheet in which a statement is corrected. A result that was worked out from a match leads to that match. */
+export function statementHref(id: string, date: string, statement: Statement): Href {
+  const match = isCheckpoint(statement) ? statement : statement.explainedBy;
+  return match
+    ? pageHref(id, 'match', { match: match.id })
+    : pageHref(id, 'log', { date, at: String(statement.at) });
 }

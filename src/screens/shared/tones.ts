@@ -1,6 +1,7 @@
 import { Decimal } from '@/domain/money';
 import { type Challenge, outcomeOf } from '@/domain/records';
-import type { Status } from '@/policy/status';
+import type { Standing } from '@/engine';
+import { type Status, statusOf } from '@/policy/status';
 import type { Tone } from '@/theme';
 
 export const STATUS_TONES: Record<Status, Tone> = {
@@ -13,7 +14,11 @@ export const STATUS_TONES: Record<Status, Tone> = {
 };
 
 /** A figure that is in question is grey, so that it reads neither as safe nor as close to a limit. */
-export const FIGURE_TONES: Record<Status, Tone> = { ...STATUS_TONES, check: 'quiet' };
+export function figureTone(standing: Standing): Tone {
+  const { status, concern } = statusOf(standing);
+  if (status !== 'check') return STATUS_TONES[status];
+  return concern ? 'quiet' : 'gain';
+}
 
 export function outcomeTone(challenge: Challenge): Tone {
   const outcome = outcomeOf(challenge);
