@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CheckboxField } from '@/components/form/CheckboxField';
-import { RESULTS_OR_NONE, SignedField } from '@/components/form/SignedField';
+import { CLOSED_RESULTS, RESULTS_OR_NONE, SignedField } from '@/components/form/SignedField';
 import type { Decimal } from '@/domain/money';
 import { stepSession } from '@/engine';
 import { dayName } from '@/format/dates';
@@ -42,7 +42,7 @@ export function ResultField({ form: { context, sheet, reading, dispatch } }: { f
       {basis.asksResult && (
         <SignedField
           label={basis.asksResult === 'optional' ? `${label}, if you know` : label}
-          options={RESULTS_OR_NONE}
+          options={basis.asksEquity === 'required' ? CLOSED_RESULTS : RESULTS_OR_NONE}
           sign={result.sign}
           signProblem={problems.resultSign}
           amountLabel={
@@ -53,14 +53,14 @@ export function ResultField({ form: { context, sheet, reading, dispatch } }: { f
           onChange={(sign, text) => dispatch({ type: 'typed', changes: { result: { sign, text } } })}
         />
       )}
-      {!result.sign && !logged.isZero() && (
-        <Offer label={`${money.signed(logged)}, as logged`} onPress={() => take(logged)} />
-      )}
       {!result.sign && !isNewDay && likely.result && (
         <Offer
           label={`Log ${money.signed(likely.result)} for ${day}`}
           onPress={() => likely.result && take(likely.result)}
         />
+      )}
+      {!result.sign && !logged.isZero() && (
+        <Offer label={`${money.signed(logged)}, as logged`} onPress={() => take(logged)} />
       )}
       {likely.session && session && (
         <CheckboxField
