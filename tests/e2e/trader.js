@@ -49,12 +49,14 @@ class Trader {
 
   button = (name) => this.page.getByRole('button', { name, exact: true });
   option = (name) => this.page.getByRole('radio', { name, exact: true });
+  question = (name) => this.page.getByRole('radiogroup', { name });
   field = (label) => this.page.getByLabel(label, { exact: true }).filter({ visible: true });
   text = (words) => this.page.getByText(words).filter({ visible: true }).first();
   figure = (testId) => this.page.getByTestId(testId).filter({ visible: true });
 
   tap = (name) => this.button(name).click();
   answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  reply = (question, name) => this.question(question).getByRole('radio', { name, exact: true }).click();
   openTab = (name) => this.page.getByRole('tab', { name }).click();
   sees = (words) => expect(this.text(words)).toBeVisible();
 
@@ -69,6 +71,15 @@ class Trader {
   async seesFigures(figures) {
     for (const [testId, value] of Object.entries(figures))
       await expect(this.figure(testId)).toHaveText(value);
+  }
+
+  async swipe(words, distance) {
+    await this.text(words).hover();
+    const { y } = await this.text(words).boundingBox();
+    await this.page.mouse.move(195, y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(195 + distance, y, { steps: 10 });
+    await this.page.mouse.up();
   }
 
   async saveAndReturn() {
@@ -101,21 +112,37 @@ class Trader {
   async enter(amount, fields = {}) {
     await this.fill(fields);
     await this.choose(amount < 0 ? 'Loss' : 'Profit');
-    await this.fill({ [AMOUNT]: String(Math.abs(amount)) });
+    await this.field(AMOUNT)
+      .or(this.field(TRADE))
+      .fill(String(Math.abs(amount)));
+  }
+
+  /** A challenge's first sheet may ask about overnight trades, and this trader holds none. */
+  async openSheet(name) {
+    await this.tap(name);
+    await expect(this.button('Save')).toBeVisible();
+    if (await this.question(OVERNIGHT).isVisible()) await this.reply(OVERNIGHT, 'No');
   }
 
   /** Where the sheet offers two days, this picks the later. */
   async openLog() {
-    await this.tap('Log day');
-    await expect(this.button('Save')).toBeVisible();
-    const days = this.page.getByRole('radiogroup', { name: 'Which day' });
+    await this.openSheet('Log day');
+    const days = this.question('Which day');
     if (await days.isVisible()) await days.getByRole('radio').last().click();
   }
 
   async match(fields, ...choices) {
-    await this.tap('Match dashboard');
+    await this.openSheet('Match dashboard');
     await this.fill(fields);
     await this.choose(...choices);
+  }
+
+  /** One more amount for a day that has a record. */
+  async logAs(kind, amount) {
+    await this.openLog();
+    await this.choose(kind);
+    await this.enter(amount);
+    await this.saveAndReturn();
   }
 
   async log(amount, fields) {
@@ -175,6 +202,8 @@ export function failOnce(method) {
 }
 
 export const AMOUNT = "Whole day's total, after fees";
+export const TRADE = 'This trade, after fees';
+export const OVERNIGHT = 'Do you hold trades overnight?';
 
 /** Every test also fails on a console error, and on a request to any other host. */
 export const test = base.extend({
