@@ -1,6 +1,6 @@
 // Worked examples of the log, through the sheets' own reading and saving code. In January 2027 the 4th is a Monday.
 import { dayOn, linesOf } from '@/engine';
-import { verdictOf } from '@/format/words';
+import { verdictOf } from '@/format/passWords';
 import { statusOf } from '@/policy/status';
 import { editChallenge, removeLedgerItem, setStatus } from '@/state/changes';
 import { putChallengeAndCost } from '@/state/cost';

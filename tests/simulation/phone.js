@@ -1,6 +1,6 @@
 // The app without its screens: the sheets' own reading and saving code, answered from what the trader knows.
 import { dayOn, unloggedSpansOf } from '@/engine';
-import { verdictOf } from '@/format/words';
+import { verdictOf } from '@/format/passWords';
 import { hasJustEnded } from '@/policy/dayChoice';
 import { statusOf } from '@/policy/status';
 

@@ -7,17 +7,15 @@ import { Card, Column, Divider, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Caption, Text } from '@/components/Text';
 import { addDays } from '@/domain/dates';
-import { dayOn, isCheckpoint } from '@/engine';
+import { dayOn, isCheckpoint, uncountedDaysOf } from '@/engine';
 import { dayName } from '@/format/dates';
-import { percent, sharePercent, wholePercent } from '@/format/money';
-import { counted, verdictOf } from '@/format/words';
+import { percent, wholePercent } from '@/format/money';
+import { bestDayWords, tradingDaysWords, verdictOf } from '@/format/passWords';
 import { nextFreeSession } from '@/policy/dayChoice';
 import { hasEnded, statusOf } from '@/policy/status';
 
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage } from '../shared/navigation';
-
-const BASE_NAMES = { netProfit: 'profit', winningDays: 'wins', targetCap: 'target' };
 
 function Condition({ label, value, isMet }: { label: string; value: string; isMet: boolean }): ReactNode {
   return (
@@ -43,10 +41,7 @@ function Deadline({ label, value }: { label: string; value: string }): ReactNode
 
 /** The one number to act on. */
 function NextStep({ view: { standing, money } }: { view: ChallengeProps }): ReactNode {
-  const { profitNeeded, daysNeeded, dayCap, neededIfMadeToday } = standing;
-  if (profitNeeded.isZero())
-    return daysNeeded > 0 && <Text variant="label">{counted(daysNeeded, 'trading day')} to go</Text>;
-
+  const { profitNeeded, dayCap, neededIfMadeToday } = standing;
   const pace = dayCap?.lt(profitNeeded) ? `, at most ${money.plain(dayCap)} a day` : '';
   return (
     <Column testID="next-step">
@@ -62,13 +57,6 @@ function NextStep({ view: { standing, money } }: { view: ChallengeProps }): Reac
       )}
     </Column>
   );
-}
-
-function bestDayWords({ challenge: { rules }, standing, money }: ChallengeProps): string {
-  const { bestDay, bestDayShare, blockers } = standing;
-  if (blockers.includes('bestDay')) return 'Unknown';
-  if (bestDayShare) return `${sharePercent(bestDayShare)} of ${BASE_NAMES[rules.consistencyBasis]}`;
-  return bestDay.isZero() ? 'None yet' : money.plain(bestDay);
 }
 
 /** Asks for the dashboard's figure, with the match that was just made or with a new one. */
@@ -97,11 +85,13 @@ function BestDayLink({ view }: { view: ChallengeProps }): ReactNode {
 }
 
 export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
-  const { challenge, standing, clock } = view;
+  const { challenge, standing, money, clock } = view;
   const { rules } = challenge;
-  const { blockers, targetProgress, daysTraded, lastDay, tradeBy } = standing;
+  const { blockers, targetProgress, profitNeeded, lastDay, tradeBy } = standing;
   const isSafe = statusOf(standing).isPassSafe;
   const isLive = challenge.status === 'active' && !hasEnded(standing);
+  const isAtTarget = isLive && !blockers.includes('target');
+  const lacksDays = blockers.includes('days') && uncountedDaysOf(rules, standing).isLowerBound;
 
   return (
     <Card gap="sm">
@@ -123,21 +113,22 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
         share={targetProgress}
         tone={isSafe ? 'gain' : 'accent'}
       />
-      {isLive && <NextStep view={view} />}
+      {isLive && !profitNeeded.isZero() && <NextStep view={view} />}
       <Divider />
       <Condition
         label="Trading days"
-        value={rules.minDays > 0 ? `${daysTraded} of ${rules.minDays}` : `${daysTraded}, no minimum`}
+        value={tradingDaysWords(standing, rules)}
         isMet={!blockers.includes('days')}
       />
       {rules.consistencyPct ? (
         <Condition
           label={`Best day, at most ${percent(rules.consistencyPct)}`}
-          value={bestDayWords(view)}
+          value={bestDayWords(standing, rules, money)}
           isMet={!blockers.includes('consistency') && !blockers.includes('bestDay')}
         />
       ) : null}
-      {blockers.includes('bestDay') && !standing.breach && <BestDayLink view={view} />}
+      {isAtTarget && lacksDays && <AskDashboard view={view} label="Enter days traded" />}
+      {isAtTarget && !lacksDays && blockers.includes('bestDay') && <BestDayLink view={view} />}
       {isLive && lastDay ? <Deadline label="Last day" value={dayName(lastDay, clock)} /> : null}
       {isLive && tradeBy ? <Deadline label="Trade by" value={dayName(tradeBy, clock)} /> : null}
     </Card>

@@ -5,7 +5,7 @@ import { hasFreeSlot } from '@/domain/freeLimit';
 import type { Challenge } from '@/domain/records';
 import { challengeDeletion } from '@/editing/deletions';
 import { useAskAndSave } from '@/editing/useSave';
-import { verdictOf } from '@/format/words';
+import { verdictOf } from '@/format/passWords';
 import { type Sequel, successionOf } from '@/policy/sequels';
 import { statusOf } from '@/policy/status';
 import { setStatus } from '@/state/changes';
