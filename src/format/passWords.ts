@@ -1,6 +1,6 @@
 // How a challenge stands against each condition of a pass.
 import type { Plan } from '@/domain/plan';
-import { type Blocker, type Standing, uncountedDaysOf } from '@/engine';
+import { type Blocker, raisedGoalOf, type Standing, uncountedDaysOf } from '@/engine';
 import { type Concern, statusOf } from '@/policy/status';
 
 import { type Money, percent, sharePercent } from './money';
@@ -53,4 +53,17 @@ export function bestDayWords(
   if (blockers.includes('bestDay')) return bestDay.isZero() ? 'Unknown' : `At least ${money.plain(bestDay)}`;
   if (bestDayShare) return `${sharePercent(bestDayShare)} of ${BASE_NAMES[rules.consistencyBasis]}`;
   return bestDay.isZero() ? 'None yet' : money.plain(bestDay);
+}
+
+/** Why a full bar can still leave profit to make. */
+export function raisedGoalWords(standing: Standing, rules: Plan, money: Money): string | null {
+  const goal = raisedGoalOf(rules, standing);
+  if (!goal || !rules.consistencyPct) return null;
+  const sum = `best day ${money.plain(standing.bestDay)} ÷ ${percent(rules.consistencyPct)}`;
+  const causes = {
+    netProfit: sum,
+    winningDays: `wins must reach ${sum}`,
+    targetCap: `a day counts up to ${percent(rules.consistencyPct)} of the target`,
+  };
+  return `Goal raised to ${money.plain(goal)}: ${causes[rules.consistencyBasis]}`;
 }

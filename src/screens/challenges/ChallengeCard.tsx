@@ -33,29 +33,25 @@ interface Summary {
 
 function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summary {
   const money = moneyIn(challenge.currency);
-  if (challenge.status !== 'active') {
+  const { status, concern, deadline } = statusOf(standing);
+  const isLive = challenge.status === 'active';
+  if (!isLive || deadline?.kind === 'passEarned') {
     return {
       label: 'Final balance',
       amount: money.amount(standing.balance),
-      words: statusName(challenge),
-      tone: outcomeTone(challenge),
+      words: isLive ? 'Pass earned' : statusName(challenge),
+      tone: isLive ? 'accent' : outcomeTone(challenge),
       aside: `From ${dayName(standing.start, clock)}`,
     };
   }
 
-  const { status, concern, deadline } = statusOf(standing);
   const { room, buffer, breach, mayTrade } = standing;
   const words = statusInWords(status, concern ?? deadline, clock);
   return {
     label: 'Room today',
     amount: money.amount(room),
     amountTone: figureTone(standing),
-    words:
-      deadline?.kind === 'passEarned'
-        ? 'Pass earned'
-        : breach
-          ? `${words} ${dayName(breach.date, clock)}`
-          : words,
+    words: breach ? `${words} ${dayName(breach.date, clock)}` : words,
     tone: STATUS_TONES[status],
     // Once trading has stopped, a leftover buffer would read as room.
     aside: !mayTrade ? '' : buffer ? `Buffer ${money.amount(buffer)}` : 'No daily limit',

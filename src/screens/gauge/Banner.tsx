@@ -6,13 +6,14 @@ import { useAnnouncement } from '@/components/announce';
 import { Button, Touch } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Caption, Text } from '@/components/Text';
 import { dayName } from '@/format/dates';
 import { hitSentence } from '@/format/statusWords';
 import { LIMIT_NAMES } from '@/format/words';
 import { hasEnded, statusOf } from '@/policy/status';
 import { colours, space, tones } from '@/theme';
 
+import type { Action } from './useActions';
 import type { ChallengeProps } from '../shared/forChallenge';
 import { openPage, statementHref } from '../shared/navigation';
 
@@ -20,7 +21,7 @@ interface Message {
   testID: string;
   icon: IconName;
   title: string;
-  detail: string;
+  detail?: string;
   colour: string;
   isLight?: boolean;
   /** Opens its cause. */
@@ -76,11 +77,15 @@ function messageFor(view: ChallengeProps): Message | null {
   return { ...warningFor(view), testID: 'warning-banner', icon: 'alert-triangle', colour: tones.loss.text };
 }
 
-export function Banner({ view, onMarkFailed }: { view: ChallengeProps; onMarkFailed(): void }): ReactNode {
-  const message = messageFor(view);
-  useAnnouncement(message && `${message.title}. ${message.detail}`);
-  if (!message) return null;
+const PASS: Message = {
+  title: 'Safe to request pass',
+  testID: 'pass-banner',
+  icon: 'check-circle',
+  colour: tones.gain.text,
+};
 
+function Banner({ message, action }: { message: Message; action: Action | false }): ReactNode {
+  useAnnouncement([message.title, message.detail].join('. '));
   const ink = message.isLight ? undefined : 'inverse';
   const words = (
     <Row gap="md">
@@ -89,9 +94,7 @@ export function Banner({ view, onMarkFailed }: { view: ChallengeProps; onMarkFai
         <Text variant="strong" tone={ink}>
           {message.title}
         </Text>
-        <Text variant="caption" tone={ink}>
-          {message.detail}
-        </Text>
+        {message.detail ? <Caption tone={ink}>{message.detail}</Caption> : null}
       </Column>
       {message.trace && <Icon name="chevron-right" tone={ink} />}
     </Row>
@@ -104,10 +107,34 @@ export function Banner({ view, onMarkFailed }: { view: ChallengeProps; onMarkFai
       style={[styles.banner, { backgroundColor: message.colour }]}
     >
       {message.trace ? <Touch onPress={message.trace}>{words}</Touch> : words}
-      {view.challenge.status === 'active' && hasEnded(view.standing) && (
-        <Button small kind="white" label="Mark failed" onPress={onMarkFailed} style={styles.button} />
+      {action && (
+        <Button small kind="white" label={action.label} onPress={action.onPress} style={styles.button} />
       )}
     </Column>
+  );
+}
+
+/** A danger comes first, then a pass that is safe. */
+export function Banners({
+  view,
+  pass,
+  fail,
+}: {
+  view: ChallengeProps;
+  pass: Action | false;
+  fail: Action;
+}): ReactNode {
+  const message = messageFor(view);
+  return (
+    <>
+      {message && (
+        <Banner
+          message={message}
+          action={view.challenge.status === 'active' && hasEnded(view.standing) && fail}
+        />
+      )}
+      {pass && <Banner message={PASS} action={pass} />}
+    </>
   );
 }
 

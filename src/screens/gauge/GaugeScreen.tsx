@@ -8,7 +8,7 @@ import { ScrollScreen } from '@/components/Screen';
 import { useStore } from '@/state/StoreContext';
 
 import { ActionList } from './ActionList';
-import { Banner } from './Banner';
+import { Banners } from './Banner';
 import { EquityCurve } from './EquityCurve';
 import { FinalHero, LiveHero } from './Hero';
 import { PassCard } from './PassCard';
@@ -18,7 +18,7 @@ import type { ChallengeProps } from '../shared/forChallenge';
 
 export function GaugeScreen(view: ChallengeProps): ReactNode {
   const { challenge, name } = view;
-  const { main, beside, others, markFailed } = useActions(view);
+  const { main, beside, others, pass, fail } = useActions(view);
 
   // Every save brings back the top, where a new warning or breach is. A covered screen cannot scroll, so it waits.
   const { records } = useStore();
@@ -45,7 +45,7 @@ export function GaugeScreen(view: ChallengeProps): ReactNode {
         )
       }
     >
-      <Banner view={view} onMarkFailed={markFailed} />
+      <Banners view={view} pass={pass} fail={fail} />
       {challenge.status === 'active' ? <LiveHero view={view} /> : <FinalHero view={view} />}
       <EquityCurve view={view} />
       {view.standing.targetBalance && <PassCard view={view} />}

@@ -7,10 +7,12 @@ import { Card, Column, Divider, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Caption, Text } from '@/components/Text';
 import { addDays } from '@/domain/dates';
+import { outcomeOf } from '@/domain/records';
 import { dayOn, isCheckpoint, uncountedDaysOf } from '@/engine';
 import { dayName } from '@/format/dates';
 import { percent, wholePercent } from '@/format/money';
-import { bestDayWords, tradingDaysWords, verdictOf } from '@/format/passWords';
+import { bestDayWords, raisedGoalWords, tradingDaysWords, verdictOf } from '@/format/passWords';
+import { statusName } from '@/format/words';
 import { nextFreeSession } from '@/policy/dayChoice';
 import { hasEnded, statusOf } from '@/policy/status';
 
@@ -40,14 +42,16 @@ function Deadline({ label, value }: { label: string; value: string }): ReactNode
 }
 
 /** The one number to act on. */
-function NextStep({ view: { standing, money } }: { view: ChallengeProps }): ReactNode {
+function NextStep({ view: { challenge, standing, money } }: { view: ChallengeProps }): ReactNode {
   const { profitNeeded, dayCap, neededIfMadeToday } = standing;
+  const raised = raisedGoalWords(standing, challenge.rules, money);
   const pace = dayCap?.lt(profitNeeded) ? `, at most ${money.plain(dayCap)} a day` : '';
   return (
     <Column testID="next-step">
       <Text variant="label">
         {money.amount(profitNeeded)} to go{neededIfMadeToday ? ', on another day' : pace}
       </Text>
+      {raised ? <Caption>{raised}</Caption> : null}
       {neededIfMadeToday && (
         <Caption>
           {neededIfMadeToday.gt(profitNeeded)
@@ -88,7 +92,9 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
   const { challenge, standing, money, clock } = view;
   const { rules } = challenge;
   const { blockers, targetProgress, profitNeeded, lastDay, tradeBy } = standing;
-  const isSafe = statusOf(standing).isPassSafe;
+  const isSafe =
+    challenge.status === 'active' ? statusOf(standing).isPassSafe : outcomeOf(challenge) === 'passed';
+  const isSettled = challenge.status !== 'active' && (isSafe || !hasEnded(standing));
   const isLive = challenge.status === 'active' && !hasEnded(standing);
   const isAtTarget = isLive && !blockers.includes('target');
   const lacksDays = blockers.includes('days') && uncountedDaysOf(rules, standing).isLowerBound;
@@ -101,7 +107,7 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
           tone={isSafe ? 'gain' : hasEnded(standing) ? 'loss' : undefined}
           testID="verdict"
         >
-          {verdictOf(standing, rules)}
+          {isSettled ? statusName(challenge) : verdictOf(standing, rules)}
         </Text>
         <Text variant="strong" style={{ flexShrink: 0 }}>
           {wholePercent(targetProgress)}

@@ -74,17 +74,18 @@ function nextSessionWords({ challenge: { rules }, standing, firmDate, clock }: C
 }
 
 export function BufferTile({ view }: { view: ChallengeProps }): ReactNode {
-  const { buffer, breach, timeIsUp } = view.standing;
+  const { buffer, breach, timeIsUp, room } = view.standing;
+  const hasStopped = breach !== null || timeIsUp;
   return (
     <StatTile
       view={view}
       figure="buffer"
       label="Today's buffer"
-      value={buffer ? view.money.amount(buffer) : 'No daily limit'}
+      value={buffer ? view.money.amount(hasStopped && buffer.isPositive() ? room : buffer) : 'No daily limit'}
       {...(buffer ? lookOf(view, 'daily') : { tone: 'quiet' })}
       testID="daily-buffer"
     >
-      {breach || timeIsUp ? 'Trading has stopped' : nextSessionWords(view)}
+      {hasStopped ? 'Trading has stopped' : nextSessionWords(view)}
     </StatTile>
   );
 }

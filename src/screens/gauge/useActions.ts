@@ -27,7 +27,9 @@ interface Actions {
   main: Action | null;
   beside: Action | null;
   others: Action[];
-  markFailed(): void;
+  /** For the banners. Mark passed is in one only while a pass is safe to request. */
+  pass: Action | false;
+  fail: Action;
 }
 
 const DONE: Record<Challenge['status'], string> = {
@@ -40,6 +42,7 @@ const DONE: Record<Challenge['status'], string> = {
 export function useActions(view: ChallengeView): Actions {
   const { challenge, standing } = view;
   const { id, status } = challenge;
+  const { isPassSafe, deadline } = statusOf(standing);
   const { records } = useStore();
   const askAndSave = useAskAndSave();
 
@@ -53,7 +56,7 @@ export function useActions(view: ChallengeView): Actions {
     const question = { title: 'Mark it passed?', message, yes: 'Mark passed', no: 'Cancel' };
     void askAndSave({
       change: setStatus(id, 'passed'),
-      questions: statusOf(standing).isPassSafe ? [] : [question],
+      questions: isPassSafe ? [] : [question],
       done: DONE.passed,
     });
   }
@@ -98,16 +101,18 @@ export function useActions(view: ChallengeView): Actions {
 
   const succession = successionOf(records, view);
   const usual = {
-    active: statusOf(standing).deadline?.kind === 'passEarned' ? pass : log,
+    active: deadline?.kind === 'passEarned' ? pass : log,
     passed: archive,
     failed: archive,
     archived: null,
   }[status];
   const main = succession ? sequels[succession] : usual;
+  const offeredPass = isLive && isPassSafe && main !== pass && pass;
   return {
     main,
     beside: isLive ? match : null,
-    others: all.filter((action) => action !== main),
-    markFailed: fail.onPress,
+    others: all.filter((action) => action !== main && action !== offeredPass),
+    pass: offeredPass,
+    fail,
   };
 }
