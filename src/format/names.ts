@@ -1,4 +1,3 @@
-import { withNumbers } from '@/domain/numbering';
 import type { Challenge } from '@/domain/records';
 import { findFirm, findPlan, hasPhases, type PresetPlan } from '@/presets';
 
@@ -22,10 +21,9 @@ export interface ChallengeName {
   whole: string;
 }
 
-export function nameOf(challenges: Challenge[], challenge: Challenge): ChallengeName {
-  const { nickname, presetId, firmName, planId, rules, currency } = challenge;
+export function nameOf(challenge: Challenge): ChallengeName {
+  const { nickname, presetId, firmName, planId, rules, currency, number } = challenge;
   const plan = findPlan(planId);
-  const number = challenge.number ?? withNumbers(challenges)[challenges.indexOf(challenge)]?.number;
   const account = `${findFirm(presetId)?.shortName ?? firmName} ${moneyIn(currency).size(rules.accountSize)}`;
   const title = (nickname || account) + (number ? `\u00a0#${number}` : '');
   return {

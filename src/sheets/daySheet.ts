@@ -28,12 +28,16 @@ export interface DaySheet {
   /** The firm's date when that was set. */
   pickedOn: string;
   draft: DayDraft;
+  /** The other challenges that it is for, as far as they are on offer. */
+  alsoIds: string[];
   /** The stored amount that is being corrected. */
   corrected?: { entry: DayEntry; amount: Amount };
 }
 
 export type DayAction =
-  { type: 'typed'; changes: Partial<DayDraft> } | { type: 'datePicked'; date: string; today: string };
+  | { type: 'typed'; changes: Partial<DayDraft> }
+  | { type: 'accountToggled'; id: string }
+  | { type: 'datePicked'; date: string; today: string };
 
 function correctingSheet(entry: DayEntry, amount: Amount, decimalSign: string): DaySheet {
   const [result, open] = [signedText(amount.pnl, decimalSign), signedText(amount.openPnl, decimalSign)];
@@ -46,7 +50,7 @@ function correctingSheet(entry: DayEntry, amount: Amount, decimalSign: string): 
     low: amountText(amount.low, decimalSign),
     wasReal: amount.corrects ? false : undefined,
   };
-  return { dateText: entry.date, pickedOn: entry.date, draft, corrected: { entry, amount } };
+  return { dateText: entry.date, pickedOn: entry.date, draft, alsoIds: [], corrected: { entry, amount } };
 }
 
 export function openDaySheet(
@@ -58,11 +62,20 @@ export function openDaySheet(
   if (amount) return correctingSheet(entry, amount, decimalSign);
   const [only, another] = daysToOffer(view, view.clock);
   const dateText = date ?? (another ? undefined : only) ?? null;
-  return { dateText, pickedOn: view.firmDate, draft: { amount: '', open: '', peak: '', low: '' } };
+  return {
+    dateText,
+    pickedOn: view.firmDate,
+    alsoIds: view.challenge.alsoLogIds ?? [],
+    draft: { amount: '', open: '', peak: '', low: '' },
+  };
 }
 
 export function reduceDaySheet(sheet: DaySheet, action: DayAction): DaySheet {
   if (action.type === 'typed') return { ...sheet, draft: { ...sheet.draft, ...action.changes } };
+  if (action.type === 'accountToggled') {
+    const others = sheet.alsoIds.filter((id) => id !== action.id);
+    return { ...sheet, alsoIds: sheet.alsoIds.includes(action.id) ? others : [...others, action.id] };
+  }
   // What was typed comes along. These two answers were about the other date.
   const draft =
     action.date === sheet.dateText ? sheet.draft : { ...sheet.draft, kind: undefined, wasReal: undefined };
@@ -80,7 +93,7 @@ export interface ChosenDay {
 }
 
 export function chosenDayOf(
-  { dateText, pickedOn, corrected }: Omit<DaySheet, 'draft'>,
+  { dateText, pickedOn, corrected }: Omit<DaySheet, 'draft' | 'alsoIds'>,
   view: ChallengeView,
   clock: Clock,
 ): ChosenDay {

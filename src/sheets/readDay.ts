@@ -3,7 +3,6 @@ import type { Amount } from '@/domain/records';
 import { questionAbout } from '@/editing/cautions';
 import type { Proposal } from '@/editing/useSave';
 import {
-  dayBy,
   dayOn,
   isInMatch,
   isOpeningSure,
@@ -14,39 +13,31 @@ import {
 } from '@/engine';
 import { dayName } from '@/format/dates';
 import { misfitWords } from '@/format/misfitWords';
+import { nameOf } from '@/format/names';
+import { STATUS_WORDS } from '@/format/statusWords';
 import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
 import { readSigned } from '@/input/signed';
-import {
-  amountKindsOn,
-  type Dispute,
-  isHolding,
-  mustStateOpenTrades,
-  noteHolding,
-  previewOf,
-} from '@/policy/asking';
-import { findFirm } from '@/presets';
+import { type Dispute, noteHolding, previewOf } from '@/policy/asking';
+import { accountsLike, levelsFor, rememberChoice } from '@/policy/copies';
 import { changeSettings, inOrder } from '@/state/changes';
-import { type DayKey, placeOn, putAmount, removeAmount } from '@/state/logChanges';
+import { type DayDetails, type DayKey, placeOn, putAmount, removeAmount } from '@/state/logChanges';
+import { type ChallengeView, standingAfter } from '@/state/selectors';
 import type { Change } from '@/state/store';
 
 import type { SheetContext } from './context';
+import { type DayAsks, formOf } from './dayAsks';
 import type { DayDraft, DaySheet } from './daySheet';
-
-/** What the sheet shows beyond a sign and an amount. */
-interface DayAsks {
-  kinds: Amount['kind'][];
-  peak: boolean;
-  /** In plain view and required, under More, or not at all. */
-  open: 'required' | 'optional' | false;
-  /** Why only the trader knows whether the day counts, which brings that question out from under More. */
-  tradingDay: 'opening' | 'definition' | false;
-}
 
 export interface DayReading {
   /** What was typed, over what goes without asking. */
   draft: DayDraft;
   asks: DayAsks;
+  /** The other accounts that it can be logged for, and those that it will be. */
+  accounts: ChallengeView[];
+  copies: ChallengeView[];
   problems: Problems<keyof DayDraft>;
+  /** Names each copy that would be warned, paused or breached. */
+  alarm?: string;
   caution?: string;
   dispute?: Dispute;
   after?: Standing | null;
@@ -55,37 +46,6 @@ export interface DayReading {
 }
 
 type Reader = FieldReader<keyof DayDraft>;
-
-function formOf(
-  { draft, corrected }: DaySheet,
-  date: string | undefined,
-  { view }: SheetContext,
-): [DayDraft, DayAsks] {
-  const { challenge, standing, firmDate } = view;
-  const isInPlace = corrected && corrected.entry.date === date;
-  const kinds = isInPlace ? [] : amountKindsOn(standing, date);
-  const keptKind = isInPlace && (corrected.amount.kind === 'none' ? 'trade' : corrected.amount.kind);
-  const kind = draft.sign === 'none' ? 'none' : keptKind || (kinds.length > 0 ? draft.kind : 'total');
-  const holdsOvernight = isHolding(view, draft.holdsOvernight);
-  const { note = '', countsAsTradingDay = null } = dayOn(standing, date)?.entry ?? corrected?.entry ?? {};
-  // The match that holds an amount has given the floor and the equity after it.
-  const isLastWord = !kind || !isInMatch({ kind });
-  const before = dayBy(standing, date ?? firmDate);
-  const beganOpen = before?.date === date ? before?.mayHaveCarried : before?.open;
-  const countsOpenings = challenge.rules.dayCounting === 'opening' && standing.daysNeeded > 0;
-  return [
-    { note, countsAsTradingDay, ...draft, kind, holdsOvernight },
-    {
-      kinds,
-      peak: isLastWord && challenge.rules.drawdownType === 'intradayTrailing',
-      open: isLastWord && (mustStateOpenTrades(holdsOvernight, before) ? 'required' : 'optional'),
-      tradingDay:
-        countsOpenings && beganOpen
-          ? 'opening'
-          : Boolean(findFirm(challenge.presetId)?.tradingDayDefinition) && 'definition',
-    },
-  ];
-}
 
 function figuresOf(draft: DayDraft, asks: DayAsks, read: Reader): Omit<Amount, 'at'> | undefined {
   const kind = draft.kind ?? read.refuse('kind', 'Choose what this amount is');
@@ -130,15 +90,44 @@ function checkExtremes(
   }
 }
 
+/** It gets an entry of its own. A note stays with the account that it was written for. */
+function copyTo(
+  other: ChallengeView,
+  { id, date, countsAsTradingDay }: DayDetails,
+  amount: Amount,
+  { view, records }: SheetContext,
+): Change {
+  const ownAnswer = dayOn(other.standing, date)?.entry?.countsAsTradingDay;
+  const isSameFirm = other.challenge.presetId === view.challenge.presetId;
+  const day = {
+    id,
+    date,
+    challengeId: other.challenge.id,
+    ...(isSameFirm && { countsAsTradingDay: ownAnswer ?? countsAsTradingDay }),
+  };
+  const place = placeOn(records, day, view.clock.now.toISOString(), amount.kind);
+  return putAmount(day, { ...amount, ...place, ...levelsFor(amount, date, view.standing, other.standing) });
+}
+
+function alarmAbout(copies: ChallengeView[], change: Change, { view, records }: SheetContext): string {
+  const alarms = copies.flatMap(({ challenge }) => {
+    const state = standingAfter(change, records, challenge.id, view.clock)?.state ?? 'ok';
+    return state === 'ok' ? [] : `${nameOf(challenge).title}: ${STATUS_WORDS[state]}`;
+  });
+  return alarms.join(' · ');
+}
+
 export function readDay(sheet: DaySheet, date: string | undefined, context: SheetContext): DayReading {
   const { view, records, decimalSign, newId } = context;
   const { challenge, money, clock } = view;
   const { corrected } = sheet;
-  const [draft, asks] = formOf(sheet, date, context);
+  const accounts = date && !corrected ? accountsLike(view, date, records, clock) : [];
+  const copies = accounts.filter((other) => sheet.alsoIds.includes(other.challenge.id));
+  const [draft, asks] = formOf(sheet, date, view, copies);
   const read = createFieldReader<keyof DayDraft>(decimalSign, challenge.currency);
   const figures = figuresOf(draft, asks, read);
   const note = read.value('note', noteField, draft.note?.trim());
-  const reading = { draft, asks, problems: read.problems };
+  const reading = { draft, asks, accounts, copies, problems: read.problems };
   if (!date || !figures || read.hasProblems()) return reading;
 
   const day = {
@@ -158,6 +147,10 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
     inOrder(
       noteHolding(challenge, draft.holdsOvernight),
       putAmount(day, { ...amount, corrects }),
+      ...copies.map((other, turn) =>
+        copyTo(other, { ...day, id: `${newId}-${turn}` }, { ...amount, corrects }, context),
+      ),
+      rememberChoice([view, ...copies], accounts),
       isMove && removeAmount(corrected.entry, corrected.amount),
       isMove && changeSettings({ loggedDayCount: records.settings.loggedDayCount }),
     );
@@ -176,7 +169,7 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
   const caution = isUnlikelyProfit(challenge.rules, amount.pnl)
     ? `${money.signed(amount.pnl)} is a very large day. Enter the day's result, not the balance.`
     : undefined;
-  const done = `${isMove ? 'Moved' : 'Saved'} ${money.signed(amount.pnl)} ${isMove ? 'to' : 'for'} ${dayName(date, clock)}`;
+  const done = `${isMove ? 'Moved' : 'Saved'} ${money.signed(amount.pnl)} ${isMove ? 'to' : 'for'} ${copies.length > 0 ? `${copies.length + 1} accounts` : dayName(date, clock)}`;
   const proposal = read.hasProblems() ? undefined : { change, done, questions: [questionAbout({ caution })] };
-  return { ...reading, caution, dispute, after, proposal };
+  return { ...reading, caution, dispute, after, proposal, alarm: alarmAbout(copies, change, context) };
 }

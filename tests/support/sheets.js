@@ -73,6 +73,10 @@ export class Sheets {
         [state, reading] = [reduceDaySheet(state, { type: 'typed', changes })];
         return sheet;
       },
+      toggle(id) {
+        [state, reading] = [reduceDaySheet(state, { type: 'accountToggled', id })];
+        return sheet;
+      },
       pick(date) {
         [state, reading] = [reduceDaySheet(state, { type: 'datePicked', date, today: view.firmDate })];
         return Object.assign(sheet, { day: chosenDayOf(state, view, view.clock) });

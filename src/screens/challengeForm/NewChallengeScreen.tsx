@@ -52,7 +52,7 @@ export function NewChallengeScreen(): ReactNode {
     <ChallengeForm
       id={id}
       title={sequel ? WORDS[sequel.kind].title : 'New challenge'}
-      subtitle={sequel && WORDS[sequel.kind].subtitle(nameOf(records.challenges, sequel.source).title)}
+      subtitle={sequel && WORDS[sequel.kind].subtitle(nameOf(sequel.source).title)}
       opening={opening}
       clock={clock}
       changeFor={(result) => createChallenge({ ...result, id, sequel }, clock)}

@@ -9,7 +9,6 @@ import { Meter } from '@/components/Meter';
 import { Caption, Text } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
 import type { Clock } from '@/domain/clock';
-import type { Challenge } from '@/domain/records';
 import { dayName } from '@/format/dates';
 import { moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
@@ -60,20 +59,15 @@ function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summar
 
 interface ChallengeCardProps {
   view: ChallengeView;
-  challenges: Challenge[];
   clock: Clock;
 }
 
-export const ChallengeCard = memo(function ChallengeCard({
-  view,
-  challenges,
-  clock,
-}: ChallengeCardProps): ReactNode {
+export const ChallengeCard = memo(function ChallengeCard({ view, clock }: ChallengeCardProps): ReactNode {
   const { challenge, standing } = view;
   // With large text the figure no longer fits beside the names, and drops below them.
   const { fontScale } = useWindowDimensions();
   const { label, amount, amountTone, words, tone, aside } = summaryOf(view, clock);
-  const { title, brief } = nameOf(challenges, challenge);
+  const { title, brief } = nameOf(challenge);
 
   return (
     <Touch testID="challenge-card" onPress={() => router.navigate(gaugeHref(challenge.id))}>

@@ -73,11 +73,7 @@ export function ChallengesScreen(): ReactNode {
               />
             </View>
           ) : (
-            <ChallengeCard
-              view={viewOf(records, item, clock)}
-              challenges={records.challenges}
-              clock={clock}
-            />
+            <ChallengeCard view={viewOf(records, item, clock)} clock={clock} />
           )
         }
         initialNumToRender={4}

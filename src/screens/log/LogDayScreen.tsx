@@ -16,6 +16,7 @@ import { chosenDayOf, openDaySheet, reduceDaySheet } from '@/sheets/daySheet';
 import { readDay } from '@/sheets/readDay';
 import { useStore } from '@/state/StoreContext';
 
+import { CopiesCard } from './CopiesCard';
 import { DateCard } from './DateCard';
 import { DayFields } from './DayFields';
 import type { ChallengeProps } from '../shared/forChallenge';
@@ -44,7 +45,7 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   const day = chosenDayOf({ corrected, dateText, pickedOn }, view, clock);
   const { date } = day;
   const reading = readDay(sheet, date, context);
-  const { draft, problems, after, proposal } = reading;
+  const { draft, problems, accounts, copies, alarm, after, proposal } = reading;
   const { refusals, isSaving, submit } = useForm([dateText, sheet.draft]);
 
   const entry = dayOn(standing, date)?.entry;
@@ -52,12 +53,10 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   const next = (date && !corrected && nextFreeSession(view, date)) || undefined;
   const hasMoreToCatchUp = isCatchingUp && next !== undefined && next <= (standing.lastUnlogged ?? '');
   const laterMatch = standing.days.findLast((each) => each.checkpoint && date && each.date > date);
-  const saveLabel =
-    corrected && corrected.entry.date !== dateText
-      ? 'Move it here'
-      : hasMoreToCatchUp
-        ? 'Save and next'
-        : 'Save';
+  const count = copies.length > 0 ? ` for ${copies.length + 1}` : '';
+  const isMove = corrected && corrected.entry.date !== dateText;
+  const offersAnother = next !== undefined && !entry && !isCatchingUp;
+  const more = hasMoreToCatchUp ? ' and next' : count && !offersAnother ? ' accounts' : '';
 
   function save(continues: boolean): void {
     void submit(view.hasDayTurned() ? null : (proposal ?? null), () => {
@@ -86,12 +85,26 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   );
   const footer = (
     <>
-      <RoomAfter after={after} lacks={draft.amount !== '' && Object.values(problems)[0]} money={money} />
+      <RoomAfter
+        after={after}
+        alarm={alarm}
+        lacks={draft.amount !== '' && Object.values(problems)[0]}
+        money={money}
+      />
       <Row>
-        {next && !entry && !isCatchingUp ? (
-          <Button grow={2} kind="soft" label="Save and add another" onPress={() => save(true)} />
+        {offersAnother ? (
+          <Button
+            grow={count ? 1.5 : 2}
+            kind="soft"
+            label="Save and add another"
+            onPress={() => save(true)}
+          />
         ) : null}
-        <Button grow={1} label={saveLabel} onPress={() => save(hasMoreToCatchUp)} />
+        <Button
+          grow={1}
+          label={isMove ? 'Move it here' : `Save${count}${more}`}
+          onPress={() => save(hasMoreToCatchUp)}
+        />
       </Row>
     </>
   );
@@ -113,6 +126,14 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
         {...{ context, date, reading, isCatchingUp }}
         type={(changes) => dispatch({ type: 'typed', changes })}
       >
+        {accounts.length > 0 && (
+          <CopiesCard
+            accounts={accounts}
+            chosenIds={sheet.alsoIds}
+            alarm={alarm}
+            onToggle={(id) => dispatch({ type: 'accountToggled', id })}
+          />
+        )}
         <Outlook view={view} after={after ?? null}>
           {laterMatch && (
             <Caption>The balance matched on {dayName(laterMatch.date, clock)} already has this day.</Caption>

@@ -49,24 +49,26 @@ interface RoomAfterProps {
   after: Standing | null | undefined;
   /** What the sheet still needs, once there is an amount. */
   lacks: string | false | undefined;
+  /** What it would do to other accounts. */
+  alarm?: string;
   money: Money;
 }
 
 /** The result in one line, for the footer: an open keypad hides the rest. */
-export function RoomAfter({ after, lacks, money }: RoomAfterProps): ReactNode {
+export function RoomAfter({ after, lacks, alarm, money }: RoomAfterProps): ReactNode {
   const status = after && statusOf(after).status;
   const room =
     after && status && `${money.plain(after.room)}${status === 'ok' ? '' : ` · ${STATUS_WORDS[status]}`}`;
   return (
     <Text
       variant="label"
-      tone={after && !lacks ? figureTone(after) : 'quiet'}
+      tone={alarm && !lacks ? 'loss' : after && !lacks ? figureTone(after) : 'quiet'}
       testID="room-after"
       numberOfLines={1}
       maxFontSizeMultiplier={1.4}
       style={{ textAlign: 'center' }}
     >
-      {lacks || `Room after: ${room ?? '…'}`}
+      {lacks || `Room after: ${room ?? '…'}${alarm ? ` · ${alarm}` : ''}`}
     </Text>
   );
 }

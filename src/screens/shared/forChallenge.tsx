@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ComponentType, type ReactNode, useCallback, useMemo } from 'react';
+import { type ComponentType, type ReactNode, useCallback } from 'react';
 
 import type { Clock } from '@/domain/clock';
 import type { Challenge } from '@/domain/records';
@@ -26,7 +26,6 @@ function Found({ challenge, Screen }: { challenge: Challenge; Screen: ChallengeS
   const { records } = useStore();
   const [clock, catchUp] = useClock();
   const view = viewOf(records, challenge, clock);
-  const name = useMemo(() => nameOf(records.challenges, challenge), [records.challenges, challenge]);
   const hasDayTurned = useCallback(
     () => firmDateOf(view.challenge.rules, catchUp()) !== view.firmDate,
     [view, catchUp],
@@ -36,7 +35,7 @@ function Found({ challenge, Screen }: { challenge: Challenge; Screen: ChallengeS
       {...view}
       clock={clock}
       money={moneyIn(challenge.currency)}
-      name={name}
+      name={nameOf(challenge)}
       hasDayTurned={hasDayTurned}
     />
   );
