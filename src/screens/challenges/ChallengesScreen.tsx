@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { FoldHeader } from '@/components/Fold';
 import { Column } from '@/components/layout';
 import { Screen, useContentStyle } from '@/components/Screen';
-import { shelvesOf } from '@/policy/shelves';
+import { shelvesOf, unloggedViewsOf } from '@/policy/shelves';
 import { placeholderAds } from '@/services/ads';
 import { viewOf } from '@/state/selectors';
 import { useStore } from '@/state/StoreContext';
@@ -16,6 +16,7 @@ import { space } from '@/theme';
 
 import { AdBox } from './AdBox';
 import { ChallengeCard } from './ChallengeCard';
+import { IdleOffer } from './IdleOffer';
 import { ReadProblem } from './ReadProblem';
 import { SpareNotice } from './SpareNotice';
 import { NetRow } from '../shared/NetRow';
@@ -31,6 +32,7 @@ export function ChallengesScreen(): ReactNode {
   const [showsArchive, setShowsArchive] = useState(false);
 
   const { open, archived } = shelvesOf(records, clock);
+  const unlogged = unloggedViewsOf(records, clock);
   const archive = archived.length > 0 ? [ARCHIVE_HEADER, ...(showsArchive ? archived : [])] : [];
 
   const header = (
@@ -42,6 +44,7 @@ export function ChallengesScreen(): ReactNode {
         ledger={records.ledger}
         testID="net-total"
       />
+      {unlogged.length > 1 && <IdleOffer views={unlogged} clock={clock} />}
       {open.length === 0 && (
         <EmptyState
           icon="activity"
