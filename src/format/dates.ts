@@ -32,10 +32,10 @@ export function weekdayAndTime(instant: Date, { zone, uses24Hours }: Clock): [st
   return [`${WEEKDAYS[reading.getUTCDay()]}`, time];
 }
 
-/** "Tue" within a week of `near`, else "Tue 12 Jan". */
+/** "Tue" within a week of `near`, else "12 Jan". */
 export function shortDayName(date: string, clock: Clock, near = clock.date): string {
   const name = dayName(date, clock);
-  return Math.abs(daysBetween(near, date)) < 7 ? name.slice(0, 3) : name;
+  return Math.abs(daysBetween(near, date)) < 7 ? name.slice(0, 3) : name.slice(4);
 }
 
 export function phoneDateOf(instant: Date | string, { zone }: Clock): string {

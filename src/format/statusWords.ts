@@ -1,8 +1,10 @@
 import type { Clock } from '@/domain/clock';
+import { daysBetween, earlierOf } from '@/domain/dates';
 import type { Hit } from '@/engine';
+import type { LastWord } from '@/policy/freshness';
 import type { Concern, Status } from '@/policy/status';
 
-import { dayName, shortDayName } from './dates';
+import { dayName, momentName, phoneDateOf, shortDayName } from './dates';
 import type { Money } from './money';
 import { counted, LIMIT_NAMES } from './words';
 
@@ -42,6 +44,18 @@ export function concernWords({ kind, date, count }: Concern, clock: Clock): stri
 /** Where there is no prompt beside it, "Check" gives way to what needs checking. */
 export function statusInWords(status: Status, concern: Concern | undefined, clock: Clock): string {
   return status === 'check' && concern ? concernWords(concern, clock) : STATUS_WORDS[status];
+}
+
+const SAID = { amount: 'Logged', match: 'Matched', idle: 'Confirmed' };
+
+/** "Logged 14:05" if it was said today of today or last night, else "Matched Mon". */
+export function freshnessWords(word: LastWord | undefined, clock: Clock): string {
+  if (!word) return 'Nothing logged';
+  const { kind, date, at } = word;
+  const saidOn = at ? phoneDateOf(at, clock) : date;
+  const isNews = saidOn === clock.date && daysBetween(date, saidOn) <= 1;
+  if (isNews) return `${SAID[kind]} ${at ? momentName(at, clock) : 'today'}`;
+  return `${SAID[kind]} ${shortDayName(earlierOf(saidOn, date), clock)}`;
 }
 
 /** The figure, and the level that it hit. */

@@ -5,7 +5,7 @@ import { type ChallengeView, viewOf } from '@/state/selectors';
 import { hasJustEnded } from './dayChoice';
 import { hasEnded, type Status, statusOf } from './status';
 
-const RANKS: Record<Status, number> = { warning: 0, paused: 0, check: 0, ok: 1, breached: 2, expired: 2 };
+const RANKS: Record<Status, number> = { warning: 0, paused: 1, check: 2, ok: 3, breached: 4, expired: 4 };
 
 export function activeViewsOf(records: Records, clock: Clock): ChallengeView[] {
   return records.challenges
@@ -25,13 +25,15 @@ export function unloggedViewsOf(records: Records, clock: Clock): ChallengeView[]
   });
 }
 
-/** The home list: those that need attention, those that are OK, the ended and the finished, each newest first. */
+/** The home list: by status, then by the least share of room left, then newest first. The finished come last. */
 export function shelvesOf(records: Records, clock: Clock): Record<'open' | 'archived', Challenge[]> {
   const newestFirst = [...records.challenges].reverse();
   const active = activeViewsOf(records, clock)
     .reverse()
     .map((view) => ({ ...view, rank: RANKS[statusOf(view.standing).status] }))
-    .sort((first, second) => first.rank - second.rank);
+    .sort(
+      (first, second) => first.rank - second.rank || first.standing.roomShare.cmp(second.standing.roomShare),
+    );
   const finished = newestFirst.filter(({ status }) => status === 'passed' || status === 'failed');
   return {
     open: [...active.map(({ challenge }) => challenge), ...finished],

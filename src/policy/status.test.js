@@ -46,7 +46,7 @@ test('a matched balance with no floor is in question', () => {
   expect(statusOf(standing)).toMatchObject({ status: 'check', concern: { kind: 'noFloor' } });
 });
 
-test('the list has those that need attention, the OK, the ended and the finished, each newest first', () => {
+test('the list is in order of danger', () => {
   const data = sceneRecords([
     'warning',
     'unlogged',
@@ -59,10 +59,10 @@ test('the list has those that need attention, the OK, the ended and the finished
   ]);
   const { open } = shelvesOf(data, clockAt(new Date(NOW)));
   expect(open.map(({ id }) => id)).toEqual([
-    'unlogged',
     'warning',
-    'empty',
+    'unlogged',
     'ok',
+    'empty',
     'expired',
     'breached',
     'passed',

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touch } from '@/components/Button';
@@ -9,12 +9,14 @@ import { Meter } from '@/components/Meter';
 import { Caption, Text } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
 import type { Clock } from '@/domain/clock';
+import type { Standing } from '@/engine';
 import { dayName } from '@/format/dates';
-import { moneyIn } from '@/format/money';
+import { type Money, moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
-import { statusInWords } from '@/format/statusWords';
+import { concernWords, freshnessWords, STATUS_WORDS } from '@/format/statusWords';
 import { statusName } from '@/format/words';
-import { statusOf } from '@/policy/status';
+import { lastWordOf } from '@/policy/freshness';
+import { hasEnded, statusOf } from '@/policy/status';
 import type { ChallengeView } from '@/state/selectors';
 import { fonts, space, type Tone, tones } from '@/theme';
 
@@ -27,12 +29,23 @@ interface Summary {
   amountTone?: Tone;
   words: string;
   tone: Tone;
+  freshness?: string;
   aside: string;
+  concerns?: string;
 }
 
-function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summary {
+/** A buffer must not read as a second answer: not beside a nearer floor, nor once trading has stopped. */
+function bufferWords({ buffer, headroom, mayTrade }: Standing, money: Money): string {
+  if (!mayTrade) return '';
+  if (!buffer) return 'No daily limit';
+  return headroom.lt(buffer)
+    ? `Floor is nearer than the ${money.plain(buffer)} buffer`
+    : `Buffer ${money.amount(buffer)}`;
+}
+
+function summaryOf({ challenge, facts, standing }: ChallengeView, clock: Clock): Summary {
   const money = moneyIn(challenge.currency);
-  const { status, concern, deadline } = statusOf(standing);
+  const { status, concern, deadline, isPassSafe } = statusOf(standing);
   const isLive = challenge.status === 'active';
   if (!isLive || deadline?.kind === 'passEarned') {
     return {
@@ -44,16 +57,18 @@ function summaryOf({ challenge, standing }: ChallengeView, clock: Clock): Summar
     };
   }
 
-  const { room, buffer, breach, mayTrade } = standing;
-  const words = statusInWords(status, concern ?? deadline, clock);
+  const { room, breach } = standing;
+  const isSafe = isPassSafe && status !== 'warning';
+  const words = isSafe ? 'Safe to pass' : STATUS_WORDS[status];
   return {
     label: 'Room today',
     amount: money.amount(room),
     amountTone: figureTone(standing),
     words: breach ? `${words} ${dayName(breach.date, clock)}` : words,
-    tone: STATUS_TONES[status],
-    // Once trading has stopped, a leftover buffer would read as room.
-    aside: !mayTrade ? '' : buffer ? `Buffer ${money.amount(buffer)}` : 'No daily limit',
+    tone: isSafe ? 'gain' : STATUS_TONES[status],
+    freshness: hasEnded(standing) ? undefined : freshnessWords(lastWordOf(facts), clock),
+    aside: bufferWords(standing, money),
+    concerns: [concern, deadline].flatMap((each) => (each ? concernWords(each, clock) : [])).join(' · '),
   };
 }
 
@@ -62,11 +77,11 @@ interface ChallengeCardProps {
   clock: Clock;
 }
 
-export const ChallengeCard = memo(function ChallengeCard({ view, clock }: ChallengeCardProps): ReactNode {
+export function ChallengeCard({ view, clock }: ChallengeCardProps): ReactNode {
   const { challenge, standing } = view;
   // With large text the figure no longer fits beside the names, and drops below them.
   const { fontScale } = useWindowDimensions();
-  const { label, amount, amountTone, words, tone, aside } = summaryOf(view, clock);
+  const { label, amount, amountTone, words, tone, freshness, aside, concerns } = summaryOf(view, clock);
   const { title, brief } = nameOf(challenge);
 
   return (
@@ -94,13 +109,19 @@ export const ChallengeCard = memo(function ChallengeCard({ view, clock }: Challe
         <Row wrap spread>
           <Text variant="label" tone={tone} style={styles.status}>
             {words}
+            {freshness ? <Caption>{` · ${freshness}`}</Caption> : null}
           </Text>
           <Caption>{aside}</Caption>
         </Row>
+        {concerns ? (
+          <Text variant="label" tone="warning" style={styles.concerns}>
+            {concerns}
+          </Text>
+        ) : null}
       </Card>
     </Touch>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
@@ -116,5 +137,6 @@ const styles = StyleSheet.create({
   names: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   figure: { flexGrow: 3, flexShrink: 1, minWidth: 0 },
   right: { textAlign: 'right' },
+  concerns: { marginTop: -space.sm },
   status: { fontFamily: fonts.semibold },
 });

@@ -18,8 +18,8 @@ import { AdBox } from './AdBox';
 import { ChallengeCard } from './ChallengeCard';
 import { IdleOffer } from './IdleOffer';
 import { ReadProblem } from './ReadProblem';
-import { SpareNotice } from './SpareNotice';
 import { NetRow } from '../shared/NetRow';
+import { SpareNotice } from '../shared/SpareNotice';
 
 const ARCHIVE_HEADER = 'archive';
 

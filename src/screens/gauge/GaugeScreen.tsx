@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -15,6 +15,7 @@ import { PassCard } from './PassCard';
 import { useActions } from './useActions';
 import { Workings } from './Workings';
 import type { ChallengeProps } from '../shared/forChallenge';
+import { SpareNotice } from '../shared/SpareNotice';
 
 export function GaugeScreen(view: ChallengeProps): ReactNode {
   const { challenge, name } = view;
@@ -23,13 +24,11 @@ export function GaugeScreen(view: ChallengeProps): ReactNode {
   // Every save brings back the top, where a new warning or breach is. A covered screen cannot scroll, so it waits.
   const { records } = useStore();
   const scroll = useRef<ScrollView>(null);
-  const shown = useRef(records);
-  useFocusEffect(
-    useCallback(() => {
-      if (shown.current !== records) scroll.current?.scrollTo({ y: 0, animated: false });
-      shown.current = records;
-    }, [records]),
-  );
+  const lastSeen = useRef(records);
+  useFocusEffect(() => {
+    if (lastSeen.current !== records) scroll.current?.scrollTo({ y: 0, animated: false });
+    lastSeen.current = records;
+  });
 
   return (
     <ScrollScreen
@@ -46,6 +45,7 @@ export function GaugeScreen(view: ChallengeProps): ReactNode {
       }
     >
       <Banners view={view} pass={pass} fail={fail} />
+      <SpareNotice />
       {challenge.status === 'active' ? <LiveHero view={view} /> : <FinalHero view={view} />}
       <EquityCurve view={view} />
       {view.standing.targetBalance && <PassCard view={view} />}

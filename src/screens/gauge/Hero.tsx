@@ -6,10 +6,11 @@ import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Pill } from '@/components/Pill';
-import { Text } from '@/components/Text';
+import { Caption, Text } from '@/components/Text';
 import { dayName } from '@/format/dates';
-import { concernWords, STATUS_WORDS } from '@/format/statusWords';
+import { concernWords, freshnessWords, STATUS_WORDS } from '@/format/statusWords';
 import { statusName } from '@/format/words';
+import { isMatchDue, lastWordOf } from '@/policy/freshness';
 import { statusOf } from '@/policy/status';
 import { fonts, space, type Tone } from '@/theme';
 
@@ -68,7 +69,7 @@ function StopLevel({ view }: { view: ChallengeProps }): ReactNode {
 }
 
 export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
-  const { standing, money } = view;
+  const { facts, standing, money, clock } = view;
   const { status, concern, deadline } = statusOf(standing);
   const isEarned = deadline?.kind === 'passEarned';
 
@@ -79,6 +80,9 @@ export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
           <Text variant="label" tone="quiet">
             {isEarned ? 'Time is up' : 'Room left today'}
           </Text>
+          <Caption testID="freshness" style={styles.freshness}>
+            {freshnessWords(lastWordOf(facts), clock)}
+          </Caption>
           <Pill label={STATUS_WORDS[status]} tone={STATUS_TONES[status]} testID="status" />
         </Row>
         {isEarned ? (
@@ -99,11 +103,12 @@ export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
         <Reminder
           words={
             isEarned
-              ? `Ended ${dayName(deadline.date, view.clock)}. Confirm with the firm.`
-              : concernWords(deadline, view.clock)
+              ? `Ended ${dayName(deadline.date, clock)}. Confirm with the firm.`
+              : concernWords(deadline, clock)
           }
         />
       )}
+      {status === 'ok' && isMatchDue(facts) && <Reminder isQuiet words="Weekly match due" />}
       {standing.mayTrade ? <StopLevel view={view} /> : <Column style={styles.gap} />}
       <Tiles>
         <BufferTile view={view} />
@@ -139,6 +144,7 @@ export function FinalHero({ view }: { view: ChallengeProps }): ReactNode {
 
 const styles = StyleSheet.create({
   room: { marginBottom: space.xs },
+  freshness: { marginLeft: 'auto' },
   level: { paddingVertical: space.sm },
   gap: { height: space.md },
   // Its target for a thumb already holds the gap to the curve.

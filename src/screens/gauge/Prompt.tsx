@@ -75,12 +75,13 @@ function remediesFor({ kind, date, count }: Concern, view: ChallengeProps, sayId
 }
 
 /** What is part of a trader's routine is only a line. */
-export function Reminder({ words }: { words: string }): ReactNode {
-  useAnnouncement(words);
+export function Reminder({ words, isQuiet }: { words: string; isQuiet?: boolean }): ReactNode {
+  useAnnouncement(isQuiet ? null : words);
+  const tone = isQuiet ? 'quiet' : 'warning';
   return (
     <Row gap="xs" style={styles.line}>
-      <Icon name="clock" tone="warning" size={15} />
-      <Text variant="label" tone="warning">
+      <Icon name="clock" tone={tone} size={15} />
+      <Text variant="label" tone={tone}>
         {words}
       </Text>
     </Row>
