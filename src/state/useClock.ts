@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { useFocusEffect } from 'expo-router';
 import isEqual from 'fast-deep-equal';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AppState } from 'react-native';
 
 import { type Clock, clockAt } from '@/domain/clock';
@@ -21,28 +21,26 @@ export function readClock(): Clock {
  */
 export function useClock(): [Clock, () => Clock] {
   const [clock, setClock] = useState(readClock);
-  const catchUp = useCallback(() => {
+  function catchUp(): Clock {
     const fresh = readClock();
     setClock((last) => (isEqual(last, fresh) ? last : fresh));
     return fresh;
-  }, []);
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const tick = (): void => {
-        clearTimeout(timer);
-        catchUp();
-        timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
-      };
-      tick();
-      const appState = AppState.addEventListener('change', tick);
-      return () => {
-        clearTimeout(timer);
-        appState.remove();
-      };
-    }, [catchUp]),
-  );
+  useFocusEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const tick = (): void => {
+      clearTimeout(timer);
+      catchUp();
+      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    };
+    tick();
+    const appState = AppState.addEventListener('change', tick);
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+    };
+  });
 
   return [clock, catchUp];
 }

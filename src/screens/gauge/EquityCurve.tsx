@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Touch } from '@/components/Button';
@@ -48,8 +48,8 @@ export function EquityCurve({
   // Tied to the days that it was made on, so that a change brings the reading back to the latest day.
   const [touch, setTouch] = useState<{ days: Day[]; index: number } | null>(null);
 
-  const chart = useMemo(() => chartOf(standing), [standing]);
-  const curve = useMemo(() => (width > 0 ? layOutCurve(chart, width, money) : null), [chart, width, money]);
+  const chart = chartOf(standing);
+  const curve = width > 0 ? layOutCurve(chart, width, money) : null;
   const kinds = [...new Set(chart.marks.map(({ kind }) => kind))];
 
   const readAt = touch?.days === days ? touch.index : days.length;

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout';
@@ -16,7 +16,7 @@ interface NetRowProps extends Pick<Records, 'challenges' | 'ledger'> {
 }
 
 export function NetRow({ label, challenges, ledger, testID }: NetRowProps): ReactNode {
-  const nets = useMemo(() => [...netsOf(challenges, ledger)], [challenges, ledger]);
+  const nets = [...netsOf(challenges, ledger)];
   return (
     <Row wrap spread accessible accessibilityHint="Payouts minus costs" style={styles.row}>
       <Text variant="label">{label}</Text>

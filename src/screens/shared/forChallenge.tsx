@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ComponentType, type ReactNode, useCallback } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 
 import type { Clock } from '@/domain/clock';
 import type { Challenge } from '@/domain/records';
@@ -26,10 +26,7 @@ function Found({ challenge, Screen }: { challenge: Challenge; Screen: ChallengeS
   const { records } = useStore();
   const [clock, catchUp] = useClock();
   const view = viewOf(records, challenge, clock);
-  const hasDayTurned = useCallback(
-    () => firmDateOf(view.challenge.rules, catchUp()) !== view.firmDate,
-    [view, catchUp],
-  );
+  const hasDayTurned = (): boolean => firmDateOf(challenge.rules, catchUp()) !== view.firmDate;
   return (
     <Screen
       {...view}
