@@ -16,5 +16,5 @@ test('a trader who answers every prompt is seldom left at Check', () => {
   const months = fc.sample(monthOn(fc.constantFrom(...PLAN_IDS)), { seed: 1, numRuns: 8, unbiased: true });
   const looks = months.map((month) => play(month).looks);
   const total = (name) => looks.reduce((sum, counts) => sum + counts[name], 0);
-  expect(total('checkUpToDate') / total('upToDate')).toBeLessThan(0.12);
+  expect(total('checkUpToDate') / total('upToDate')).toBeLessThan(0.02);
 });

@@ -59,7 +59,7 @@ const amountSchema = z.object({
   kind: z.enum(['trade', 'total', 'inMatch', 'partlyInMatch', 'none']),
   /** Null for the total of an entry from before version 3. */
   at: saidAtField.nullable(),
-  /** The instant of the match that holds it. */
+  /** The instant of the match that holds it, or that alone holds the trades before it. */
   matchAt: saidAtField.optional(),
   pnl: signedAmountField,
   peak: amountField.optional(),

@@ -83,10 +83,13 @@ function goalFor(rules: ParsedPlan, results: Results): Goal {
 }
 
 /** The best day, and whether days that the log lacks may hide a better one. */
-function bestDayOf(rules: ParsedPlan, days: WalkedDay[], winningDays: Decimal[]): [Decimal, boolean] {
+function bestDayOf(rules: ParsedPlan, days: WalkedDay[]): [Decimal, boolean] {
   const { consistency, consistencyBasis, profitTarget } = rules;
   const cap = consistency && consistencyBasis === 'targetCap' ? consistency.times(profitTarget) : Infinity;
-  const logged = winningDays.reduce((best, day) => (day.gt(best) ? day : best), ZERO);
+  const logged = days.reduce(
+    (best, { closedPnl }) => (closedPnl.isPositive() && closedPnl.gt(best) ? closedPnl : best),
+    ZERO,
+  );
 
   let given = ZERO;
   let hasUnseenDays = false;
@@ -110,10 +113,13 @@ export function assessProfit(
   days: WalkedDay[],
   todayPnl: Decimal | null,
 ): Goal & Pick<Standing, 'bestDay' | 'neededIfMadeToday'> & { isBestDayUnknown: boolean } {
-  const winningDays = days
-    .filter(({ closedPnl, isResultKnown }) => isResultKnown && closedPnl.isPositive())
+  const winningDays = (rules.consistencyBasis === 'netProfit' ? [] : days)
+    .filter(
+      ({ closedPnl, isResultKnown }) =>
+        (isResultKnown || rules.consistencyBasis === 'targetCap') && closedPnl.isPositive(),
+    )
     .map(({ closedPnl }) => closedPnl);
-  const [bestDay, isBestDayUnknown] = bestDayOf(rules, days, winningDays);
+  const [bestDay, isBestDayUnknown] = bestDayOf(rules, days);
   const goal = goalFor(rules, { profit, bestDay, winningDays });
   const { profitNeeded, dayCap } = goal;
 

@@ -3,7 +3,7 @@ import { type Decimal, nonZero, ZERO } from '@/domain/money';
 
 import type { Account } from './account';
 import { dailyLimitOf } from './dailyLimit';
-import { isCheckpoint, resultAfter } from './log';
+import { isCheckpoint, isWholeDay, resultAfter } from './log';
 import { equityOf } from './openTrades';
 import type { Day, Doubt, Standing, Statement, WalkedDay } from './types';
 
@@ -67,7 +67,7 @@ export function linesOf({ statements, matches, opening: lastOpening }: WalkedDay
     if (match) ({ opening, closedPnl } = match.matched);
     else if (!isCheckpoint(statement)) closedPnl = resultAfter(closedPnl, statement);
     const balance = opening.plus(closedPnl);
-    const later = statements.slice(index + 1).find((said) => isCheckpoint(said) || said.kind === 'total');
+    const later = statements.slice(index + 1).find(isWholeDay);
     const overtakenBy = later ? (isCheckpoint(later) ? 'match' : 'total') : null;
     return { statement, opening, balance, change: balance.minus(before), overtakenBy };
   });

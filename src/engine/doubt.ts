@@ -16,7 +16,7 @@ export function doubtsOf(account: Account, current: WalkedDay[]): Doubt[] {
   const isStale = last && (!last.isOpenKnown || (last.open && last.open.date < today));
 
   const dates: Partial<Record<Doubt['reason'], string[]>> = {
-    unmatched: isJoinedMidway && !last ? [start] : [],
+    unmatched: isJoinedMidway && account.matches.length === 0 ? [start] : [],
     payout: pendingPayouts.map(({ date }) => date),
     staleOpen: isStale && openSince ? [openSince] : [],
     noDailyFloor: current.filter((day) => !isDailyFloorKnown(rules, day)).map(({ date }) => date),

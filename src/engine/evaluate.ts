@@ -84,7 +84,11 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     consistency: goal.consistencyOk === false,
     bestDay: isBestDayUnknown,
   };
-  const blockers = blockersOf(unmet, timeIsUp, lastDay !== null && lastDate(({ entry }) => entry) > lastDay);
+  const blockers = blockersOf(
+    unmet,
+    timeIsUp,
+    lastDay !== null && lastDate(({ isLogged }) => isLogged) > lastDay,
+  );
   // Closing them is the last step, so it is named only when nothing else is left.
   if (open && blockers.length === 0) blockers.push('openTrades');
 

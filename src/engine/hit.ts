@@ -57,7 +57,8 @@ export function hitsAt(account: Account, day: WalkedDay, statement: Statement, l
 
   let daily = contactOf(rules, 'daily', worst, dailyLimitOf(rules, day).dailyFloor);
   if (daily) {
-    daily = isOpenKnown ? contactOf(rules, 'daily', worst, leastDailyFloor(rules, day)) : null;
+    daily =
+      isOpenKnown || worst === low ? contactOf(rules, 'daily', worst, leastDailyFloor(rules, day)) : null;
     if (!daily) account.doubts.push({ date, reason: 'noDailyFloor' });
   }
   if (!drawdown && !daily) return [];

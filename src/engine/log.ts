@@ -10,6 +10,8 @@ export const isCheckpoint = (said: Statement | DayEntry): said is Checkpoint => 
 export const isInMatch = ({ kind }: Pick<Amount, 'kind'>): boolean =>
   kind === 'inMatch' || kind === 'partlyInMatch';
 
+export const isWholeDay = (said: Statement): boolean => isCheckpoint(said) || said.kind === 'total';
+
 /** An entry with no amounts is its day's final total, and left nothing open unless it says so. */
 export function amountsOf({ amounts, closedPnl, equityPeak, equityLow, openPnl }: DayEntry): Amount[] {
   if (amounts) return amounts;

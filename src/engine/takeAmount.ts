@@ -3,7 +3,7 @@ import { type Decimal, decimalOrNull } from '@/domain/money';
 import type { Account } from './account';
 import { trailAfter } from './floor';
 import { hits, hitsAt } from './hit';
-import { isCheckpoint, isInMatch, resultAfter } from './log';
+import { isInMatch, resultAfter } from './log';
 import { equityOf, stateOpenTrades } from './openTrades';
 import type { WalkedAmount, WalkedDay } from './types';
 
@@ -64,12 +64,12 @@ export function takeAmount(
   // A total needs an opening to count from.
   if (kind === 'total' && !day.isResultKnown)
     account.doubts.push({ date: day.date, reason: 'partlyMatched' });
-  // Where an amount falls among a day's matches is not known, it is no point.
-  const isUnplaced =
-    kind === 'partlyInMatch'
-      ? day.statements.some(isCheckpoint)
-      : kind === 'inMatch' && day.matches.length > 0;
-  if (isCorrected || isUnplaced) return;
+  if (isCorrected) return;
+  // Where it fell among the day's other trades is not known, so it is no point. Its low is one all the same.
+  if (kind === 'partlyInMatch' || (kind === 'inMatch' && day.statements[0] !== amount)) {
+    if (low) account.hits.push(...hitsAt(account, { ...day, balance: account.trail.highWater }, amount, low));
+    return;
+  }
 
   if (rules.drawdownType === 'intradayTrailing') followPeak(account, day, amount, low);
   if (!low && isPlainlyClear(account, day)) day.lowest = day.balance;

@@ -5,6 +5,7 @@ import { type Account, unloggedSinceMatch } from './account';
 import { isAboutFloor } from './doubt';
 import { startingTrail, type Trail, trailAfter } from './floor';
 import { hitOf, hits, hitsAt } from './hit';
+import { isCheckpoint } from './log';
 import { equityOf, stateOpenTrades } from './openTrades';
 import { sharesDailyLimit } from './sessions';
 import type { Match, Position, WalkedDay } from './types';
@@ -20,21 +21,31 @@ function matchDay(account: Account, day: WalkedDay, checkpoint: Checkpoint): Mat
   const unlogged = unloggedSinceMatch(account, day.dayNumber);
 
   day.balance = new Decimal(checkpoint.balance);
-  day.closedPnl = decimalOrNull(dayPnl) ?? logged.closedPnl;
+  // "No trades" gives way to the later word that the match held some.
+  const earlier = day.statements.slice(0, day.statements.indexOf(checkpoint));
+  const isGainsaid =
+    dayPnl === '0' && earlier.every((said) => !isCheckpoint(said) && said.kind === 'inMatch');
+  day.closedPnl = (isGainsaid ? null : decimalOrNull(dayPnl)) ?? logged.closedPnl;
   day.opening = day.balance.minus(day.closedPnl);
   const movedBy = nonZero(day.opening.minus(logged.opening));
   day.isResultKnown = dayPnl !== null || (logged.isResultKnown && !movedBy && unlogged.length === 0);
   day.isLogged ||= !day.closedPnl.isZero();
   // The difference may be the short session's.
   if (movedBy && sharesDailyLimit(account.rules, day.date)) day.isSharedLossKnown = false;
-  if (dailyFloor ?? movedBy) day.matchedDailyFloor = dailyFloor;
+  if (dailyFloor ?? checkpoint.payoutIds) day.matchedDailyFloor = dailyFloor;
 
   stateOpenTrades(day, checkpoint, at ? equity && Decimal.sub(equity, day.balance) : (openPnl ?? '0'));
+  // A trade that is first heard of now may have been opened before the reset.
+  if (account.facts.holdsOvernight && day.open && earlier.length === 0) day.mayHaveCarried = true;
   if (!at) Object.assign(day, { carried: day.open, mayHaveCarried: day.open !== null });
   return { checkpoint, logged, matched: positionOf(day), movedBy, unlogged };
 }
 
-function matchFloor(account: Account, day: WalkedDay, { checkpoint, movedBy }: Match): void {
+function matchFloor(
+  account: Account,
+  day: WalkedDay,
+  { checkpoint, logged, movedBy, unlogged }: Match,
+): void {
   const { rules } = account;
   const { date, balance, opening, closedPnl, isResultKnown } = day;
   const [trails, isIntraday] = [rules.drawdownType !== 'static', rules.drawdownType === 'intradayTrailing'];
@@ -43,6 +54,8 @@ function matchFloor(account: Account, day: WalkedDay, { checkpoint, movedBy }: M
 
   let trail = floor ? trailFrom(rules.maxDrawdown.plus(floor)) : account.trail;
   if (isResultKnown) trail = trailAfter(rules, trail, opening);
+  // A dashboard's floor can lag the close.
+  else if (unlogged.length === 0) trail = trailAfter(rules, trail, lowerOf(opening, logged.opening));
   if (isIntraday) trail = trailAfter(rules, trail, balance);
   day.openingFloor = trail.floor;
   account.trail = trail;
@@ -57,7 +70,8 @@ function matchFloor(account: Account, day: WalkedDay, { checkpoint, movedBy }: M
   }
 
   account.doubts = floor ? [] : account.doubts.filter(isAboutFloor);
-  if (trails && !floor && movedBy && !trail.locked) account.doubts.push({ date, reason: 'noFloor' });
+  if (trails && !floor && (movedBy ?? checkpoint.at) && !trail.locked)
+    account.doubts.push({ date, reason: 'noFloor' });
 }
 
 /** An account that is above its floor was not closed by a hit that the log may have had wrong. */
@@ -68,8 +82,9 @@ function withdrawHits(
 ): void {
   const { trail, matches, start, facts } = account;
   const hasMoreHeadroom = matched.opening.minus(trail.floor).gt(logged.opening.minus(loggedFloor));
-  // No opening is known before the start date, or from whenever a payout left.
-  const isAdrift = checkpoint.payoutIds ?? (matches.length === 0 && start < facts.startDate);
+  // No opening is known before a first match of an older account, or from whenever a payout left.
+  const isAdrift =
+    checkpoint.payoutIds ?? (matches.length === 0 && (facts.isJoinedMidway || start < facts.startDate));
   const unknownAfter = isAdrift ? '' : unlogged[0];
   account.hits = account.hits.filter(
     ({ rule, restsOnOpening, loggedOn }) =>

@@ -5,7 +5,7 @@ import { Decimal, nonZero, ZERO } from '@/domain/money';
 import { type Account, openAccount, unloggedBetween } from './account';
 import { trailAfter } from './floor';
 import { passReset } from './hit';
-import { type DatedStatements, type ExplainedSession, isCheckpoint, timelineOf } from './log';
+import { type DatedStatements, type ExplainedSession, isCheckpoint, isWholeDay, timelineOf } from './log';
 import type { ParsedPlan } from './parsedPlan';
 import { firstJoinedSession } from './sessions';
 import { takeAmount } from './takeAmount';
@@ -68,12 +68,12 @@ export function beginDay(account: Account, { date, entry, statements }: DatedSta
   return day;
 }
 
-/** Whether an amount is partly in one match, and has yet to be followed by another. */
+/** Whether an amount is partly in a match, or leans on one that is gone, with no later word on the whole day. */
 function awaitsMatch(statements: Statement[]): boolean {
-  const lastMatched = statements.findLast(isCheckpoint)?.at ?? '';
-  return statements.some(
-    (said) => !isCheckpoint(said) && said.kind === 'partlyInMatch' && `${said.at}` > lastMatched,
-  );
+  return statements.some((said) => {
+    const since = !isCheckpoint(said) && (said.kind === 'partlyInMatch' ? said.at : said.matchAt);
+    return since && !statements.some((later) => isWholeDay(later) && (later.at ?? '') >= since);
+  });
 }
 
 function walkDay(account: Account, dated: DatedStatements): void {
@@ -88,8 +88,7 @@ function walkDay(account: Account, dated: DatedStatements): void {
     if (isCheckpoint(statement)) takeMatch(account, day, statement);
     else takeAmount(account, day, statement, isCorrected);
   }
-  if (day.matches.length > 0 && awaitsMatch(statements))
-    account.doubts.push({ date, reason: 'partlyMatched' });
+  if (awaitsMatch(statements)) account.doubts.push({ date, reason: 'partlyMatched' });
 
   // An end-of-day floor follows only the day's last balance.
   const mayHaveRisen = day.closedPnl.isPositive() && account.rules.drawdownType !== 'intradayTrailing';

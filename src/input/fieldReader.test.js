@@ -2,6 +2,7 @@ import { currencyField, signedAmountField } from '@/domain/fields';
 import { moneyIn } from '@/format/money';
 
 import { createFieldReader } from './fieldReader';
+import { readSigned } from './signed';
 
 function read(text, currency) {
   const reader = createFieldReader('.', currency);
@@ -36,6 +37,6 @@ test.each([
 
 test('an amount beside a sign switch is held to the currency too', () => {
   const reader = createFieldReader('.', 'USD');
-  expect(reader.signed(['sign', 'amount'], 'loss', '€5', 'Choose')).toBeUndefined();
+  expect(readSigned(reader, ['sign', 'amount'], { sign: 'loss', text: '€5' }, 'Choose')).toBeUndefined();
   expect(reader.problems).toEqual({ amount: expect.stringContaining('not €') });
 });

@@ -1,7 +1,8 @@
 import type { Clock } from '@/domain/clock';
-import type { Checkpoint, Records } from '@/domain/records';
+import type { Amount, Checkpoint, Records } from '@/domain/records';
 import { dayOn, type Match, needsDailyFloor, sharesDailyLimit } from '@/engine';
 import { inOrder } from '@/state/changes';
+import { opensAt } from '@/state/firmClock';
 import { placeOn, putCheckpoint } from '@/state/logChanges';
 import { type ChallengeView, standingAfter } from '@/state/selectors';
 
@@ -13,6 +14,8 @@ export interface MatchBasis extends Match {
   holdsOvernight: boolean | undefined;
   /** Every earlier session is logged, so a difference can only be this day's. */
   isLogComplete: boolean;
+  /** Version 2 copied a match's result to its day's total, which must not overtake a correction of it. */
+  onceRetyped?: { at: string };
   asksResult: 'required' | 'optional' | false;
   asksEquity: 'required' | 'optional' | false;
   /** Why only the dashboard knows the daily floor. */
@@ -29,7 +32,15 @@ export function matchBasisOf(
   const { id: challengeId, rules } = challenge;
   const holdsOvernight = isHolding(view, holdsAnswer);
   const { at } = placeOn(records, { challengeId, date }, clock.now.toISOString());
-  const unsaid = { balance: rules.accountSize, dayPnl: null, floor: null, bestDay: null, daysTraded: null };
+  // With a trade open, so that all that one would need is asked.
+  const unsaid = {
+    balance: rules.accountSize,
+    equity: rules.maxDrawdown,
+    dayPnl: null,
+    floor: null,
+    bestDay: null,
+    daysTraded: null,
+  };
   const probe = { ...(corrected ?? { id: newId, challengeId, date, at, ...unsaid }), explains: undefined };
 
   const probed = standingAfter(
@@ -43,11 +54,15 @@ export function matchBasisOf(
   if (!day || !match) throw new Error('A match needs its challenge');
 
   const isAdrift = standing.doubts.some(({ reason }) => reason === 'unmatched');
+  const isEchoed =
+    !probe.at &&
+    day.statements.some((said) => said.at === null && match.matched.closedPnl.eq((said as Amount).pnl));
   const hasResult = canBeTraded(rules, date) || day.isLogged;
   return {
     ...match,
     holdsOvernight,
     isLogComplete: match.unlogged.length === 0 && match.logged.isResultKnown && !isAdrift,
+    onceRetyped: isEchoed ? { at: opensAt(rules, clock, date).toISOString() } : undefined,
     asksResult: hasResult && (rules.dailyLoss ? 'required' : 'optional'),
     // One from before version 3 has no instant for an equity to belong to.
     asksEquity:

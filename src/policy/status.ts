@@ -61,11 +61,14 @@ function deadlineOf({ lastDay, daysLeft, tradeBy, daysLeftToTrade }: Standing): 
   );
 }
 
-/** Once a challenge has ended, only a missing or misdated day, or a payout, could change that. */
+/** Once a challenge has ended, only a missing or misdated day, or a missing match, could change that. */
 function couldReverse({ kind, date }: Concern, { breachHit }: Standing): boolean {
   if (kind === 'future') return true;
   if (!breachHit) return kind === 'unlogged';
-  return breachHit.restsOnOpening && (kind === 'payout' || (kind === 'unlogged' && date < breachHit.date));
+  return (
+    breachHit.restsOnOpening &&
+    (kind === 'payout' || kind === 'unmatched' || (kind === 'unlogged' && date < breachHit.date))
+  );
 }
 
 export function hasEnded({ state }: Standing): boolean {

@@ -1,5 +1,5 @@
 import type { Amount } from '@/domain/records';
-import { dayBy, dayOn, isInMatch } from '@/engine';
+import { amountsOf, dayBy, dayOn, isInMatch } from '@/engine';
 import { amountKindsOn, isHolding, mustStateOpenTrades } from '@/policy/asking';
 import { findFirm } from '@/presets';
 import type { ChallengeView } from '@/state/selectors';
@@ -27,9 +27,15 @@ export function formOf(
   const isInPlace = corrected && corrected.entry.date === date;
   const kinds = isInPlace ? [] : amountKindsOn(standing, date);
   const storedKind = isInPlace && (corrected.amount.kind === 'none' ? 'trade' : corrected.amount.kind);
-  const kind = draft.sign === 'none' ? 'none' : storedKind || (kinds.length > 0 ? draft.kind : 'total');
+  const isNone = draft.sign === 'none' && !(isInPlace && isInMatch(corrected.amount));
+  const kind = isNone ? 'none' : storedKind || (kinds.length > 0 ? draft.kind : 'total');
   const holdsOvernight = isHolding(view, draft.holdsOvernight);
-  const { note = '', countsAsTradingDay = null } = dayOn(standing, date)?.entry ?? corrected?.entry ?? {};
+  // An entry goes with its last amount, so its note comes along.
+  const emptied =
+    corrected && !isInPlace && amountsOf(corrected.entry).length === 1 ? corrected.entry : undefined;
+  const entry = dayOn(standing, date)?.entry;
+  const note = [entry?.note, emptied?.note].filter(Boolean).join('\n');
+  const countsAsTradingDay = entry?.countsAsTradingDay ?? emptied?.countsAsTradingDay ?? null;
   // The match that holds an amount has given the floor and the equity after it.
   const isLastWord = !kind || !isInMatch({ kind });
   const before = dayBy(standing, date ?? firmDate);

@@ -153,6 +153,9 @@ export function readMatch(sheet: MatchSheet, context: MatchContext): MatchReadin
   const explains = likely.session ? sheet.explains : undefined;
   const checkpoint = {
     ...basis.checkpoint,
+    ...(balance !== basis.checkpoint.balance || dayPnl !== basis.checkpoint.dayPnl
+      ? basis.onceRetyped
+      : undefined),
     ...levels,
     balance,
     floor,

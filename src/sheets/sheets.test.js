@@ -5,6 +5,7 @@ import { statusOf } from '@/policy/status';
 import { editChallenge, removeLedgerItem, setStatus } from '@/state/changes';
 import { putChallengeAndCost } from '@/state/cost';
 import { removeIdleSpan } from '@/state/logChanges';
+import { checkpoint, entries } from '@tests/support/builders';
 import { Sheets } from '@tests/support/sheets';
 
 const FTMO = 'ftmo-2-step-100000-1';
@@ -409,4 +410,98 @@ describe('futures holidays', () => {
     app.log(300, { day: 9 });
     app.shows({ daysTraded: 0, balance: '50300' });
   });
+});
+
+describe('no room or pass rests on a guess', () => {
+  test('after joining midway, whatever is logged before the first match', () => {
+    const app = new App(FTMO, { isJoinedMidway: true });
+    app.log(-500, { low: '93400' });
+    app.shows({ concern: 'unmatched' });
+    app.match('93500', result(-500));
+    app.shows({ room: '3500', status: 'ok' });
+  });
+
+  test('after a match from version 2 is corrected', () => {
+    const app = new App(FTMO);
+    const old = checkpoint({ balance: '99800', dayPnl: '-200' });
+    app.records = { ...app.records, entries: entries(['-200']), checkpoints: [old] };
+    app.match('96800', result(-3200), { checkpoint: old });
+    app.shows({ room: '1800' });
+  });
+
+  test('when “No trades” turns out to hold a loss', () => {
+    const app = new App(FTMO);
+    app.match('97000', result(0));
+    app.log(-3000, { kind: 'inMatch' });
+    app.shows({ room: '2000' });
+  });
+
+  test('when a trade may have been opened between the last record and the reset', () => {
+    const app = new App(PIPS, { holdsOvernight: true });
+    app.log(500, open(0));
+    expect(app.on(5).matchDashboard().basis.asksDailyFloor).toBe('openTrades');
+    app.match('100500', { equity: '100700' });
+    app.shows({ concern: 'noDailyFloor' });
+  });
+
+  test.each(['trade', 'inMatch'])('when the match that an amount of kind %s leans on is deleted', (kind) => {
+    const app = new App(FTMO);
+    const saved = app.match('97000', result(-3000));
+    app.log(-100, { kind });
+    app.delete(saved);
+    app.shows({ status: 'check' });
+    app.log(-3100, { kind: 'total' });
+    app.shows({ status: 'ok', room: '1900' });
+  });
+
+  test("when a dashboard's floor lags the close", () => {
+    const app = new App(TOPSTEP);
+    app.log(1500);
+    app.on(4, '23:30Z').match('51495', { floor: '48000' });
+    app.log(-1000, TRADE);
+    app.shows({ room: '1000' });
+  });
+
+  test("when a day's second match finds a fee and skips the daily floor", () => {
+    const app = new App(PIPS, { holdsOvernight: true });
+    app.match('105000', { equity: null, dailyFloor: '101650', ...result(0) });
+    app.match('104495', { equity: null, ...result(-500) });
+    app.shows({ room: '2845' });
+  });
+
+  test('when a match shows trading after the last day', () => {
+    const app = new App(APEX, { startDate: '2026-12-05' }).on(4);
+    app.match('53100', { floor: '50500', ...result(600) });
+    app.shows({ status: 'expired' });
+  });
+
+  test("when a match with no result gives yesterday's best day", () => {
+    const app = new App(TOPSTEP);
+    app.log(600);
+    app.on(5).log(2500);
+    app.match('53095', { floor: '48600', bestDay: '600' });
+    app.shows({ verdict: 'Not safe: best day exceeds 55%' });
+  });
+
+  test.each([
+    ['', 'ok'],
+    ['94500', 'breached'],
+  ])('when a logged day is given again as already in its match, with a low of "%s"', (low, status) => {
+    const app = new App(FTMO, { holdsOvernight: true });
+    app.log(-3000, open(0));
+    app.match('97000', { equity: null });
+    app.log(-3000, { kind: 'inMatch', low });
+    app.shows({ status });
+  });
+});
+
+test('a note moves only with the last amount of its day, and replaces no other', () => {
+  const app = new App(TOPSTEP).on(6);
+  const [first, second] = [app.log(100, { note: 'News' }), app.log(200, TRADE)];
+  const notes = () => app.view.standing.days.map(({ entry }) => entry.note);
+  app.log(50, { day: 4, note: 'Slow' });
+  app.log(200, { day: 5 }, second);
+  expect(notes()).toEqual(['Slow', '', 'News']);
+  app.log(100, { day: 4, ...TRADE }, first);
+  expect(notes()).toEqual(['Slow\nNews', '']);
 });

@@ -1,4 +1,5 @@
 // Storing what the trader said and when. No change here touches a second record.
+import { nonZero } from '@/domain/money';
 import type { Amount, Checkpoint, DayEntry, IdleSpan, Records } from '@/domain/records';
 import { amountsOf, instantAfter, isInMatch, summaryOf } from '@/engine';
 
@@ -27,13 +28,10 @@ export function placeOn(
   const matches = records.checkpoints.filter(isOn(day));
   const entry = records.entries.findLast(isOn(day));
   const at = instantAfter([...matches, ...(entry ? amountsOf(entry) : [])], now);
-  const matchAt =
-    kind && isInMatch({ kind })
-      ? matches
-          .flatMap((match) => match.at ?? [])
-          .sort()
-          .at(-1)
-      : undefined;
+  const instantsOf = (some: Checkpoint[]): string[] => some.flatMap((match) => match.at ?? []).sort();
+  if (kind && isInMatch({ kind })) return { at, matchAt: instantsOf(matches).at(-1) };
+  // A day's first amount that is not its total leans on the match that holds the rest.
+  const [matchAt] = instantsOf(matches.filter(({ dayPnl }) => kind === 'trade' && !entry && nonZero(dayPnl)));
   return { at, matchAt };
 }
 

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
-import { addDays } from '@/domain/dates';
+import { addDays, earlierOf } from '@/domain/dates';
 import { withNumbers } from '@/domain/numbering';
 import { ownedBy } from '@/domain/ownership';
-import { type Challenge, type DayEntry, outcomeOf, type Records } from '@/domain/records';
+import { type Challenge, outcomeOf, type Records } from '@/domain/records';
 import { unloggedSpansOf } from '@/engine';
 import { findFirm, findPlan } from '@/presets';
 
@@ -65,20 +65,23 @@ function withFirmsCounting(challenge: Challenge): Challenge {
 }
 
 /** Version 2 confirmed every session up to a date that had no entry. A span names only those sessions. */
-function withIdleSpans({ confirmedTo, ...challenge }: Challenge, entries: DayEntry[]): Challenge {
+function withIdleSpans({ confirmedTo, ...challenge }: Challenge, records: Records): Challenge {
+  const entries = ownedBy(records.entries, challenge.id);
+  const startDate = ownedBy(records.checkpoints, challenge.id)
+    .map(({ date }) => date)
+    .reduce(earlierOf, challenge.startDate);
   const today = confirmedTo && addDays(confirmedTo, 1);
-  const idleSpans = today ? unloggedSpansOf({ ...challenge, entries, today, warningPct: 0 }) : [];
+  const idleSpans = today ? unloggedSpansOf({ ...challenge, startDate, entries, today, warningPct: 0 }) : [];
   return idleSpans.length > 0 ? { ...challenge, idleSpans } : challenge;
 }
 
 function fromVersion2(records: Records): Records {
-  const entriesOf = (id: string): DayEntry[] => ownedBy(records.entries, id);
-  const challenges = records.challenges.map((each) =>
-    withIdleSpans(withFirmsCounting(each), entriesOf(each.id)),
-  );
+  const challenges = records.challenges.map((each) => withIdleSpans(withFirmsCounting(each), records));
   // Version 2 read a checkpoint's result as 0 where its date had no entry.
   const checkpoints = records.checkpoints.map((each) =>
-    entriesOf(each.challengeId).some(({ date }) => date === each.date) ? each : { ...each, dayPnl: '0' },
+    ownedBy(records.entries, each.challengeId).some(({ date }) => date === each.date)
+      ? each
+      : { ...each, dayPnl: '0' },
   );
   return { ...records, challenges: withNumbers(challenges), checkpoints };
 }

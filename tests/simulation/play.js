@@ -52,7 +52,7 @@ class Month {
     this.looks.all += 1;
     this.looks.check += isCheck;
     this.looks.upToDate += isUpToDate;
-    this.looks.checkUpToDate += isCheck && isUpToDate;
+    this.looks.checkUpToDate += isCheck && isUpToDate && gauge.concern !== undefined;
     const cause = gauge.concern ?? 'a deadline';
     if (isCheck) this.causes[cause] = (this.causes[cause] ?? 0) + 1;
     this.wasSafe ||= gauge.isSafe;
@@ -134,7 +134,8 @@ class Month {
       phone.sayIdle((date) => !trader.hasNews(books.days.find((day) => day.date === date)));
       if (isThorough && canMatch && phone.gauge().concern) this.match(true);
     }
-    this.hasJustReported = isThorough;
+    // A payout that has yet to leave is one thing that no answer settles.
+    this.hasJustReported = isThorough && !trader.payout;
     this.judgePass();
   }
 

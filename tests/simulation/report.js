@@ -36,7 +36,10 @@ export function report(count = 10_000, firstSeed = 1) {
   console.table(Object.fromEntries(Object.entries(stories).map(rate)));
   const checks = ([habit, { all, check, upToDate, checkUpToDate }]) => [
     habit,
-    { 'Check, at any look': share(check, all), 'after a thorough report': share(checkUpToDate, upToDate) },
+    {
+      'Check, at any look': share(check, all),
+      'once every prompt is answered, deadlines aside': share(checkUpToDate, upToDate),
+    },
   ];
   console.table(Object.fromEntries(Object.entries(habits).sort().map(checks)));
   const byCause = ([cause, looks]) => [cause, { 'Check, at any look': share(looks, habits.all.all) }];

@@ -212,7 +212,10 @@ export function literalStanding(facts) {
         (overCap(latestGiven) && pnls.every((pnl) => latestGiven.gt(pnl)))),
   };
   const expired =
-    late && (walked.breach || thoseThatHold(unmet).length > 0 || entries.at(-1)?.date > lastDay);
+    late &&
+    (walked.breach ||
+      thoseThatHold(unmet).length > 0 ||
+      sorted(entries.at(-1)?.date, lastTrade).at(-1) > lastDay);
   const warnedBy = thoseThatHold({
     daily: buffer?.times(100).lte(dailyLimit.times(warningPct)),
     drawdown: headroom.times(100).lte(new Decimal(rules.maxDrawdown).times(warningPct)),
