@@ -1,7 +1,7 @@
 import type { Clock } from '@/domain/clock';
 import { unloggedSpansOf } from '@/engine';
 import { spanName } from '@/format/dates';
-import { nameOf } from '@/format/names';
+import { nameAmong } from '@/format/names';
 import { counted } from '@/format/words';
 import { inOrder } from '@/state/changes';
 import { addIdleSpans } from '@/state/logChanges';
@@ -18,10 +18,11 @@ export function idleProposal(views: ChallengeView[], clock: Clock): Proposal {
   }));
   const days = Math.max(...views.map(({ standing }) => standing.unloggedDays));
 
+  const challenges = views.map(({ challenge }) => challenge);
   const namesByDates = new Map<string, string[]>();
   for (const { challenge, spans } of accounts) {
     const dates = spans.map((span) => spanName(span, clock)).join(', ');
-    namesByDates.set(dates, [...(namesByDates.get(dates) ?? []), nameOf(challenge).title]);
+    namesByDates.set(dates, [...(namesByDates.get(dates) ?? []), nameAmong(challenges, challenge)]);
   }
   const message = [...namesByDates].map(([dates, names]) => `${dates}:\n${names.join(', ')}`).join('\n\n');
   return {

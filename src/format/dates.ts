@@ -34,8 +34,7 @@ export function weekdayAndTime(instant: Date, { zone, uses24Hours }: Clock): [st
 
 /** "Tue" within a week of `near`, else "12 Jan". */
 export function shortDayName(date: string, clock: Clock, near = clock.date): string {
-  const name = dayName(date, clock);
-  return Math.abs(daysBetween(near, date)) < 7 ? name.slice(0, 3) : name.slice(4);
+  return Math.abs(daysBetween(near, date)) < 7 ? dayName(date, clock).slice(0, 3) : dayAndMonth(date);
 }
 
 export function phoneDateOf(instant: Date | string, { zone }: Clock): string {

@@ -33,3 +33,11 @@ export function nameOf(challenge: Challenge): ChallengeName {
     whole: dotted(title, nickname && account),
   };
 }
+
+/** Its title, with as much more as tells it from the others, such as its phase. */
+export function nameAmong(others: Challenge[], challenge: Challenge): string {
+  const { title, brief } = nameOf(challenge);
+  return others.some((other) => other !== challenge && nameOf(other).title === title)
+    ? dotted(title, brief)
+    : title;
+}

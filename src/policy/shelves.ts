@@ -25,14 +25,17 @@ export function unloggedViewsOf(records: Records, clock: Clock): ChallengeView[]
   });
 }
 
-/** The home list: by status, then by the least share of room left, then newest first. The finished come last. */
+/** The home list: by status, then by the least share of room left, then by headroom. The finished come last. */
 export function shelvesOf(records: Records, clock: Clock): Record<'open' | 'archived', Challenge[]> {
   const newestFirst = [...records.challenges].reverse();
   const active = activeViewsOf(records, clock)
     .reverse()
     .map((view) => ({ ...view, rank: RANKS[statusOf(view.standing).status] }))
     .sort(
-      (first, second) => first.rank - second.rank || first.standing.roomShare.cmp(second.standing.roomShare),
+      (first, second) =>
+        first.rank - second.rank ||
+        first.standing.roomShare.cmp(second.standing.roomShare) ||
+        first.standing.headroom.cmp(second.standing.headroom),
     );
   const finished = newestFirst.filter(({ status }) => status === 'passed' || status === 'failed');
   return {

@@ -89,7 +89,7 @@ test('a card gives its status, its concern, its deadline and the nearer limit', 
     now: '2027-01-12T15:00Z',
   });
   await expect(trader.figure('challenge-card').first()).toHaveText(
-    /\$350.00Room todayWarning · Logged 18 Dec 2026No daily limit15 days not logged · 3 days left$/,
+    /\$350.00Room todayWarning · Logged 18 DecNo daily limit15 days not logged · 3 days left$/,
   );
   await expect(trader.button(/Pass earned/)).toHaveText(/\$26,600.00Final balance/);
   await trader.tap("I didn't trade");

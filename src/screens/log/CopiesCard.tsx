@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { nameOf } from '@/format/names';
+import type { Challenge } from '@/domain/records';
+import { nameAmong } from '@/format/names';
 import type { ChallengeView } from '@/state/selectors';
 
 interface CopiesCardProps {
+  own: Challenge;
   accounts: ChallengeView[];
   chosenIds: string[];
   /** The accounts that the amount would warn, pause or breach. */
@@ -14,8 +16,12 @@ interface CopiesCardProps {
   onToggle(id: string): void;
 }
 
-export function CopiesCard({ accounts, chosenIds, alarm, onToggle }: CopiesCardProps): ReactNode {
-  const options = accounts.map(({ challenge }) => ({ value: challenge.id, label: nameOf(challenge).title }));
+export function CopiesCard({ own, accounts, chosenIds, alarm, onToggle }: CopiesCardProps): ReactNode {
+  const challenges = accounts.map(({ challenge }) => challenge);
+  const options = challenges.map((each) => ({
+    value: each.id,
+    label: nameAmong([own, ...challenges], each),
+  }));
   return (
     <Card>
       <CheckboxField label="Also log for" options={options} values={chosenIds} onToggle={onToggle} />

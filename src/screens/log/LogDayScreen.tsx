@@ -128,6 +128,7 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
       >
         {accounts.length > 0 && (
           <CopiesCard
+            own={challenge}
             accounts={accounts}
             chosenIds={sheet.alsoIds}
             alarm={alarm}
