@@ -55,7 +55,8 @@ function matchFloor(
   let trail = floor ? trailFrom(rules.maxDrawdown.plus(floor)) : account.trail;
   if (isResultKnown) trail = trailAfter(rules, trail, opening);
   // A dashboard's floor can lag the close.
-  else if (unlogged.length === 0) trail = trailAfter(rules, trail, lowerOf(opening, logged.opening));
+  else if (logged.isResultKnown && unlogged.length === 0)
+    trail = trailAfter(rules, trail, lowerOf(opening, logged.opening));
   if (isIntraday) trail = trailAfter(rules, trail, balance);
   day.openingFloor = trail.floor;
   account.trail = trail;

@@ -150,6 +150,7 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
       ...copies.map((other, turn) =>
         copyTo(other, { ...day, id: `${newId}-${turn}` }, { ...amount, corrects }, context),
       ),
+      ...copies.map((other) => draft.holdsOvernight && noteHolding(other.challenge, true)),
       rememberChoice([view, ...copies], accounts),
       isMove && removeAmount(corrected.entry, corrected.amount),
       isMove && changeSettings({ loggedDayCount: records.settings.loggedDayCount }),

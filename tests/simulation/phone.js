@@ -2,7 +2,7 @@
 import { dayOn, unloggedSpansOf } from '@/engine';
 import { verdictOf } from '@/format/passWords';
 import { hasJustEnded } from '@/policy/dayChoice';
-import { statusOf } from '@/policy/status';
+import { hasEnded, statusOf } from '@/policy/status';
 
 import { Sheets } from '../support/sheets';
 import { dayAfter } from './books';
@@ -32,8 +32,8 @@ function answer(sheet, answers, said) {
 }
 
 export class Phone extends Sheets {
-  constructor(planId, startDate, zone, note) {
-    super(planId, { startDate, zone, holdsOvernight: null });
+  constructor(planId, startDate, zone, note, isJoinedMidway) {
+    super(planId, { startDate, zone, isJoinedMidway, holdsOvernight: null });
     this.note = note;
   }
 
@@ -55,6 +55,34 @@ export class Phone extends Sheets {
       mayBeClosed: concern?.kind === 'idle',
       isSafe: isPassSafe,
     };
+  }
+
+  /** The Gauges of this account and of a second like it, after one amount for both. */
+  logForTwo(said) {
+    const both = this.twin();
+    const { challenges, entries, checkpoints, ledger } = this.records;
+    const doubled = (list) => [
+      ...list,
+      ...list.map((each) => ({
+        ...each,
+        id: `b${each.id}`,
+        challengeId: 'b',
+        payoutIds: each.payoutIds?.map((id) => `b${id}`),
+      })),
+    ];
+    both.records = {
+      ...this.records,
+      challenges: [
+        { ...challenges[0], alsoLogIds: ['b'] },
+        { ...challenges[0], id: 'b' },
+      ],
+      ...{ entries: doubled(entries), checkpoints: doubled(checkpoints), ledger: doubled(ledger) },
+    };
+    both.log(said);
+    const own = both.gauge();
+    // An account that has ended is not on offer.
+    if (!hasEnded(this.view.standing)) both.records.challenges.reverse();
+    return [both.gauge(), own];
   }
 
   hasEveryDay() {

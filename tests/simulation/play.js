@@ -23,7 +23,13 @@ class Month {
     Object.assign(this, month);
     this.books = new Books(firm, findPlan(planId).rules);
     this.trader = new Trader(this.books, month.holds && firm.allowsOpenTrades && habit !== 'punctual');
-    this.phone = new Phone(planId, start, zone, (line) => this.note(line));
+    this.phone = new Phone(
+      planId,
+      start,
+      zone,
+      (line) => this.note(line),
+      month.joinsMidway && habit === 'late',
+    );
     this.books.reset(start);
     this.unit = Math.round((Math.min(this.books.dailyLimit, this.books.drawdown / 2) * risk) / 20);
   }
@@ -98,6 +104,8 @@ class Month {
     }
     const amounts = days.map((day) => this.trader.amountsFor(day, manner));
     const twin = days.length > 1 && this.phone.twin();
+    if (manner.isCopied && amounts[0])
+      this.blame({ copying: differences(...this.phone.logForTwo(amounts[0][0])) });
     const asked = amounts.flat().flatMap((amount) => this.phone.log(amount).asked);
     if (amounts.flat().some(({ inMatch }) => inMatch !== 'no')) this.isWhole = false;
     if (!manner.isThorough && days.some(({ beganOpen }) => beganOpen)) this.isWhole = false;
@@ -130,7 +138,7 @@ class Month {
     const canMatch = (books.breachedOn ?? books.today.date) === books.today.date;
     if (way === 'match' && canMatch) this.match(isThorough);
     else {
-      this.log(trader.owed, { way, isThorough });
+      this.log(trader.owed, { way, isThorough, isCopied: skips === 0 });
       phone.sayIdle((date) => !trader.hasNews(books.days.find((day) => day.date === date)));
       if (isThorough && canMatch && phone.gauge().concern) this.match(true);
     }
@@ -173,7 +181,7 @@ class Month {
   }
 
   /** A mistyped figure that is then mended, beside a twin phone that never saw it. */
-  slip({ sheet, mend, error, tradesBetween, isThorough, ...market }) {
+  slip({ sheet, mend, error, misdates, tradesBetween, isThorough, ...market }) {
     const { books, trader, phone } = this;
     if (this.habit === 'punctual' || !this.mayTrade || trader.owed.length > 0 || trader.payout) return;
     const twin = phone.twin();
@@ -190,7 +198,10 @@ class Month {
       tellBoth(amounts);
     }
     const by = error * this.unit;
-    const wrong = { ...right, pnl: right.pnl + by, total: right.total + by, balance: right.balance + by };
+    const wrong =
+      misdates && sheet === 'log' && !tradesBetween
+        ? { ...right, date: dayAfter(today.date, -1) }
+        : { ...right, pnl: right.pnl + by, total: right.total + by, balance: right.balance + by };
     const saved = phone[sheet]({
       ...wrong,
       equity: right.equity + (books.open === null ? by : 0),

@@ -6,6 +6,7 @@ export const FAULTS = {
   liftedBreach: 'A real breach or pause lifted',
   mending: 'A correction, deletion or Undo that is not exact',
   order: 'Figures that depend on order, or on a repeated match',
+  copying: 'A copying account that differs',
   noisy: 'A question or prompt for a punctual day trader',
   refused: 'A true statement refused',
   wrongSafe: '"Safe" when the books disagree',
