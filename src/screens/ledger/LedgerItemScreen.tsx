@@ -28,7 +28,7 @@ import { useStore } from '@/state/StoreContext';
 import { MatchFields } from '../match/MatchFields';
 import { useMatch } from '../match/useMatch';
 import type { ChallengeProps } from '../shared/forChallenge';
-import { openPage } from '../shared/navigation';
+import { swapSheet } from '../shared/navigation';
 
 type ItemDraft = LedgerItem & { hasLeft: keyof typeof LEAVING | undefined };
 
@@ -167,7 +167,7 @@ export function LedgerItemScreen(view: ChallengeProps): ReactNode {
         <Button
           kind="white"
           label="Open its match"
-          onPress={() => openPage(challenge.id, 'match', { match: itsMatch.id })}
+          onPress={() => swapSheet(challenge.id, 'match', { match: itsMatch.id })}
         />
       )}
     </FormScreen>

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useReducer, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
@@ -20,7 +20,7 @@ import { CopiesCard } from './CopiesCard';
 import { DateCard } from './DateCard';
 import { DayFields } from './DayFields';
 import type { ChallengeProps } from '../shared/forChallenge';
-import { pageHref } from '../shared/navigation';
+import { swapSheet } from '../shared/navigation';
 import { Outlook } from '../shared/Outlook';
 import { RoomAfter } from '../shared/SheetParts';
 import { useSheetContext } from '../shared/useSheetContext';
@@ -61,7 +61,7 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   function save(continues: boolean): void {
     void submit(view.hasDayTurned() ? null : (proposal ?? null), () => {
       if (draft.kind === 'partlyInMatch' && !corrected && !laterMatch)
-        return router.replace(pageHref(challenge.id, 'match'));
+        return swapSheet(challenge.id, 'match');
       if (continues) return onReopen({ date: next });
       goBack();
       if (date && !entry && !corrected) offerReview(store, { challengeId: challenge.id, date }, clock);

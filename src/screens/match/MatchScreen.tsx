@@ -9,7 +9,7 @@ import { useForm } from '@/editing/useForm';
 import { MatchFields } from './MatchFields';
 import { useMatch } from './useMatch';
 import type { ChallengeProps } from '../shared/forChallenge';
-import { openPage } from '../shared/navigation';
+import { swapSheet } from '../shared/navigation';
 import { RoomAfter } from '../shared/SheetParts';
 
 export function MatchScreen(view: ChallengeProps): ReactNode {
@@ -51,7 +51,7 @@ export function MatchScreen(view: ChallengeProps): ReactNode {
           key={id}
           kind="white"
           label={`Open its ${money.plain(amount)} payout`}
-          onPress={() => openPage(challenge.id, 'ledger-item', { item: id })}
+          onPress={() => swapSheet(challenge.id, 'ledger-item', { item: id })}
         />
       ))}
     </FormScreen>
