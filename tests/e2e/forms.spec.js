@@ -35,7 +35,7 @@ test.describe('Log day', () => {
     await trader.tap('More');
     await trader.fill({ Date: '2027-01-13', 'Lowest equity': '52000' });
     await trader.tap('Save');
-    await trader.sees("cannot be above the day's close of $51,740.00");
+    await trader.sees('The lowest value cannot be above $51,740.00');
     await trader.fill({ 'Lowest equity': '50700', Note: '<b>flat</b>' });
     await trader.saveAndReturn();
     await trader.seesFigures({ 'pause-banner': /Done for today/ });
@@ -43,10 +43,13 @@ test.describe('Log day', () => {
     await trader.sees('<b>flat</b>');
   });
 
-  test('opens a logged date as an edit, and skips the weekend', async ({ trader }) => {
+  test('says what a logged date has, opens that to correct, and skips the weekend', async ({ trader }) => {
     await open(trader);
     await trader.tap('Previous day');
-    await trader.sees('Replaces −$235.50');
+    await trader.sees('−$235.50 so far');
+    await expect(trader.field(AMOUNT)).toHaveValue('');
+    await trader.tap('Correct the last amount');
+    await expect(trader.option('Loss')).toBeChecked();
     await expect(trader.field(AMOUNT)).toHaveValue('235.50');
     await trader.tap('Previous day');
     await trader.tap('Previous day');
@@ -58,8 +61,8 @@ test.describe('Log day', () => {
     await trader.enter(-100);
     await trader.tap('Save');
     await trader.sees('Choose which day');
-    await expect(trader.option('Thu 14 Jan')).not.toBeChecked();
-    await trader.choose('Wed 13 Jan');
+    await expect(trader.option('Thu 14 Jan · since 18:00')).not.toBeChecked();
+    await trader.choose('Wed 13 Jan · until 18:00');
     await trader.saveAndReturn();
     expect(await trader.amounts()).toMatchObject({ '2027-01-13': '-100' });
   });
@@ -81,39 +84,30 @@ test.describe('Day history', () => {
     trader.launch({ stored: sceneRecords(['paused']), path: '/challenge/paused/history' }),
   );
 
-  async function swipe(trader, words, distance) {
-    await trader.text(words).hover();
-    const { y } = await trader.text(words).boundingBox();
-    await trader.page.mouse.move(195, y);
-    await trader.page.mouse.down();
-    await trader.page.mouse.move(195 + distance, y, { steps: 10 });
-    await trader.page.mouse.up();
-  }
-
   test('swipes left to delete, after asking, and right to edit', async ({ trader }) => {
-    await swipe(trader, 'Tue 12 Jan', -120);
+    await trader.swipe('Tue 12 Jan', -120);
     await trader.answer('Delete');
     await expect.poll(() => trader.amounts()).toEqual({ '2027-01-11': '400' });
-    await swipe(trader, 'Mon 11 Jan', 120);
-    await trader.sees('Replaces +$400.00');
+    await trader.swipe('Mon 11 Jan', 120);
+    await expect(trader.field(AMOUNT)).toHaveValue('400');
   });
 
   test('a row still opens on a tap after a swipe that was cancelled', async ({ trader, page }) => {
-    await swipe(trader, 'Tue 12 Jan', -120);
+    await trader.swipe('Tue 12 Jan', -120);
     await trader.answer('Cancel');
     await page.clock.runFor(2000);
     await trader.text('Tue 12 Jan').click();
-    await trader.sees('−$1,000.00 so far');
+    await expect(trader.field(AMOUNT)).toHaveValue('1000');
   });
 
   test('a tap can delete, or move a day to a free date', async ({ trader }) => {
     await trader.text('Mon 11 Jan').click();
     await trader.tap('Previous day');
-    await trader.choose('Move it here');
     await trader.sees('before your start date');
-    await trader.saveAndReturn();
+    await trader.tap('Move it here');
+    await trader.seesDone('Moved +$400.00 to Fri 8 Jan');
     await trader.text('Tue 12 Jan').click();
-    await trader.tap('Delete day');
+    await trader.tap('Delete amount');
     await trader.answer('Delete');
     await expect.poll(() => trader.amounts()).toEqual({ '2027-01-08': '400' });
   });
@@ -155,10 +149,12 @@ test('a ledger item can be edited and deleted', async ({ trader }) => {
   await trader.text('Fee').click();
   await trader.choose('Refund');
   await trader.saveAndReturn();
+  await trader.seesDone('Refund of $49.00 saved');
   await trader.text('+$49.00').click();
   await trader.tap('Delete item');
   await trader.answer('Delete');
   await trader.sees('Nothing recorded');
+  await trader.seesDone('Refund deleted');
 });
 
 test('the warning threshold moves the banner', async ({ trader }) => {

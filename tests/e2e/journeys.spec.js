@@ -27,7 +27,7 @@ test('a month on Apex Intraday', async ({ trader }) => {
   await trader.tap('Add it');
   await trader.fill({ 'Equity peak': '400' });
   await trader.tap('Save');
-  await trader.sees("cannot be below the day's close of $50,300.00");
+  await trader.sees('not a profit: at least $50,300.00');
   await trader.fill({ 'Equity peak': '50,700' });
   await trader.saveAndReturn();
   await trader.sees('2 days left');
@@ -47,7 +47,7 @@ test('FTMO through both phases, without the unlock', async ({ trader }) => {
     'Daily loss limit': '4000',
     Cost: '540',
   });
-  await trader.logDays('2027-01-05', [3000, 3000, 2000, 2000]);
+  await trader.logDays('2027-01-06', [3000, 3000, 2000, 2000]);
   await trader.seesFigures({ verdict: 'Safe to request pass' });
   await trader.tap('Mark passed');
   await trader.seesFigures({ outcome: 'Passed' });
@@ -101,7 +101,7 @@ test('a mistyped day, corrected a week later', async ({ trader }) => {
   await trader.returnAt('2027-01-19T15:00:00Z');
   await trader.tap('Day history');
   await trader.text('+$3,000.00').click();
-  await trader.sees('Replaces +$3,000.00');
+  await expect(trader.field(AMOUNT)).toHaveValue('3000');
   await trader.fill({ [AMOUNT]: '300' });
   await trader.saveAndReturn();
   await trader.sees('Balance $49,800.00');
@@ -139,6 +139,7 @@ test.describe('a German phone in Tokyo', () => {
     await trader.saveAndReturn();
     await trader.seesFigures({ floor: '$49,250.50' });
     await trader.tap('Log day');
+    await trader.tap('Correct the last amount');
     await expect(trader.field(AMOUNT)).toHaveValue('1250,50');
   });
 

@@ -1,8 +1,9 @@
 import { sceneRecords } from '../support/scenes';
 import { expect, test } from './trader';
 
-test('step 3 opens on the numbers and the date, and "Already trading it?" leads to a match', async ({
+test('step 3 opens on the numbers and the date, and "Already trading it?" awaits a match', async ({
   trader,
+  page,
 }) => {
   await trader.launch({ path: '/new' });
   await trader.tap('Apex Trader Funding (4.0)');
@@ -18,7 +19,15 @@ test('step 3 opens on the numbers and the date, and "Already trading it?" leads 
   await trader.tap('Save');
   await trader.sees('“Auto Liquidate Threshold Value” in Rithmic');
   await trader.tap('Close');
-  await trader.seesFigures({ status: 'Check' });
+  await trader.seesFigures({ status: 'Check', prompt: /Not matched yet/ });
+  await page.reload();
+  await expect(trader.button('Match now')).toBeVisible();
+  await expect(trader.button("I didn't trade")).toBeHidden();
+  await trader.tap('Match now');
+  await trader.fill({ Balance: '49300', Floor: '48600' });
+  await trader.choose('No trades');
+  await trader.saveAndReturn();
+  await trader.seesFigures({ status: 'OK', 'room-today': '$700.00' });
 });
 
 test("Custom rules keep an evening's loss past the phone's midnight", async ({ trader }) => {

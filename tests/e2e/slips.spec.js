@@ -1,7 +1,7 @@
 // Ordinary slips, none of which may add room or lose a day.
 import { findPlan } from '@/presets';
 
-import { AMOUNT, expect, test } from './trader';
+import { AMOUNT, expect, test, TRADE } from './trader';
 
 const TOPSTEP = 'topstep-combine-50000-1';
 const FTMO = 'ftmo-2-step-100000-1';
@@ -12,11 +12,11 @@ test.describe('a second amount for the same day', () => {
       rules: { ...findPlan(FTMO).rules, dailyLoss: '4000' },
     });
     await trader.tap('Log day');
-    await trader.fill({ [AMOUNT]: '1800+' });
-    await expect(trader.option('Loss')).toBeChecked();
-    await trader.fill({ [AMOUNT]: '1450' });
+    await trader.enter(-1450);
     await trader.tap('Save');
     await trader.sees('Choose what this amount is');
+    await trader.choose("Whole day's total");
+    await trader.seesFigures({ 'room-after': 'Room after: $2,550' });
     await trader.choose('Another trade');
     await trader.sees('−$3,250.00');
     await trader.saveAndReturn();
@@ -32,12 +32,26 @@ test.describe('a second amount for the same day', () => {
     await trader.choose('Another trade');
     await trader.tap('Save');
     await trader.sees('Choose Profit or Loss');
-    await trader.sees("Enter the day's peak again");
     await trader.choose('Loss');
+    await expect(trader.field('Equity peak')).toHaveValue('');
+    await trader.seesFigures({ 'room-after': 'Room after: $1,400 · Check' });
     await trader.tap('Still $50,900.00');
     await trader.saveAndReturn();
     await trader.seesFigures({ 'room-today': '$1,400.00', status: 'OK' });
   });
+});
+
+test('a plus typed after tapping Loss is questioned, not obeyed', async ({ trader }) => {
+  await trader.openGauge(FTMO, '2027-01-12');
+  await trader.tap('Log day');
+  await trader.choose('Loss');
+  await trader.fill({ [AMOUNT]: '+300' });
+  await trader.tap('Save');
+  await trader.sees('You typed + for a loss');
+  await expect(trader.option('Loss')).toBeChecked();
+  await trader.choose('Loss');
+  await trader.saveAndReturn();
+  expect(await trader.amounts()).toEqual({ '2027-01-12': '-300' });
 });
 
 test.describe('in Singapore', () => {
@@ -51,12 +65,25 @@ test.describe('in Singapore', () => {
       await trader.sees(`${weekday} ${index + 4} Jan is still to log`);
       await expect(trader.figure('prompt')).toBeHidden();
       await trader.tap('Log day');
-      if (weekday !== 'Fri') await trader.choose(`${weekday} ${index + 4} Jan`);
+      if (weekday !== 'Fri') await trader.choose(`${weekday} ${index + 4} Jan · until 07:00`);
       await trader.enter(amount);
       await trader.saveAndReturn();
     }
     await trader.seesFigures({ headroom: '$1,050.00', status: 'OK' });
     expect(Object.keys(await trader.amounts())).toEqual([4, 5, 6, 7, 8].map((day) => `2027-01-0${day}`));
+  });
+
+  test('the morning after, the two days are named by the clock and by what they hold', async ({ trader }) => {
+    await trader.openGauge(TOPSTEP, '2027-01-05', [], { now: '2027-01-05T23:30+08:00' });
+    await trader.log(500);
+    await trader.returnAt('2027-01-06T08:00+08:00');
+    await trader.tap('Log day');
+    const days = ['Tue 5 Jan · until 07:00 · has +$500', 'Wed 6 Jan · since 07:00'];
+    await expect(trader.question('Which day').getByRole('radio', { checked: false })).toHaveText(days);
+    await trader.choose(days[0], "Whole day's total");
+    await trader.enter(600);
+    await trader.saveAndReturn();
+    expect(await trader.amounts()).toEqual({ '2027-01-05': '600' });
   });
 });
 
@@ -68,7 +95,7 @@ test("a sheet left open past the firm's reset asks again", async ({ trader, page
   await page.clock.setSystemTime('2027-01-13T15:00:00Z');
   await trader.tap('Save');
   await trader.sees('Choose which day');
-  await trader.choose('Wed 13 Jan');
+  await trader.choose('Wed 13 Jan · since Tue 18:00');
   await trader.saveAndReturn();
   expect(await trader.amounts()).toEqual({ '2027-01-12': '-1800', '2027-01-13': '-500' });
 });
@@ -80,27 +107,29 @@ test('Save and add another skips the weekend and logged days', async ({ trader }
 });
 
 test.describe('a new date', () => {
-  test('keeps a loss a loss, and asks before it replaces a day', async ({ trader }) => {
+  test('keeps a loss a loss, and asks what it is to a day that has a result', async ({ trader }) => {
     await trader.openGauge(TOPSTEP, '2027-01-11', ['350', '-800']);
     await trader.tap('Log day');
-    await trader.fill({ [AMOUNT]: '820' });
+    await trader.choose("Whole day's total");
+    await trader.enter(-820);
     await trader.tap('Previous day');
     await trader.tap('Save');
-    await trader.sees('Its +$350.00 becomes −$820.00. Tue 12 Jan keeps its −$800.00.');
-    await trader.answer('Cancel');
-    expect(await trader.amounts()).toEqual({ '2027-01-11': '350', '2027-01-12': '-800' });
+    await trader.sees('+$350.00 so far');
+    await trader.sees('Choose what this amount is');
+    await trader.choose('Another trade');
+    await trader.saveAndReturn();
+    expect(await trader.amounts()).toEqual({ '2027-01-11': '-470', '2027-01-12': '-800' });
   });
 
-  test('moves an entry or logs another day, as the trader says', async ({ trader }) => {
+  test('moves only the amount that is being corrected', async ({ trader }) => {
     await trader.openGauge(TOPSTEP, '2027-01-12', ['-400']);
+    await trader.logAs('Another trade', -150);
     await trader.tap('Log day');
-    await trader.enter(-400, { Date: '2027-01-11' });
-    await trader.tap('Save');
-    await trader.sees('Choose whether it moves');
-    await trader.choose('Move it here');
-    await trader.sees('Move day');
-    await trader.saveAndReturn();
-    expect(await trader.amounts()).toEqual({ '2027-01-11': '-400' });
+    await trader.tap('Correct the last amount');
+    await expect(trader.field(TRADE)).toHaveValue('150');
+    await trader.tap('Previous day');
+    await trader.tap('Move it here');
+    await expect.poll(trader.amounts).toEqual({ '2027-01-11': '-150', '2027-01-12': '-400' });
   });
 
   test('gives back the time that a misdated day took', async ({ trader }) => {
@@ -109,8 +138,7 @@ test.describe('a new date', () => {
     await trader.text('Time has run out').click();
     await trader.text('+$300.00').click();
     await trader.fill({ Date: '2026-12-09' });
-    await trader.choose('Move it here');
-    await trader.saveAndReturn();
+    await trader.tap('Move it here');
     await trader.tap('Back');
     await trader.seesFigures({ 'room-today': '$1,000.00' });
   });

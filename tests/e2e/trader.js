@@ -59,6 +59,7 @@ class Trader {
   reply = (question, name) => this.question(question).getByRole('radio', { name, exact: true }).click();
   openTab = (name) => this.page.getByRole('tab', { name }).click();
   sees = (words) => expect(this.text(words)).toBeVisible();
+  seesDone = (line) => expect(this.figure('toast')).toHaveText(`${line}Undo`);
 
   async choose(...names) {
     for (const name of names) await this.option(name).click();
