@@ -1,4 +1,4 @@
-import { type Decimal, decimalOrNull } from '@/domain/money';
+import { type Decimal, decimalOrNull, lowerOf } from '@/domain/money';
 
 import type { Account } from './account';
 import { trailAfter } from './floor';
@@ -37,12 +37,13 @@ function followPeak(account: Account, day: WalkedDay, amount: WalkedAmount, low:
 }
 
 /** Most days are one closed result, well clear of both limits, and need no daily floor worked out. */
-function isPlainlyClear({ rules, trail }: Account, day: WalkedDay): boolean {
-  const { closedPnl, balance, openingFloor } = day;
+function isPlainlyClear({ rules, trail }: Account, day: WalkedDay, lowest: Decimal): boolean {
+  const { closedPnl, opening, balance, openingFloor } = day;
   if (day.statements.length > 1 || (day.open ?? day.carried ?? day.sharedLoss)) return false;
-  if (closedPnl.isPositive())
+  if (lowest === balance && closedPnl.isPositive())
     return trail.floor === openingFloor || balance === trail.highWater || balance.gt(trail.floor);
-  return balance.gt(trail.floor) && (!rules.surelyAllowed || closedPnl.gt(rules.surelyAllowed));
+  const worstResult = lowest === balance ? closedPnl : lowest.minus(opening);
+  return lowest.gt(trail.floor) && (!rules.surelyAllowed || worstResult.gt(rules.surelyAllowed));
 }
 
 /** Moves the day by an amount. Unless a later word `isCorrected` it, the account really passed through that point. */
@@ -72,6 +73,7 @@ export function takeAmount(
   }
 
   if (rules.drawdownType === 'intradayTrailing') followPeak(account, day, amount, low);
-  if (!low && isPlainlyClear(account, day)) day.lowest = day.balance;
+  const lowest = lowerOf(day.balance, low ?? day.balance);
+  if (isPlainlyClear(account, day, lowest)) day.lowest = lowest;
   else account.hits.push(...hitsAt(account, day, amount, low));
 }
