@@ -2,11 +2,12 @@
 import type { Question } from '@/components/Dialog';
 import type { Clock } from '@/domain/clock';
 import type { Amount, Checkpoint, IdleSpan, LedgerItem } from '@/domain/records';
-import { calendarDate, dayName, spanName } from '@/format/dates';
+import { calendarDate, spanName } from '@/format/dates';
+import { placeName } from '@/format/logWords';
 import type { Money } from '@/format/money';
 import { LEDGER_NAMES } from '@/format/words';
 import { inOrder, removeChallenge, removeLedgerItem } from '@/state/changes';
-import { type DayKey, removeAmount, removeCheckpoint, removeIdleSpan } from '@/state/logChanges';
+import { removeAmount, removeCheckpoint, removeIdleSpan } from '@/state/logChanges';
 import type { Change } from '@/state/store';
 
 import type { Proposal } from './useSave';
@@ -17,12 +18,18 @@ function deletion(title: string, message: string, change: Change, done: string):
   return { change, done, questions: [{ title, message, yes: 'Delete', no: 'Cancel', isDestructive: true }] };
 }
 
-export function amountDeletion(day: DayKey, amount: Amount, { money, clock }: Formats): Proposal {
-  const name = `${money.signed(amount.pnl)} from ${dayName(day.date, clock)}`;
+export function amountDeletion(
+  challengeIds: string[],
+  date: string,
+  amount: Amount,
+  { money, clock }: Formats,
+): Proposal {
+  const name = `${money.signed(amount.pnl)} from ${placeName(challengeIds.length, date, clock)}`;
+  const change = inOrder(...challengeIds.map((challengeId) => removeAmount({ challengeId, date }, amount)));
   return deletion(
     `Delete ${name}?`,
     'Every figure is worked out again without it.',
-    removeAmount(day, amount),
+    change,
     `Deleted ${name}`,
   );
 }

@@ -4,7 +4,7 @@ import type { Amount, Challenge } from '@/domain/records';
 import type { Day } from '@/engine';
 import { findFirm, findPlan } from '@/presets';
 
-import { momentName } from './dates';
+import { dayName, momentName } from './dates';
 import { type Money, moneyIn } from './money';
 
 export const KIND_NAMES: Record<Amount['kind'], string> = {
@@ -32,6 +32,11 @@ export function kindQuestion({ checkpoint, closedPnl }: Day, money: Money, clock
     ? `Matched ${money.plain(checkpoint.balance)}${time}`
     : `${money.signed(closedPnl)} so far`;
   return `${soFar}. The new amount is`;
+}
+
+/** Where an amount went: its date or, for several accounts, how many. */
+export function placeName(accounts: number, date: string, clock: Clock): string {
+  return accounts > 1 ? `${accounts} accounts` : dayName(date, clock);
 }
 
 export function tradingDayHint({ rules, presetId, currency }: Challenge): string {

@@ -59,6 +59,21 @@ test('each account gets its own entry and peak, the preview names those in dange
   expect(app.records).toEqual(before);
 });
 
+test('a slip that went to several accounts is corrected in those that are ticked, and in no other', () => {
+  const app = appWith({ a: { alsoLogIds: ['b', 'c'] }, b: { days: ['-500'] }, c: {}, d: {} });
+  const slip = app.logDay().type({ sign: 'profit', amount: '900', peak: '50950' }).save();
+  const sheet = app.logDay(slip);
+  expect([sheet.reading.accounts, sheet.reading.copies].map(idsOf)).toEqual([['b', 'c'], []]);
+  const { challenges } = app.records;
+  sheet.type({ amount: '90', peak: '50095' }).toggle('b').save();
+  expect(app.records.entries.slice(4).map(({ amounts }) => amounts)).toMatchObject([
+    [{ pnl: '90', peak: '50095' }],
+    [{ pnl: '90', peak: '49595' }],
+    [{ pnl: '900' }],
+  ]);
+  expect(app.records.challenges).toEqual(challenges);
+});
+
 test('the choice is remembered, and an account that is unticked leaves the group', () => {
   const app = appWith({
     a: { alsoLogIds: ['b', 'c'] },

@@ -2,7 +2,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Clock } from '@/domain/clock';
-import type { Amount, Records } from '@/domain/records';
+import type { Amount, DayEntry, Records } from '@/domain/records';
 import { dayBy, dayOn, levelBeside, type Standing } from '@/engine';
 import { editChallenge, inOrder } from '@/state/changes';
 import { opensAt } from '@/state/firmClock';
@@ -37,6 +37,20 @@ export function accountsLike(
       other.standing.start <= date &&
       !hasEnded(other.standing) &&
       likenessOf(other, date, clock) === likeness,
+  );
+}
+
+/** The other accounts that a stored amount was logged for, and that still have it as it was. */
+export function accountsSharing(
+  { entry: { challengeId, date }, amount }: { entry: DayEntry; amount: Amount },
+  records: Records,
+  clock: Clock,
+): ChallengeView[] {
+  const isCopy = (other: Amount): boolean =>
+    (['at', 'matchAt', 'kind', 'pnl'] as const).every((field) => other[field] === amount[field]);
+  return activeViewsOf(records, clock).filter(
+    ({ challenge, standing }) =>
+      challenge.id !== challengeId && dayOn(standing, date)?.entry?.amounts?.some(isCopy),
   );
 }
 

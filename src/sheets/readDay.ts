@@ -11,14 +11,14 @@ import {
   misfitsOf,
   type Standing,
 } from '@/engine';
-import { dayName } from '@/format/dates';
+import { placeName } from '@/format/logWords';
 import { misfitWords } from '@/format/misfitWords';
 import { nameOf } from '@/format/names';
 import { STATUS_WORDS } from '@/format/statusWords';
 import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
 import { readSigned } from '@/input/signed';
 import { type Dispute, noteHolding, previewOf } from '@/policy/asking';
-import { accountsLike, levelsFor, rememberChoice } from '@/policy/copies';
+import { accountsLike, accountsSharing, levelsFor, rememberChoice } from '@/policy/copies';
 import { changeSettings, inOrder } from '@/state/changes';
 import { type DayDetails, type DayKey, placeOn, putAmount, removeAmount } from '@/state/logChanges';
 import { type ChallengeView, standingAfter } from '@/state/selectors';
@@ -90,11 +90,22 @@ function checkExtremes(
   }
 }
 
+function accountsOnOffer(
+  { corrected }: DaySheet,
+  date: string,
+  { view, records }: SheetContext,
+): ChallengeView[] {
+  return corrected
+    ? accountsSharing(corrected, records, view.clock)
+    : accountsLike(view, date, records, view.clock);
+}
+
 /** It gets an entry of its own. A note stays with the account that it was written for. */
 function copyTo(
   other: ChallengeView,
   { id, date, countsAsTradingDay }: DayDetails,
   amount: Amount,
+  isCorrection: boolean,
   { view, records }: SheetContext,
 ): Change {
   const ownAnswer = dayOn(other.standing, date)?.entry?.countsAsTradingDay;
@@ -105,7 +116,7 @@ function copyTo(
     challengeId: other.challenge.id,
     ...(isSameFirm && { countsAsTradingDay: ownAnswer ?? countsAsTradingDay }),
   };
-  const place = placeOn(records, day, view.clock.now.toISOString(), amount.kind);
+  const place = !isCorrection && placeOn(records, day, view.clock.now.toISOString(), amount.kind);
   return putAmount(day, { ...amount, ...place, ...levelsFor(amount, date, view.standing, other.standing) });
 }
 
@@ -121,7 +132,8 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
   const { view, records, decimalSign, newId } = context;
   const { challenge, money, clock } = view;
   const { corrected } = sheet;
-  const accounts = date && !corrected ? accountsLike(view, date, records, clock) : [];
+  const isMove = corrected && corrected.entry.date !== date;
+  const accounts = !date || isMove ? [] : accountsOnOffer(sheet, date, context);
   const copies = accounts.filter((other) => sheet.alsoIds.includes(other.challenge.id));
   const [draft, asks] = formOf(sheet, date, view, copies);
   const read = createFieldReader<keyof DayDraft>(decimalSign, challenge.currency);
@@ -137,7 +149,6 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
     note,
     countsAsTradingDay: draft.countsAsTradingDay ?? undefined,
   };
-  const isMove = corrected && corrected.entry.date !== date;
   const { at, matchAt } =
     corrected && !isMove
       ? corrected.amount
@@ -148,10 +159,16 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
       noteHolding(challenge, draft.holdsOvernight),
       putAmount(day, { ...amount, corrects }),
       ...copies.map((other, turn) =>
-        copyTo(other, { ...day, id: `${newId}-${turn}` }, { ...amount, corrects }, context),
+        copyTo(
+          other,
+          { ...day, id: `${newId}-${turn}` },
+          { ...amount, corrects },
+          Boolean(corrected),
+          context,
+        ),
       ),
       ...copies.map((other) => draft.holdsOvernight && noteHolding(other.challenge, true)),
-      rememberChoice([view, ...copies], accounts),
+      !corrected && rememberChoice([view, ...copies], accounts),
       isMove && removeAmount(corrected.entry, corrected.amount),
       isMove && changeSettings({ loggedDayCount: records.settings.loggedDayCount }),
     );
@@ -170,7 +187,7 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
   const caution = isUnlikelyProfit(challenge.rules, amount.pnl)
     ? `${money.signed(amount.pnl)} is a very large day. Enter the day's result, not the balance.`
     : undefined;
-  const done = `${isMove ? 'Moved' : 'Saved'} ${money.signed(amount.pnl)} ${isMove ? 'to' : 'for'} ${copies.length > 0 ? `${copies.length + 1} accounts` : dayName(date, clock)}`;
+  const done = `${isMove ? 'Moved' : 'Saved'} ${money.signed(amount.pnl)} ${isMove ? 'to' : 'for'} ${placeName(copies.length + 1, date, clock)}`;
   const proposal = read.hasProblems() ? undefined : { change, done, questions: [questionAbout({ caution })] };
   return { ...reading, caution, dispute, after, proposal, alarm: alarmAbout(copies, change, context) };
 }

@@ -74,6 +74,29 @@ test('the preview names an account that a shared loss would breach', async ({ tr
   await trader.seesFigures({ 'room-after': 'Room after: $700 · Two: Breached' });
 });
 
+test('an amount that went to five accounts can be deleted from those that are ticked', async ({
+  trader,
+  page,
+}) => {
+  await trader.launch({
+    stored: fiveAccounts('apex-eod-rithmic-50000-1'),
+    path: '/challenge/One',
+    now: '2027-01-04T18:00Z',
+  });
+  await trader.tap('Log day');
+  await trader.enter(300);
+  for (const name of NAMES.slice(1)) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Save for 5 accounts', 'Log day', 'Correct the last amount']) await trader.tap(name);
+  await page
+    .getByRole('group', { name: 'Also change it for' })
+    .getByRole('checkbox', { name: 'Two' })
+    .click();
+  await trader.tap('Delete amount');
+  await trader.answer('Delete');
+  await trader.seesDone('Deleted +$300.00 from 2 accounts');
+  expect((await trader.stored()).entries.map(({ challengeId }) => challengeId)).toEqual(NAMES.slice(2));
+});
+
 test('a trader with one challenge is offered neither', async ({ trader }) => {
   await trader.launch({ stored: sceneRecords(['unlogged', 'archived']) });
   await trader.sees('4 days not logged');

@@ -121,7 +121,7 @@ export function DayRows({ view, day }: DayProps): ReactNode {
   function remove(statement: Statement): void {
     if (isCheckpoint(statement)) void askAndSave(checkpointDeletion(statement, view));
     else if (statement.explainedBy) remove(statement.explainedBy);
-    else void askAndSave(amountDeletion({ challengeId, date }, statement, view));
+    else void askAndSave(amountDeletion([challengeId], date, statement, view));
   }
 
   const rows = linesOf(day).map((line) => {

@@ -8,6 +8,7 @@ import { nameAmong } from '@/format/names';
 import type { ChallengeView } from '@/state/selectors';
 
 interface CopiesCardProps {
+  label: string;
   own: Challenge;
   accounts: ChallengeView[];
   chosenIds: string[];
@@ -16,7 +17,7 @@ interface CopiesCardProps {
   onToggle(id: string): void;
 }
 
-export function CopiesCard({ own, accounts, chosenIds, alarm, onToggle }: CopiesCardProps): ReactNode {
+export function CopiesCard({ own, accounts, chosenIds, alarm, ...field }: CopiesCardProps): ReactNode {
   const challenges = accounts.map(({ challenge }) => challenge);
   const options = challenges.map((each) => ({
     value: each.id,
@@ -24,7 +25,7 @@ export function CopiesCard({ own, accounts, chosenIds, alarm, onToggle }: Copies
   }));
   return (
     <Card>
-      <CheckboxField label="Also log for" options={options} values={chosenIds} onToggle={onToggle} />
+      <CheckboxField options={options} values={chosenIds} {...field} />
       {alarm ? <Notice isNews tone="loss" icon="alert-triangle" text={alarm} /> : null}
     </Card>
   );

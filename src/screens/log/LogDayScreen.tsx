@@ -53,7 +53,8 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   const next = (date && !corrected && nextFreeSession(view, date)) || undefined;
   const hasMoreToCatchUp = isCatchingUp && next !== undefined && next <= (standing.lastUnlogged ?? '');
   const laterMatch = standing.days.findLast((each) => each.checkpoint && date && each.date > date);
-  const count = copies.length > 0 ? ` for ${copies.length + 1}` : '';
+  const ids = [view, ...copies].map((each) => each.challenge.id);
+  const count = ids.length > 1 ? ` for ${ids.length}` : '';
   const isMove = corrected && corrected.entry.date !== dateText;
   const offersAnother = next !== undefined && !entry && !isCatchingUp;
   const more = hasMoreToCatchUp ? ' and next' : count && !offersAnother ? ' accounts' : '';
@@ -72,7 +73,7 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
     <IconButton
       label="Delete amount"
       icon="trash-2"
-      onPress={() => submit(amountDeletion(corrected.entry, corrected.amount, view))}
+      onPress={() => submit(amountDeletion(ids, corrected.entry.date, corrected.amount, view))}
     />
   ) : (
     lastAmount && (
@@ -128,6 +129,7 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
       >
         {accounts.length > 0 && (
           <CopiesCard
+            label={corrected ? 'Also change it for' : 'Also log for'}
             own={challenge}
             accounts={accounts}
             chosenIds={sheet.alsoIds}
