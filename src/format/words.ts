@@ -37,6 +37,8 @@ export const DISCLAIMER =
   'educational tool.\n\nEvery figure comes only from the end-of-day figures that you log. The app cannot see ' +
   "your account or your open trades, and your firm's dashboard always has the last word.";
 
+export const dotted = (...parts: unknown[]): string => parts.filter(Boolean).join(' · ');
+
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

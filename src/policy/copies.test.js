@@ -42,7 +42,7 @@ test('each account gets its own entry and peak, the preview names those in dange
     .type({ sign: 'loss', amount: '500', peak: '50100', note: 'Mine' })
     .toggle('b')
     .toggle('c');
-  expect(sheet.reading.alarm).toBe('b: Warning · c: Paused');
+  expect(sheet.reading.alarm).toBe('Paused: c · Warning: b');
   const { undo } = sheet.save();
   expect(app.records.entries.slice(4)).toMatchObject([
     { challengeId: 'a', closedPnl: '-500', equityPeak: '50100', note: 'Mine' },

@@ -15,6 +15,7 @@ import { placeName } from '@/format/logWords';
 import { misfitWords } from '@/format/misfitWords';
 import { nameOf } from '@/format/names';
 import { STATUS_WORDS } from '@/format/statusWords';
+import { dotted } from '@/format/words';
 import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
 import { readSigned } from '@/input/signed';
 import { type Dispute, noteHolding, previewOf } from '@/policy/asking';
@@ -120,12 +121,18 @@ function copyTo(
   return putAmount(day, { ...amount, ...place, ...levelsFor(amount, date, view.standing, other.standing) });
 }
 
+/** The worst comes first, because the footer has one line for it. */
 function alarmAbout(copies: ChallengeView[], change: Change, { view, records }: SheetContext): string {
-  const alarms = copies.flatMap(({ challenge }) => {
-    const state = standingAfter(change, records, challenge.id, view.clock)?.state ?? 'ok';
-    return state === 'ok' ? [] : `${nameOf(challenge).title}: ${STATUS_WORDS[state]}`;
+  const states = copies.map(
+    ({ challenge }) => standingAfter(change, records, challenge.id, view.clock)?.state,
+  );
+  const alarms = (['breached', 'expired', 'paused', 'warning'] as const).map((state) => {
+    const names = copies
+      .filter((_, turn) => states[turn] === state)
+      .map(({ challenge }) => nameOf(challenge).title);
+    return names.length > 0 && `${STATUS_WORDS[state]}: ${names.join(', ')}`;
   });
-  return alarms.join(' · ');
+  return dotted(...alarms);
 }
 
 export function readDay(sheet: DaySheet, date: string | undefined, context: SheetContext): DayReading {

@@ -71,7 +71,7 @@ test('the preview names an account that a shared loss would breach', async ({ tr
   await trader.launch({ stored, path: '/challenge/One/log', now: '2027-01-06T18:00Z' });
   await trader.enter(-300);
   await page.getByRole('checkbox', { name: 'Two' }).click();
-  await trader.seesFigures({ 'room-after': 'Room after: $700 · Two: Breached' });
+  await trader.seesFigures({ 'room-after': 'Room after: $700 · Breached: Two' });
 });
 
 test('an amount that went to five accounts can be deleted from those that are ticked', async ({
