@@ -3,7 +3,7 @@ import type { Question } from '@/components/Dialog';
 import type { Clock } from '@/domain/clock';
 import type { Amount, Checkpoint, IdleSpan, LedgerItem } from '@/domain/records';
 import { calendarDate, spanName } from '@/format/dates';
-import { placeName } from '@/format/logWords';
+import { amountName, placeName } from '@/format/logWords';
 import type { Money } from '@/format/money';
 import { LEDGER_NAMES } from '@/format/words';
 import { inOrder, removeChallenge, removeLedgerItem } from '@/state/changes';
@@ -24,7 +24,7 @@ export function amountDeletion(
   amount: Amount,
   { money, clock }: Formats,
 ): Proposal {
-  const name = `${money.signed(amount.pnl)} from ${placeName(challengeIds.length, date, clock)}`;
+  const name = `${amountName(amount, money)} from ${placeName(challengeIds.length, date, clock)}`;
   const change = inOrder(...challengeIds.map((challengeId) => removeAmount({ challengeId, date }, amount)));
   return deletion(
     `Delete ${name}?`,

@@ -34,6 +34,10 @@ export function kindQuestion({ checkpoint, closedPnl }: Day, money: Money, clock
   return `${soFar}. The new amount is`;
 }
 
+export function amountName({ kind, pnl, openPnl = '0' }: Amount, money: Money): string {
+  return kind === 'none' && openPnl !== '0' ? `${money.signed(openPnl)} open` : money.signed(pnl);
+}
+
 /** Where an amount went: its date or, for several accounts, how many. */
 export function placeName(accounts: number, date: string, clock: Clock): string {
   return accounts > 1 ? `${accounts} accounts` : dayName(date, clock);

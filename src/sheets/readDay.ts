@@ -11,7 +11,7 @@ import {
   misfitsOf,
   type Standing,
 } from '@/engine';
-import { placeName } from '@/format/logWords';
+import { amountName, placeName } from '@/format/logWords';
 import { misfitWords } from '@/format/misfitWords';
 import { nameOf } from '@/format/names';
 import { STATUS_WORDS } from '@/format/statusWords';
@@ -194,7 +194,7 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
   const caution = isUnlikelyProfit(challenge.rules, amount.pnl)
     ? `${money.signed(amount.pnl)} is a very large day. Enter the day's result, not the balance.`
     : undefined;
-  const done = `${isMove ? 'Moved' : 'Saved'} ${money.signed(amount.pnl)} ${isMove ? 'to' : 'for'} ${placeName(copies.length + 1, date, clock)}`;
+  const done = `${isMove ? 'Moved' : 'Saved'} ${amountName(amount, money)} ${isMove ? 'to' : 'for'} ${placeName(copies.length + 1, date, clock)}`;
   const proposal = read.hasProblems() ? undefined : { change, done, questions: [questionAbout({ caution })] };
   return { ...reading, caution, dispute, after, proposal, alarm: alarmAbout(copies, change, context) };
 }

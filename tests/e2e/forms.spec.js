@@ -47,7 +47,7 @@ test.describe('Log day', () => {
     await open(trader);
     await trader.tap('Previous day');
     await trader.sees('−$235.50 so far');
-    await expect(trader.field(AMOUNT)).toHaveValue('');
+    await expect(trader.field('Amount, after fees')).toHaveValue('');
     await trader.tap('Correct the last amount');
     await expect(trader.option('Loss')).toBeChecked();
     await expect(trader.field(AMOUNT)).toHaveValue('235.50');

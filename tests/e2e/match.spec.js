@@ -190,6 +190,7 @@ test("a swing trader's mornings, from a day with only an open trade", async ({ t
   await trader.choose('None closed', 'Winning');
   await trader.fill({ 'Open P&L': '2000' });
   await trader.saveAndReturn();
+  await trader.seesDone('Saved +$2,000.00 open for Mon 11 Jan');
 
   await trader.returnAt('2027-01-13T13:00Z');
   await trader.seesFigures({ status: 'Check', prompt: /Trades open since Mon/ });

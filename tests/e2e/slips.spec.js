@@ -28,7 +28,7 @@ test.describe('a second amount for the same day', () => {
       { closedPnl: '500', equityPeak: '50900' },
     ]);
     await trader.tap('Log day');
-    await trader.fill({ [AMOUNT]: '200' });
+    await trader.fill({ 'Amount, after fees': '200' });
     await trader.choose('Another trade');
     await trader.tap('Save');
     await trader.sees('Choose Profit or Loss');

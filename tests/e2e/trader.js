@@ -113,9 +113,7 @@ class Trader {
   async enter(amount, fields = {}) {
     await this.fill(fields);
     await this.choose(amount < 0 ? 'Loss' : 'Profit');
-    await this.field(AMOUNT)
-      .or(this.field(TRADE))
-      .fill(String(Math.abs(amount)));
+    await this.field(/, after fees$/).fill(String(Math.abs(amount)));
   }
 
   /** A challenge's first sheet may ask about overnight trades, and this trader holds none. */

@@ -112,7 +112,7 @@ export function DayFields({
           options={asks.open === 'required' ? CLOSED_RESULTS : results}
           sign={draft.sign}
           signProblem={problems.sign}
-          amountLabel={`${(draft.kind ?? 'total') === 'total' ? "Whole day's total" : 'This trade'}, after fees`}
+          amountLabel={`${draft.kind === 'total' ? "Whole day's total" : draft.kind ? 'This trade' : 'Amount'}, after fees`}
           text={draft.amount}
           problem={problems.amount}
           caution={reading.caution}
