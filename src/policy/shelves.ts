@@ -29,7 +29,6 @@ export function unloggedViewsOf(records: Records, clock: Clock): ChallengeView[]
 export function shelvesOf(records: Records, clock: Clock): Record<'open' | 'archived', Challenge[]> {
   const newestFirst = [...records.challenges].reverse();
   const active = activeViewsOf(records, clock)
-    .reverse()
     .map((view) => ({ ...view, rank: RANKS[statusOf(view.standing).status] }))
     .sort(
       (first, second) =>

@@ -59,7 +59,9 @@ test('an idle day on five accounts takes 2 taps', async ({ trader, page }) => {
   await trader.tap("I didn't trade");
   await trader.sees(/Mon 4 Jan:\s+One, Two, Three, Four, Five/);
   await trader.answer('No trades');
-  await expect(trader.figure('challenge-card')).toHaveText(Array(5).fill(/OK · Confirmed 09:00/));
+  await expect(trader.figure('challenge-card')).toHaveText(
+    NAMES.map((name) => new RegExp(`${name}.*OK · Confirmed 09:00`)),
+  );
   expect(await effort()).toEqual({ pointerdown: 2, keydown: 0 });
 });
 
