@@ -13,6 +13,7 @@ import { checkpoint, entries, ledgerItem } from './support/builders';
 
 const ROOMS_IN_1 = { ok: '764.5', warning: '200', bestCase: '350', breached: '0', huge: '1234567.89' };
 const ROOMS_IN_2 = { ...ROOMS_IN_1, matched: '1380.5', openLoss: '2500' };
+const ROOMS_IN_3 = { ...ROOMS_IN_2, scalper: '1224.75', swing: '3000' };
 
 const open = (bytes) => unpackBackup({ size: bytes.length, bytes: async () => bytes });
 const zipOf = (version) => new Uint8Array(readFileSync(`tests/fixtures/backup-v${version}.zip`));
@@ -21,6 +22,7 @@ const contentOf = (version) => JSON.parse(strFromU8(unzipSync(zipOf(version))['b
 describe.each([
   [1, ROOMS_IN_1],
   [2, ROOMS_IN_2],
+  [3, ROOMS_IN_3],
 ])('version %i', (version, expectedRooms) => {
   const { exportedAt, schemaVersion, ...written } = contentOf(version);
   // What a migration replaces has its own tests below.
