@@ -60,6 +60,27 @@ test('a deleted match leaves no trace, and the next one counts an open trade', (
   app.shows({ room: '1100', concern: undefined });
 });
 
+test('the day of two trades and a match in docs/rules.md', () => {
+  const app = new App(LIMITED);
+  app.log(500);
+  app.on(5, '14:40Z').log(-300);
+  app.shows({ balance: '50200', floor: '48500', dailyFloor: '49500', room: '700' });
+  const match = app.on(5, '16:00Z').match('50150', { floor: '48480', ...result(-330) });
+  app.on(5, '19:00Z').shows({ floor: '48480', dailyFloor: '49480', room: '670' });
+  for (const [amount, kind, room] of [
+    [-150, 'inMatch', '670'],
+    [-480, 'total', '520'],
+  ]) {
+    const { undo } = app.log(amount, { kind });
+    app.shows({ room });
+    undo();
+  }
+  app.log(-150, TRADE);
+  app.shows({ balance: '50000', room: '520', status: 'ok' });
+  app.delete(match);
+  app.shows({ room: '550' });
+});
+
 describe('each amount is a point that the account passed through', () => {
   test.each([
     [1500, -1000, '1000'],
