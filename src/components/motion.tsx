@@ -23,7 +23,7 @@ export function useGlide(target: number, start?: number): Animated.Value {
 
 /** Fades and drops into place as it first shows. */
 export function Appear({ style, ...props }: ViewProps): ReactNode {
-  const shown = useGlide(1, 0);
-  const translateY = shown.interpolate({ inputRange: [0, 1], outputRange: [-6, 0] });
-  return <Animated.View {...props} style={[style, { opacity: shown, transform: [{ translateY }] }]} />;
+  const opacity = useGlide(1, 0);
+  const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [-6, 0] });
+  return <Animated.View {...props} style={[style, { opacity, transform: [{ translateY }] }]} />;
 }

@@ -30,14 +30,14 @@ export function roomWithin(
   mayTrade: boolean,
   warningPct: number,
 ): Room {
-  const drawdown = { rule: 'drawdown' as Limit, left: headroom, size: rules.maxDrawdown };
-  const daily = buffer && dailyLimit && { rule: 'daily' as Limit, left: buffer, size: dailyLimit };
-  const nearer = daily?.left.lt(headroom) ? daily : drawdown;
-  const room = mayTrade ? Decimal.max(ZERO, nearer.left) : ZERO;
+  const drawdown = { rule: 'drawdown' as Limit, unused: headroom, size: rules.maxDrawdown };
+  const daily = buffer && dailyLimit && { rule: 'daily' as Limit, unused: buffer, size: dailyLimit };
+  const nearer = daily?.unused.lt(headroom) ? daily : drawdown;
+  const room = mayTrade ? Decimal.max(ZERO, nearer.unused) : ZERO;
 
   const threshold = fractionOf(warningPct);
-  const warned = (daily ? [daily, drawdown] : [drawdown]).filter(({ left, size }) =>
-    left.lte(size.times(threshold)),
+  const warned = (daily ? [daily, drawdown] : [drawdown]).filter(({ unused, size }) =>
+    unused.lte(size.times(threshold)),
   );
 
   return {

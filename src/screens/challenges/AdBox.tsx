@@ -26,10 +26,10 @@ export function AdBox({ slot }: { slot: AdSlot }): ReactNode {
     };
   }, [slot, isConnected]);
 
-  const shown = isConnected ? ad : null;
+  const visibleAd = isConnected ? ad : null;
   return (
-    <View testID="ad-slot" style={shown ? styles.box : styles.collapsed}>
-      {shown && <Caption>{shown.text}</Caption>}
+    <View testID="ad-slot" style={visibleAd ? styles.box : styles.collapsed}>
+      {visibleAd && <Caption>{visibleAd.text}</Caption>}
     </View>
   );
 }

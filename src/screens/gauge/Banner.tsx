@@ -30,13 +30,13 @@ interface Message {
 
 function warningFor({ standing, money }: ChallengeProps): Pick<Message, 'title' | 'detail'> {
   const { warnedBy, buffer, headroom } = standing;
-  const left = warnedBy.map((limit) =>
+  const amounts = warnedBy.map((limit) =>
     limit === 'daily' && buffer
       ? `${money.amount(buffer)} of buffer`
       : `${money.amount(headroom)} of headroom`,
   );
   const limits = warnedBy.map((limit) => `the ${LIMIT_NAMES[limit]}`);
-  return { title: `Close to ${limits.join(' and ')}`, detail: `Only ${left.join(' and ')} left.` };
+  return { title: `Close to ${limits.join(' and ')}`, detail: `Only ${amounts.join(' and ')} left.` };
 }
 
 function messageFor(view: ChallengeProps): Message | null {

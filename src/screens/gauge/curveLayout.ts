@@ -49,14 +49,14 @@ export interface Curve {
 
 /** The indices to draw: the ends, the marked ones, and each bucket's lowest and highest. */
 export function thin(values: number[], buckets: number, marked: number[]): number[] {
-  const kept = new Set([0, values.length - 1, ...marked]);
+  const indices = new Set([0, values.length - 1, ...marked]);
   const size = Math.ceil(values.length / buckets);
   for (let start = 0; start < values.length; start += size) {
     const bucket = values.slice(start, start + size);
-    kept.add(start + bucket.indexOf(Math.min(...bucket)));
-    kept.add(start + bucket.indexOf(Math.max(...bucket)));
+    indices.add(start + bucket.indexOf(Math.min(...bucket)));
+    indices.add(start + bucket.indexOf(Math.max(...bucket)));
   }
-  return [...kept].sort((first, second) => first - second);
+  return [...indices].sort((first, second) => first - second);
 }
 
 /** Whole levels, a round step apart. */
@@ -72,8 +72,8 @@ export function layOutCurve({ points, target, marks }: Chart, width: number, mon
   // Marks of one kind that would cover each other are drawn once.
   const spotOf = ({ kind, index }: Chart['marks'][number]): string =>
     kind + Math.round(((index / points.length) * width) / MARK_WIDTH);
-  const shown = [...new Map(marks.map((mark) => [spotOf(mark), mark])).values()];
-  const marked = shown.map(({ index }) => index);
+  const drawnMarks = [...new Map(marks.map((mark) => [spotOf(mark), mark])).values()];
+  const marked = drawnMarks.map(({ index }) => index);
   const balances = points.map(({ balance }) => balance.toNumber());
   const drawn = thin(balances, Math.max(1, Math.floor(width / PIXELS_PER_BUCKET)), marked).map((index) => ({
     index,
@@ -107,7 +107,7 @@ export function layOutCurve({ points, target, marks }: Chart, width: number, mon
     indexAt: (at) =>
       Math.min(points.length - 1, Math.max(0, Math.round(((at - left) / (right - left)) * steps))),
     grid,
-    marks: shown,
+    marks: drawnMarks,
     balancePath: `M${balanceLine}H${right}`,
     fillPath: `M${balanceLine}H${right}V${CHART_HEIGHT}H${left}Z`,
     floorPath: `M${left},${y(drawn[0]?.floor ?? low)}${floorSteps}H${right}`,
