@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radii, space, type Tone, tones } from '@/theme';
 
 import { useAnnouncement } from './announce';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -14,10 +15,12 @@ interface NoticeProps {
   icon?: IconName;
   /** Screen readers are told when it shows. */
   isNews?: boolean;
+  action?: { label: string; onPress(): void };
   children?: ReactNode;
 }
 
-export function Notice({ text, tone = 'accent', icon = 'info', isNews, children }: NoticeProps): ReactNode {
+export function Notice(props: NoticeProps): ReactNode {
+  const { text, tone = 'accent', icon = 'info', isNews, action, children } = props;
   useAnnouncement(isNews ? text : null);
   return (
     <Column
@@ -32,6 +35,7 @@ export function Notice({ text, tone = 'accent', icon = 'info', isNews, children 
         </Text>
       </Row>
       {children}
+      {action && <Button small kind="white" {...action} />}
     </Column>
   );
 }

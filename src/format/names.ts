@@ -2,8 +2,8 @@ import type { Challenge } from '@/domain/records';
 import { findFirm, findPlan, hasPhases, type PresetPlan } from '@/presets';
 
 import { type Money, moneyIn } from './money';
+import { dotted } from './words';
 
-const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 const phaseName = (plan?: PresetPlan): string => (plan && hasPhases(plan) ? `Phase\u00a0${plan.phase}` : '');
 
 /** "100K · 2-Step · Phase 1" */

@@ -7,6 +7,7 @@ import type { ChallengeView } from '@/state/selectors';
 
 import { dayName, momentName, weekdayAndTime } from './dates';
 import type { Money } from './money';
+import { dotted } from './words';
 
 type View = ChallengeView & { clock: Clock; money: Money };
 
@@ -28,5 +29,5 @@ export function sessionName(date: string, view: View): string {
   const hours =
     date < firmDate ? `until ${sessionStart(addDays(date, 1), view)}` : `since ${sessionStart(date, view)}`;
   const result = day?.isLogged && `has ${money.signed(day.closedPnl).replace(/\.00$/, '')}`;
-  return [dayName(date, clock), hours, result].filter(Boolean).join(' · ');
+  return dotted(dayName(date, clock), hours, result);
 }

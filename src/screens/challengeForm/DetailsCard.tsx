@@ -13,6 +13,7 @@ import { findFirm } from '@/presets';
 
 import { type ChallengeDraft, type ChallengeReading, currenciesFor } from './challengeDraft';
 import type { FormDispatch, FormState } from './formState';
+import { HoldingField } from '../shared/SheetParts';
 
 const COST_TYPES = optionsOf({ reset: 'A reset', fee: 'A new fee' });
 
@@ -81,10 +82,7 @@ export function DetailsCard({ state, reading, lastDay, clock, dispatch }: Detail
         />
       )}
       {purpose === 'edit' && findFirm(draft.presetId)?.allowsOpenTrades !== false && (
-        <ChoiceField
-          fills
-          label="Do you hold trades overnight?"
-          options={YES_OR_NO}
+        <HoldingField
           value={draft.holdsOvernight ?? undefined}
           onChoose={(holdsOvernight) => onEdit({ holdsOvernight })}
         />

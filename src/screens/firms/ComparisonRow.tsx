@@ -7,6 +7,7 @@ import { Card, Column, Divider, Row, Section } from '@/components/layout';
 import { Caption, Text } from '@/components/Text';
 import { moneyIn } from '@/format/money';
 import { columnFigures, floorKindOf } from '@/format/planFigures';
+import { dotted } from '@/format/words';
 import { space } from '@/theme';
 
 import type { ComparedPlan } from './comparison';
@@ -18,14 +19,14 @@ const COLUMN_WIDTHS = [66, 58, 60, 76, 32];
 export function ComparisonRow({ plan }: { plan: ComparedPlan }): ReactNode {
   const { firm, programme, size, rules, phaseCount } = plan;
   const params = { firm: firm.id, programme, size, phase: String(plan.phase) };
-  const details = [
+  const details = dotted(
     floorKindOf(rules, money),
     phaseCount > 1 && `Phase 1 of ${phaseCount}`,
     rules.accountSize !== size && `Starts on ${money.size(rules.accountSize)}`,
     rules.minDayProfit && 'Profitable days only',
     rules.timeLimitDays && `${rules.timeLimitDays}-day limit`,
     !plan.isListedSize && 'Not a listed size',
-  ];
+  );
   const row = (
     <Touch
       testID="comparison-row"
@@ -54,7 +55,7 @@ export function ComparisonRow({ plan }: { plan: ComparedPlan }): ReactNode {
             </Column>
           ))}
         </Row>
-        <Caption>{details.filter(Boolean).join(' · ')}</Caption>
+        <Caption>{details}</Caption>
       </Card>
     </Touch>
   );

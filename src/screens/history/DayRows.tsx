@@ -12,7 +12,7 @@ import { useAskAndSave } from '@/editing/useSave';
 import { type Day, type Doubt, isCheckpoint, type Line, linesOf, type Statement } from '@/engine';
 import { dayName, momentName } from '@/format/dates';
 import { KIND_NAMES } from '@/format/logWords';
-import { LIMIT_NAMES } from '@/format/words';
+import { dotted, LIMIT_NAMES } from '@/format/words';
 import { colours, radii, space, type Tone } from '@/theme';
 
 import type { ChallengeProps } from '../shared/forChallenge';
@@ -81,9 +81,8 @@ function wordsOf(
   date: string,
   { money, clock }: ChallengeProps,
 ): [string, string, string] {
-  const dotted = (...parts: unknown[]): string => parts.filter(Boolean).join(' · ');
   const overtaken = overtakenBy && OVERTAKEN[overtakenBy];
-  const time = (): string | false => Boolean(statement.at) && momentName(`${statement.at}`, clock, date);
+  const time = statement.at && momentName(statement.at, clock, date);
   if (isCheckpoint(statement)) {
     const { balance, floor, equity, payoutIds } = statement;
     const difference = change.isZero() ? 'As logged' : `${money.signed(change)} on the log`;
@@ -92,7 +91,7 @@ function wordsOf(
       equity && equity !== balance && `Equity ${money.amount(equity)}`,
     ];
     return [
-      dotted(time(), payoutIds ? 'Matched after a payout' : 'Matched'),
+      dotted(time, payoutIds ? 'Matched after a payout' : 'Matched'),
       money.amount(balance),
       dotted(difference, ...levels, overtaken),
     ];
@@ -100,7 +99,7 @@ function wordsOf(
   const { kind, pnl, peak, low, openPnl, explainedBy } = statement;
   const open = nonZero(openPnl);
   return [
-    explainedBy ? `From the match of ${dayName(explainedBy.date, clock)}` : dotted(time(), KIND_NAMES[kind]),
+    explainedBy ? `From the match of ${dayName(explainedBy.date, clock)}` : dotted(time, KIND_NAMES[kind]),
     money.signed(pnl),
     dotted(
       peak && `Peak ${money.amount(peak)}`,
@@ -127,6 +126,7 @@ export function DayRows({ view, day }: DayProps): ReactNode {
   const rows = linesOf(day).map((line) => {
     const { statement, overtakenBy } = line;
     const [name, figure, details] = wordsOf(line, date, view);
+    const caption = dotted(isSingle && statement.at && name, details);
     const tone = overtakenBy ? 'quiet' : isCheckpoint(statement) ? 'accent' : amountTone(statement.pnl);
     return (
       <Column key={String(statement.at)}>
@@ -145,11 +145,7 @@ export function DayRows({ view, day }: DayProps): ReactNode {
               </Text>
             </Row>
           )}
-          {isSingle && statement.at ? (
-            <Caption>{details ? `${name} · ${details}` : name}</Caption>
-          ) : details ? (
-            <Caption>{details}</Caption>
-          ) : null}
+          {caption ? <Caption>{caption}</Caption> : null}
         </SwipeRow>
       </Column>
     );

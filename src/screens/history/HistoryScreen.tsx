@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
@@ -45,14 +45,11 @@ export function HistoryScreen(view: ChallengeProps): ReactNode {
 
   const header =
     peakless.length > 0 ? (
-      <Notice tone="warning" text="These days have no equity peak. Tap one to add it.">
-        <Button
-          small
-          kind="white"
-          label="Show all days"
-          onPress={() => router.setParams({ only: undefined })}
-        />
-      </Notice>
+      <Notice
+        tone="warning"
+        text="These days have no equity peak. Tap one to add it."
+        action={{ label: 'Show all days', onPress: () => router.setParams({ only: undefined }) }}
+      />
     ) : (
       <Caption>Tap or swipe a line to correct or delete it.</Caption>
     );

@@ -14,7 +14,7 @@ import { matchAfter } from '@/domain/payouts';
 import { itemDeletion } from '@/editing/deletions';
 import { useAskAndSave } from '@/editing/useSave';
 import { dayName } from '@/format/dates';
-import { LEDGER_NAMES } from '@/format/words';
+import { dotted, LEDGER_NAMES } from '@/format/words';
 import { useStore } from '@/state/StoreContext';
 import { space } from '@/theme';
 
@@ -58,13 +58,11 @@ export function LedgerScreen({ challenge, facts, money, clock, name }: Challenge
               </Text>
             </Row>
             <Caption>
-              {[
+              {dotted(
                 dayName(item.date, clock),
                 facts.pendingPayouts?.includes(item) && 'Not matched yet',
                 item.note,
-              ]
-                .filter(Boolean)
-                .join(' · ')}
+              )}
             </Caption>
           </SwipeRow>
         )}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Checkpoint } from '@/domain/records';
 import { dayOn, type Standing } from '@/engine';
@@ -31,21 +30,19 @@ export function MatchOutlook({ view, checkpoint, after }: MatchOutlookProps): Re
   return (
     <Outlook view={view} after={after}>
       {hit && hit.statement.at !== checkpoint?.at && hit.loggedOn !== checkpoint?.explains && (
-        <Notice text="This match does not lift it. If a figure is wrong, correct it.">
-          <Button
-            small
-            kind="white"
-            label={`Open ${dayName(hit.loggedOn, clock)}`}
-            onPress={() => router.push(statementHref(id, hit.loggedOn, hit.statement))}
-          />
-        </Notice>
+        <Notice
+          text="This match does not lift it. If a figure is wrong, correct it."
+          action={{
+            label: `Open ${dayName(hit.loggedOn, clock)}`,
+            onPress: () => router.push(statementHref(id, hit.loggedOn, hit.statement)),
+          }}
+        />
       )}
       {isFloorRaised && day ? (
         <Notice
           text={`The floor trails at most ${money.plain(rules.maxDrawdown)} behind, so this balance puts it at ${money.level(day.openingFloor)}.`}
-        >
-          <Button small kind="white" label="Check the rules" onPress={() => openPage(id, 'edit')} />
-        </Notice>
+          action={{ label: 'Check the rules', onPress: () => openPage(id, 'edit') }}
+        />
       ) : null}
       {isLastWord && after?.floorUntilTonight && <Notice text="This balance raises the floor tonight." />}
       {!isLastWord && <Notice text="These figures add what you logged after this match." />}

@@ -68,13 +68,11 @@ interface OutlookProps {
   view: Pick<ChallengeProps, 'challenge' | 'standing' | 'money' | 'clock'>;
   /** Null until the form's figures are sound. */
   after: Standing | null;
-  /** A button in the notice of a breach. */
-  breachAction?: ReactNode;
   children?: ReactNode;
 }
 
 /** A form's result, shown before it is saved. */
-export function Outlook({ view, after, breachAction, children }: OutlookProps): ReactNode {
+export function Outlook({ view, after, children }: OutlookProps): ReactNode {
   const { challenge, standing, money, clock } = view;
   const isLive = challenge.status === 'active';
   const { status, concern, deadline } = statusOf(after ?? standing);
@@ -106,9 +104,7 @@ export function Outlook({ view, after, breachAction, children }: OutlookProps): 
           tone="loss"
           icon="x-octagon"
           text={`Breach on ${dayName(hit.date, clock)}. ${hitSentence(hit, money)}`}
-        >
-          {breachAction}
-        </Notice>
+        />
       )}
       {children}
     </Card>

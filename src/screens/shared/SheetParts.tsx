@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import type { Standing } from '@/engine';
 import type { Money } from '@/format/money';
 import { STATUS_WORDS } from '@/format/statusWords';
-import { LIMIT_NAMES } from '@/format/words';
+import { dotted, LIMIT_NAMES } from '@/format/words';
 import type { Dispute } from '@/policy/asking';
 import { statusOf } from '@/policy/status';
 
@@ -16,7 +16,7 @@ import { figureTone } from './tones';
 
 interface YesOrNoProps {
   value: boolean | undefined;
-  problem: string | undefined;
+  problem?: string;
   onChoose(value: boolean): void;
 }
 
@@ -57,8 +57,7 @@ interface RoomAfterProps {
 /** The result in one line, for the footer: an open keypad hides the rest. */
 export function RoomAfter({ after, lacks, alarm, money }: RoomAfterProps): ReactNode {
   const status = after && statusOf(after).status;
-  const room =
-    after && status && `${money.plain(after.room)}${status === 'ok' ? '' : ` · ${STATUS_WORDS[status]}`}`;
+  const room = status ? dotted(money.plain(after.room), status !== 'ok' && STATUS_WORDS[status]) : '…';
   return (
     <Text
       variant="label"
@@ -68,7 +67,7 @@ export function RoomAfter({ after, lacks, alarm, money }: RoomAfterProps): React
       maxFontSizeMultiplier={1.4}
       style={{ textAlign: 'center' }}
     >
-      {lacks || `Room after: ${room ?? '…'}${alarm ? ` · ${alarm}` : ''}`}
+      {lacks || dotted(`Room after: ${room}`, alarm)}
     </Text>
   );
 }
