@@ -21,6 +21,7 @@ module.exports = defineConfig({
   },
   webServer: {
     command: `npx serve dist --single --no-clipboard --no-request-logging --listen ${url.replace('http', 'tcp')}`,
+    cwd: __dirname,
     env: { NO_UPDATE_CHECK: '1' },
     url,
     reuseExistingServer: !process.env.CI,
