@@ -94,6 +94,8 @@ export const checkpointSchema = z.object({
   balance: amountField,
   /** How much of that balance was made that day, or null when that was not said. */
   dayPnl: signedAmountField.nullable(),
+  /** The sheet filled that in, so it holds only while the log still leads to this balance. */
+  isResultFromLog: z.boolean().optional(),
   floor: amountField.nullable().default(null),
   equity: amountField.optional(),
   /** `usual`: measured from the opening balance. */

@@ -28,7 +28,8 @@ function matchDay(account: Account, day: WalkedDay, checkpoint: Checkpoint): Mat
   day.closedPnl = (isGainsaid ? null : decimalOrNull(dayPnl)) ?? logged.closedPnl;
   day.opening = day.balance.minus(day.closedPnl);
   const movedBy = nonZero(day.opening.minus(logged.opening));
-  day.isResultKnown = dayPnl !== null || (logged.isResultKnown && !movedBy && unlogged.length === 0);
+  const isResultSaid = dayPnl !== null && !checkpoint.isResultFromLog;
+  day.isResultKnown = isResultSaid || (logged.isResultKnown && !movedBy && unlogged.length === 0);
   day.isLogged ||= !day.closedPnl.isZero();
   // The difference may be the short session's.
   if (movedBy && sharesDailyLimit(account.rules, day.date)) day.isSharedLossKnown = false;

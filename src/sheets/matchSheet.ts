@@ -52,7 +52,10 @@ export function openMatchSheet(
     floor: amountText(floor ?? lockedFloor, decimalSign),
     equity: equity && equity === balance ? null : amountText(equity, decimalSign),
     dailyFloor: dailyFloor === 'usual' ? null : amountText(dailyFloor, decimalSign),
-    result: dayPnl ? { ...signedText(dayPnl, decimalSign), fitsBalance: true } : undefined,
+    result:
+      dayPnl && !corrected?.isResultFromLog
+        ? { ...signedText(dayPnl, decimalSign), fitsBalance: true }
+        : undefined,
     explains,
     bestDay: amountText(bestDay, decimalSign),
     daysTraded: String(daysTraded ?? ''),

@@ -160,6 +160,7 @@ export function readMatch(sheet: MatchSheet, context: MatchContext): MatchReadin
     balance,
     floor,
     dayPnl,
+    isResultFromLog: Boolean(asksResult && isAsLogged && !sheet.result) || undefined,
     bestDay,
     daysTraded,
     explains,

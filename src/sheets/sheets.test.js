@@ -434,6 +434,18 @@ describe('futures holidays', () => {
 });
 
 describe('no room or pass rests on a guess', () => {
+  test.each([
+    [{}, { status: 'check', concern: 'noDailyFloor' }],
+    [result(0), { status: 'ok', room: '1000' }],
+  ])('a result that the sheet filled in is only as good as the log: %j', (given, expected) => {
+    const app = new App(LIMITED);
+    app.match('50100', { floor: '48000', ...result(100) });
+    app.on(5).match('50100', { floor: '48400', ...given });
+    app.shows({ status: 'ok' });
+    app.log(300, { day: 4, ...TRADE });
+    app.shows(expected);
+  });
+
   test('after joining midway, whatever is logged before the first match', () => {
     const app = new App(FTMO, { isJoinedMidway: true });
     app.log(-500, { low: '93400' });
