@@ -82,6 +82,7 @@ export function previewOf(
 
   const corrected = preview(changeFor(true));
   const remaining = corrected.after && dayOn(corrected.after, date)?.hit;
-  const dispute = hit && remaining?.isPause !== hit.isPause ? { hit } : high ? { high } : undefined;
+  const isStillHit = hit && remaining?.isPause === hit.isPause && remaining.source !== 'reset';
+  const dispute = hit && !isStillHit ? { hit } : high ? { high } : undefined;
   return { ...(dispute && wasReal === false ? corrected : asSaid), dispute };
 }

@@ -267,6 +267,13 @@ describe('a match', () => {
 });
 
 describe('open trades', () => {
+  test('a hit that awaits the reset does not hide the question about an earlier point', () => {
+    const app = new App(FTMO, { holdsOvernight: true });
+    app.log(-150, open(-5100));
+    app.log(450, { ...TRADE, ...open(-5100), wasReal: false });
+    app.shows({ breach: null, room: '200', concern: 'hitAtReset' });
+  });
+
   test('go stale overnight, and a match settles them and the idle days', () => {
     const app = new App(FTMO, { holdsOvernight: true });
     app.log(0, open(-800));
