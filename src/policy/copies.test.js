@@ -92,3 +92,15 @@ test("a peak is not passed on from an opening that this account's log may have w
     { reason: 'noPeak' },
   ]);
 });
+
+test('an answer on whether the day counts changes in the accounts that shared it, and no other', () => {
+  const days = (countsAsTradingDay) => ['0', { closedPnl: '50', countsAsTradingDay }];
+  const app = appWith({
+    a: { days: days(true), alsoLogIds: ['b', 'c'] },
+    b: { days: days(true) },
+    c: { days: days(false) },
+  });
+  app.logDay().type({ kind: 'trade', sign: 'loss', amount: '5', countsAsTradingDay: null }).save();
+  const answers = app.records.entries.filter(({ amounts }) => amounts).map((each) => each.countsAsTradingDay);
+  expect(answers).toEqual([undefined, undefined, false]);
+});

@@ -109,14 +109,12 @@ function copyTo(
   isCorrection: boolean,
   { view, records }: SheetContext,
 ): Change {
-  const ownAnswer = dayOn(other.standing, date)?.entry?.countsAsTradingDay;
-  const isSameFirm = other.challenge.presetId === view.challenge.presetId;
-  const day = {
-    id,
-    date,
-    challengeId: other.challenge.id,
-    ...(isSameFirm && { countsAsTradingDay: ownAnswer ?? countsAsTradingDay }),
-  };
+  const [ownAnswer, oldAnswer] = [other, view].map(
+    ({ standing }) => dayOn(standing, date)?.entry?.countsAsTradingDay ?? null,
+  );
+  const sharesAnswer =
+    other.challenge.presetId === view.challenge.presetId && (ownAnswer ?? oldAnswer) === oldAnswer;
+  const day = { id, date, challengeId: other.challenge.id, ...(sharesAnswer && { countsAsTradingDay }) };
   const place = !isCorrection && placeOn(records, day, view.clock.now.toISOString(), amount.kind);
   return putAmount(day, { ...amount, ...place, ...levelsFor(amount, date, view.standing, other.standing) });
 }
