@@ -23,10 +23,14 @@ function counts(rules: ParsedPlan, day: WalkedDay, today: string): boolean | nul
     return isSettled ? lessOpenLoss(closedPnl, open).gte(minDayProfit) : null;
   }
   if (!closedPnl.isZero() || dayCounting !== 'opening') return !closedPnl.isZero();
-  return day.statements.some((said) =>
+  const hasTraded = day.statements.some((said) =>
     isCheckpoint(said)
       ? nonZero(said.dayPnl) || decimalOrNull(said.equity)?.eq(said.balance) === false
       : nonZero(said.pnl) || nonZero(said.openPnl),
+  );
+  // An amount of 0 may be a trade that broke even, or a way of saying that there was none.
+  return (
+    hasTraded || (day.statements.some((said) => !isCheckpoint(said) && said.kind !== 'none') ? null : false)
   );
 }
 

@@ -355,6 +355,14 @@ describe("“I didn't trade”", () => {
 });
 
 describe('a pass is safe', () => {
+  test('once the dashboard says whether a day of exactly 0 had a trade', () => {
+    const app = new App(FTMO);
+    [4000, 0, 3000, 3000].forEach((amount, day) => app.on(4 + day).log(amount, { sign: 'profit' }));
+    app.shows({ daysTraded: 3, verdict: 'Not yet: trading days unknown' });
+    app.match('110000', { daysTraded: '4' });
+    app.shows({ verdict: 'Safe to request pass' });
+  });
+
   const SAFE = 'Safe to request pass';
 
   test('only once every trade is closed', () => {

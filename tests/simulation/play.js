@@ -162,7 +162,10 @@ class Month {
     // What a position was worth at a reset is known only to the firm.
     const hangsOnResets = books.rules.minDayProfit && books.days.some(({ beganOpen }) => beganOpen);
     const isComplete = this.isWhole && trader.unlogged.length === 0 && !gauge.concern && !gauge.mayBeClosed;
-    const isMissed = isComplete && !hangsOnResets && books.isPassed && !gauge.isSafe;
+    // A 0 does not tell a trade that broke even from none, so there the app must ask for the count.
+    const brokeEven = books.days.some(({ hasOpened, result }) => hasOpened && result === 0);
+    const isAsked = brokeEven && gauge.verdict === 'Not yet: trading days unknown';
+    const isMissed = isComplete && !hangsOnResets && !isAsked && books.isPassed && !gauge.isSafe;
     this.blame({ missedPass: isMissed && this.phone.hasEveryDay() && gauge.verdict });
   }
 
