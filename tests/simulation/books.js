@@ -99,6 +99,7 @@ export class Books {
       if (running !== undefined) equity = Math.max(equity, Math.floor(level) - (rules.touchBreaches ? 0 : 1));
       const isFatal = hits(Math.min(equity, this.balance), this.floor) || rules.dailyAction === 'breach';
       if (isFatal) this.breachedOn ??= today.date;
+      this.wasClosedByBalance = !hits(equity, level);
       today.isHit = true;
       const wasOpen = this.open !== null;
       this.open = null;
@@ -163,6 +164,10 @@ export class Books {
   get safeRoom() {
     const headroom = Math.min(this.equity, this.balance) - this.floorUnder(this.balance);
     return Math.max(0, Math.min(this.room(), this.dailyLimit, headroom));
+  }
+
+  get isClosedAboveLimits() {
+    return this.wasClosedByBalance && this.balance > this.floor;
   }
 
   get bestDay() {

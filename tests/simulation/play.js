@@ -106,7 +106,11 @@ class Month {
     const twin = days.length > 1 && this.phone.twin();
     if (manner.isCopied && amounts[0])
       this.blame({ copying: differences(...this.phone.logForTwo(amounts[0][0])) });
-    const asked = amounts.flat().flatMap((amount) => this.phone.log(amount).asked);
+    const saves = amounts.flat().map((amount) => this.phone.log(amount));
+    const asked = saves.flatMap((saved) => saved.asked);
+    const { today } = this.books;
+    if (saves.some(({ date, amount }) => date === today.date && amount.openPnl))
+      this.trader.stated = { ...today };
     if (amounts.flat().some(({ inMatch }) => inMatch !== 'no')) this.isWhole = false;
     if (!manner.isThorough && days.some(({ beganOpen }) => beganOpen)) this.isWhole = false;
     if (!twin) return;
@@ -245,6 +249,8 @@ class Month {
         phone.setClock(from + turn * 30 * MINUTE);
         this.hasJustReported = false;
         this[action](details);
+        // A dip of the balance under an open profit, which is then closed, shows in no total and on no dashboard.
+        if (books.isClosedAboveLimits) return void (this.isOver = true);
         if (was !== [books.balance, books.open].join())
           this.note(
             `${today.date} after a ${action}: balance ${books.balance}, open ${books.open}, floor ${books.floor}`,
