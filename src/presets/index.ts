@@ -29,8 +29,8 @@ export function findPlan(id: string | null | undefined): PresetPlan | undefined 
   const firm = findFirm(firmId);
   if (!firm || !size) return undefined;
   const hasId = (plan: PresetPlan): boolean => plan.id === id;
-  const scaledTo = programmesOf(firm).find((each) => each.id === programmeId)?.scaledTo;
-  return plansOf(firm).find(hasId) ?? scaledTo?.(size).find(hasId);
+  const programme = programmesOf(firm).find((each) => each.id === programmeId);
+  return programme?.plans.find(hasId) ?? programme?.scaledTo?.(size).find(hasId);
 }
 
 export function hasPhases({ phase, nextPlanId }: PresetPlan): boolean {
