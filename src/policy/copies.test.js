@@ -31,7 +31,7 @@ test('only live accounts with the same reset, currency and day so far are offere
     breached: { days: ['-2500'] },
     archived: { status: 'archived' },
   });
-  expect(idsOf(app.logDay().reading.accounts)).toEqual(['sameInstantInChicago']);
+  expect(idsOf(app.logDay().accounts)).toEqual(['sameInstantInChicago']);
 });
 
 test('each account gets its own entry and peak, the preview names those in danger, and one Undo takes all back', () => {
@@ -63,7 +63,7 @@ test('a slip that went to several accounts is corrected in those that are ticked
   const app = appWith({ a: { alsoLogIds: ['b', 'c'] }, b: { days: ['-500'] }, c: {}, d: {} });
   const slip = app.logDay().type({ sign: 'profit', amount: '900', peak: '50950' }).save();
   const sheet = app.logDay(slip);
-  expect([sheet.reading.accounts, sheet.reading.copies].map(idsOf)).toEqual([['b', 'c'], []]);
+  expect([sheet.accounts, sheet.reading.copies].map(idsOf)).toEqual([['b', 'c'], []]);
   const { challenges } = app.records;
   sheet.type({ amount: '90', peak: '50095' }).toggle('b').save();
   expect(app.records.entries.slice(4).map(({ amounts }) => amounts)).toMatchObject([

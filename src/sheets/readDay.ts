@@ -33,8 +33,7 @@ export interface DayReading {
   /** What was typed, over what goes without asking. */
   draft: DayDraft;
   asks: DayAsks;
-  /** The other accounts that it can be logged for, and those that it will be. */
-  accounts: ChallengeView[];
+  /** The other accounts that it will be logged for. */
   copies: ChallengeView[];
   problems: Problems<keyof DayDraft>;
   /** Names each copy that would be warned, paused or breached. */
@@ -91,14 +90,14 @@ function checkExtremes(
   }
 }
 
-function accountsOnOffer(
-  { corrected }: DaySheet,
-  date: string,
+/** The other accounts that an amount can be logged or corrected for. A move is for this one alone. */
+export function accountsOnOffer(
+  corrected: DaySheet['corrected'],
+  date: string | undefined,
   { view, records }: SheetContext,
 ): ChallengeView[] {
-  return corrected
-    ? accountsSharing(corrected, records, view.clock)
-    : accountsLike(view, date, records, view.clock);
+  if (corrected) return corrected.entry.date === date ? accountsSharing(corrected, records, view.clock) : [];
+  return date ? accountsLike(view, date, records, view.clock) : [];
 }
 
 /** It gets an entry of its own. A note stays with the account that it was written for. */
@@ -138,13 +137,13 @@ export function readDay(sheet: DaySheet, date: string | undefined, context: Shee
   const { challenge, money, clock } = view;
   const { corrected } = sheet;
   const isMove = corrected && corrected.entry.date !== date;
-  const accounts = !date || isMove ? [] : accountsOnOffer(sheet, date, context);
+  const accounts = accountsOnOffer(corrected, date, context);
   const copies = accounts.filter((other) => sheet.alsoIds.includes(other.challenge.id));
   const [draft, asks] = formOf(sheet, date, view, copies);
   const read = createFieldReader<keyof DayDraft>(decimalSign, challenge.currency);
   const figures = figuresOf(draft, asks, read);
   const note = read.value('note', noteField, draft.note?.trim());
-  const reading = { draft, asks, accounts, copies, problems: read.problems };
+  const reading = { draft, asks, copies, problems: read.problems };
   if (!date || !figures || read.hasProblems()) return reading;
 
   const day = {

@@ -4,7 +4,7 @@ import { idleProposal } from '@/editing/idleDays';
 import { moneyIn } from '@/format/money';
 import { matchBasisOf } from '@/policy/matchBasis';
 import { chosenDayOf, openDaySheet, reduceDaySheet } from '@/sheets/daySheet';
-import { readDay } from '@/sheets/readDay';
+import { accountsOnOffer, readDay } from '@/sheets/readDay';
 import { openMatchSheet, reduceMatchSheet } from '@/sheets/matchSheet';
 import { readMatch } from '@/sheets/readMatch';
 import { putLedgerItem } from '@/state/changes';
@@ -68,6 +68,9 @@ export class Sheets {
       day: chosenDayOf(state, view, view.clock),
       get reading() {
         return (reading ??= readDay(state, sheet.day.date, context));
+      },
+      get accounts() {
+        return accountsOnOffer(state.corrected, sheet.day.date, context);
       },
       type(changes) {
         [state, reading] = [reduceDaySheet(state, { type: 'typed', changes })];

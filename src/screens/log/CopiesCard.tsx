@@ -3,29 +3,38 @@ import type { ReactNode } from 'react';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import type { Challenge } from '@/domain/records';
 import { nameAmong } from '@/format/names';
-import type { ChallengeView } from '@/state/selectors';
+import type { SheetContext } from '@/sheets/context';
+import type { DaySheet } from '@/sheets/daySheet';
+import { accountsOnOffer } from '@/sheets/readDay';
 
-interface CopiesCardProps {
-  label: string;
-  own: Challenge;
-  accounts: ChallengeView[];
-  chosenIds: string[];
+interface CopiesCardProps extends Pick<DaySheet, 'corrected' | 'alsoIds'> {
+  context: SheetContext;
+  date: string | undefined;
   /** The accounts that the amount would warn, pause or breach. */
   alarm: string | undefined;
   onToggle(id: string): void;
 }
 
-export function CopiesCard({ own, accounts, chosenIds, alarm, ...field }: CopiesCardProps): ReactNode {
-  const challenges = accounts.map(({ challenge }) => challenge);
+/** It takes nothing that is typed, so a keystroke does not draw it again. */
+export function CopiesCard({
+  context,
+  corrected,
+  date,
+  alsoIds,
+  alarm,
+  onToggle,
+}: CopiesCardProps): ReactNode {
+  const challenges = accountsOnOffer(corrected, date, context).map(({ challenge }) => challenge);
   const options = challenges.map((each) => ({
     value: each.id,
-    label: nameAmong([own, ...challenges], each),
+    label: nameAmong([context.view.challenge, ...challenges], each),
   }));
+  if (options.length === 0) return null;
+  const label = corrected ? 'Also change it for' : 'Also log for';
   return (
     <Card>
-      <CheckboxField options={options} values={chosenIds} {...field} />
+      <CheckboxField label={label} options={options} values={alsoIds} onToggle={onToggle} />
       {alarm ? <Notice isNews tone="loss" icon="alert-triangle" text={alarm} /> : null}
     </Card>
   );

@@ -41,11 +41,11 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   const { store } = useStore();
   const context = useSheetContext(view);
   const [sheet, dispatch] = useReducer(reduceDaySheet, opening, (asked) => openDaySheet(context, asked));
-  const { corrected, dateText, pickedOn } = sheet;
+  const { corrected, dateText, pickedOn, alsoIds } = sheet;
   const day = chosenDayOf({ corrected, dateText, pickedOn }, view, clock);
   const { date } = day;
   const reading = readDay(sheet, date, context);
-  const { draft, problems, accounts, copies, alarm, after, proposal } = reading;
+  const { draft, problems, copies, alarm, after, proposal } = reading;
   const { refusals, isSaving, submit } = useForm([dateText, sheet.draft]);
 
   const entry = dayOn(standing, date)?.entry;
@@ -127,16 +127,10 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
         {...{ context, date, reading, isCatchingUp }}
         type={(changes) => dispatch({ type: 'typed', changes })}
       >
-        {accounts.length > 0 && (
-          <CopiesCard
-            label={corrected ? 'Also change it for' : 'Also log for'}
-            own={challenge}
-            accounts={accounts}
-            chosenIds={sheet.alsoIds}
-            alarm={alarm}
-            onToggle={(id) => dispatch({ type: 'accountToggled', id })}
-          />
-        )}
+        <CopiesCard
+          {...{ context, corrected, date, alsoIds, alarm }}
+          onToggle={(id) => dispatch({ type: 'accountToggled', id })}
+        />
         <Outlook view={view} after={after ?? null}>
           {laterMatch && (
             <Caption>The balance matched on {dayName(laterMatch.date, clock)} already has this day.</Caption>
