@@ -29,8 +29,8 @@ export function findPlan(id: string | null | undefined): PresetPlan | undefined 
   const firm = findFirm(firmId);
   if (!firm || !size) return undefined;
   const hasId = (plan: PresetPlan): boolean => plan.id === id;
-  const programme = programmesOf(firm).find((each) => each.id === programmeId);
-  return programme?.plans.find(hasId) ?? programme?.scaledTo?.(size).find(hasId);
+  const programmes = programmesOf(firm).filter((each) => each.id === programmeId);
+  return programmes.flatMap(({ plans }) => plans).find(hasId) ?? programmes[0]?.scaledTo?.(size).find(hasId);
 }
 
 export function hasPhases({ phase, nextPlanId }: PresetPlan): boolean {
