@@ -47,7 +47,7 @@ export const flyTo = (timeZone) => getCalendars.mockReturnValue([{ timeZone, use
 
 export async function enter(sign, amount) {
   await tap(sign, 'radio');
-  type("Whole day's total, after fees", amount);
+  type(/, after fees$/, amount);
 }
 
 export async function log(sign, amount) {
