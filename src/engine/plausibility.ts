@@ -48,7 +48,8 @@ export function misfitsOf(
     if (!isBound) return isNoAccountValue(rules, value, balance) ? { figure } : [];
     const isPast = figure === 'peak' ? bound.gt(value) : !statement.openPnl && bound.lt(value);
     if (isPast) return { figure, bound };
-    return bound.minus(value).abs().gt(reachOf(rules)) ? { figure } : [];
+    const nearest = figure === 'peak' ? bound : Decimal.min(opening, balance);
+    return nearest.minus(value).abs().gt(reachOf(rules)) ? { figure } : [];
   });
 }
 

@@ -148,6 +148,13 @@ describe('each amount is a point that the account passed through', () => {
   });
 });
 
+test('a low near the opening is taken, however much the day then made', () => {
+  const app = new App(APEX);
+  app.log(6500, { low: '49800' });
+  app.shows({ balance: '56500', breach: null });
+  expect(app.on(5).enter(100, { low: '50000' }).reading.problems).toHaveProperty('low');
+});
+
 describe('mending', () => {
   test('a forgotten trade is added to an earlier day', () => {
     const app = new App(TOPSTEP);
