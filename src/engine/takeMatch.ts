@@ -80,14 +80,15 @@ function matchFloor(
 function withdrawHits(
   account: Account,
   { checkpoint, logged, matched, unlogged }: Match,
-  loggedFloor: Decimal,
+  before: Pick<Account, 'trail' | 'doubts'>,
 ): void {
   const { trail, matches, start, facts } = account;
-  const hasMoreHeadroom = matched.opening.minus(trail.floor).gt(logged.opening.minus(loggedFloor));
+  const hasMoreHeadroom = matched.opening.minus(trail.floor).gt(logged.opening.minus(before.trail.floor));
   // No opening is known before a first match of an older account, or from whenever a payout left.
   const isAdrift =
     checkpoint.payoutIds ?? (matches.length === 0 && (facts.isJoinedMidway || start < facts.startDate));
-  const unknownAfter = isAdrift ? '' : unlogged[0];
+  const partlyMatched = before.doubts.flatMap(({ date, reason }) => (reason === 'partlyMatched' ? date : []));
+  const [unknownAfter] = isAdrift ? [''] : [...unlogged, ...partlyMatched].sort();
   account.hits = account.hits.filter(
     ({ rule, restsOnOpening, loggedOn }) =>
       !(rule === 'drawdown' && hasMoreHeadroom) && !(restsOnOpening && loggedOn > (unknownAfter ?? loggedOn)),
@@ -96,11 +97,11 @@ function withdrawHits(
 
 /** Puts the dashboard's figures in place of the log's. */
 export function takeMatch(account: Account, day: WalkedDay, checkpoint: Checkpoint): void {
-  const { rules, trail: loggedTrail } = account;
+  const { rules, trail, doubts } = account;
   const match = matchDay(account, day, checkpoint);
   matchFloor(account, day, match);
   const isAboveFloor = !hits(rules, day.balance, account.trail.floor);
-  if (isAboveFloor && account.hits.length > 0) withdrawHits(account, match, loggedTrail.floor);
+  if (isAboveFloor && account.hits.length > 0) withdrawHits(account, match, { trail, doubts });
   day.matches = [...day.matches, match];
   account.matches.push(match);
 

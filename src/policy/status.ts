@@ -67,7 +67,9 @@ function couldReverse({ kind, date }: Concern, { breachHit }: Standing): boolean
   if (!breachHit) return kind === 'unlogged';
   return (
     breachHit.restsOnOpening &&
-    (kind === 'payout' || kind === 'unmatched' || (kind === 'unlogged' && date < breachHit.date))
+    (kind === 'payout' ||
+      kind === 'unmatched' ||
+      ((kind === 'unlogged' || kind === 'partlyMatched') && date < breachHit.date))
   );
 }
 

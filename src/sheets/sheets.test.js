@@ -198,6 +198,16 @@ describe('mending', () => {
 });
 
 describe('a match', () => {
+  test('withdraws a breach measured from a day that was only partly matched', () => {
+    const app = new App(FTMO);
+    app.match('99900', result(-100));
+    app.on(5).log(-3000, { day: 4, kind: 'partlyInMatch' });
+    app.log(-2000, { low: '94800' });
+    app.shows({ status: 'breached', concern: 'partlyMatched' });
+    app.match('95000', result(-2000));
+    app.shows({ status: 'ok', room: '3000' });
+  });
+
   test.each([undefined, -200])("gives the dashboard's room, with a result of %s", (said) => {
     const app = new App(TOPSTEP);
     [400, 300, 250, 350, -200].forEach((amount, day) => app.on(4 + day).log(amount));

@@ -27,13 +27,14 @@ export function standingFaults(gauge, books, trader) {
   const isGenerous = gauge.room > room + ROUNDING || (gauge.room > 0 && gauge.stopLevel < level - ROUNDING);
   const isFalse =
     (gauge.state === 'breached' && !books.breachedOn) || (gauge.state === 'paused' && !today.isHit);
+  const awaitsMatch = trader.payout?.hasLeft || gauge.concern === 'partlyMatched';
   return {
     generous:
       couldKnow &&
       !gauge.concern &&
       isGenerous &&
       `room ${gauge.room} above ${gauge.stopLevel}, for ${room} above ${level}`,
-    falseBreach: owed.length === 0 && !trader.payout?.hasLeft && isFalse && gauge.state,
+    falseBreach: owed.length === 0 && !awaitsMatch && isFalse && gauge.state,
     wrongSafe: couldKnow && gauge.isSafe && !books.isPassed && 'Safe',
   };
 }
