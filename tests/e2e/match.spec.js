@@ -155,6 +155,9 @@ test('an amount after a match moves nothing if already in it, and leads to a new
   await trader.saveAndReturn();
   await trader.logAs('Already in it', -200);
   await trader.seesFigures({ balance: '$99,500.00', status: 'OK' });
+  await trader.tap('Day history');
+  await trader.sees('Already in the match');
+  await trader.tap('Back');
 
   await trader.tap('Log day');
   await trader.sees('Matched $99,500 at 10:00');

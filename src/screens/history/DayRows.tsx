@@ -30,6 +30,11 @@ const DOUBT_NAMES: Partial<Record<Doubt['reason'], string>> = {
 };
 
 const OVERTAKEN = { match: 'Overtaken by a later match', total: 'Overtaken by a later total' };
+/** These were logged after the match that they are listed above. */
+const IN_MATCH: Partial<Record<string, string>> = {
+  inMatch: 'Already in the match',
+  partlyInMatch: 'Partly in the match',
+};
 
 interface DayProps {
   view: ChallengeProps;
@@ -105,7 +110,7 @@ function wordsOf(
       peak && `Peak ${money.amount(peak)}`,
       low && `Low ${money.amount(low)}`,
       open && `Open ${money.signed(open)}`,
-      overtaken,
+      (overtakenBy === 'match' && IN_MATCH[kind]) || overtaken,
     ),
   ];
 }
