@@ -28,10 +28,10 @@ function counts(rules: ParsedPlan, day: WalkedDay, today: string): boolean | nul
       ? nonZero(said.dayPnl) || decimalOrNull(said.equity)?.eq(said.balance) === false
       : nonZero(said.pnl) || nonZero(said.openPnl),
   );
+  if (hasTraded) return true;
   // An amount of 0 may be a trade that broke even, or a way of saying that there was none.
-  return (
-    hasTraded || (day.statements.some((said) => !isCheckpoint(said) && said.kind !== 'none') ? null : false)
-  );
+  const hasAmount = day.statements.some((said) => !isCheckpoint(said) && said.kind !== 'none');
+  return hasAmount ? null : false;
 }
 
 /** What a day adds to the count that the firm showed during it, which may or may not have held that day. */

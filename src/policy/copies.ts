@@ -13,6 +13,8 @@ import { amountKindsOn } from './asking';
 import { activeViewsOf } from './shelves';
 import { hasEnded } from './status';
 
+type StoredAmount = { entry: DayEntry; amount: Amount };
+
 /** Where two accounts have the same, an amount means the same to both and overtakes nothing else. */
 function likenessOf({ challenge, standing }: ChallengeView, date: string, clock: Clock): string {
   const soFar = [
@@ -24,12 +26,7 @@ function likenessOf({ challenge, standing }: ChallengeView, date: string, clock:
 }
 
 /** The other accounts that an amount for this date can be logged for. */
-export function accountsLike(
-  view: ChallengeView,
-  date: string,
-  records: Records,
-  clock: Clock,
-): ChallengeView[] {
+function accountsLike(view: ChallengeView, date: string, records: Records, clock: Clock): ChallengeView[] {
   const likeness = likenessOf(view, date, clock);
   return activeViewsOf(records, clock).filter(
     (other) =>
@@ -41,8 +38,8 @@ export function accountsLike(
 }
 
 /** The other accounts that a stored amount was logged for, and that still have it as it was. */
-export function accountsSharing(
-  { entry: { challengeId, date }, amount }: { entry: DayEntry; amount: Amount },
+function accountsSharing(
+  { entry: { challengeId, date }, amount }: StoredAmount,
   records: Records,
   clock: Clock,
 ): ChallengeView[] {
@@ -52,6 +49,16 @@ export function accountsSharing(
     ({ challenge, standing }) =>
       challenge.id !== challengeId && dayOn(standing, date)?.entry?.amounts?.some(isCopy),
   );
+}
+
+/** The other accounts that an amount can be logged or corrected for. A move is for this one alone. */
+export function accountsOnOffer(
+  corrected: StoredAmount | undefined,
+  date: string | undefined,
+  { view, records }: { view: ChallengeView & { clock: Clock }; records: Records },
+): ChallengeView[] {
+  if (corrected) return corrected.entry.date === date ? accountsSharing(corrected, records, view.clock) : [];
+  return date ? accountsLike(view, date, records, view.clock) : [];
 }
 
 /** A peak or a low keeps its distance from the opening balance, which is known only if both logs lack the same. */

@@ -65,12 +65,9 @@ function deadlineOf({ lastDay, daysLeft, tradeBy, daysLeftToTrade }: Standing): 
 function couldReverse({ kind, date }: Concern, { breachHit }: Standing): boolean {
   if (kind === 'future') return true;
   if (!breachHit) return kind === 'unlogged';
-  return (
-    breachHit.restsOnOpening &&
-    (kind === 'payout' ||
-      kind === 'unmatched' ||
-      ((kind === 'unlogged' || kind === 'partlyMatched') && date < breachHit.date))
-  );
+  if (!breachHit.restsOnOpening) return false;
+  if (kind === 'unlogged' || kind === 'partlyMatched') return date < breachHit.date;
+  return kind === 'payout' || kind === 'unmatched';
 }
 
 export function hasEnded({ state }: Standing): boolean {

@@ -19,7 +19,7 @@ import { dotted } from '@/format/words';
 import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
 import { readSigned } from '@/input/signed';
 import { type Dispute, noteHolding, previewOf } from '@/policy/asking';
-import { accountsLike, accountsSharing, levelsFor, rememberChoice } from '@/policy/copies';
+import { accountsOnOffer, levelsFor, rememberChoice } from '@/policy/copies';
 import { changeSettings, inOrder } from '@/state/changes';
 import { type DayDetails, type DayKey, placeOn, putAmount, removeAmount } from '@/state/logChanges';
 import { type ChallengeView, standingAfter } from '@/state/selectors';
@@ -88,16 +88,6 @@ function checkExtremes(
     if (amount[misfit.figure] !== stored?.[misfit.figure])
       read.refuse(misfit.figure, misfitWords(misfit, view.money));
   }
-}
-
-/** The other accounts that an amount can be logged or corrected for. A move is for this one alone. */
-export function accountsOnOffer(
-  corrected: DaySheet['corrected'],
-  date: string | undefined,
-  { view, records }: SheetContext,
-): ChallengeView[] {
-  if (corrected) return corrected.entry.date === date ? accountsSharing(corrected, records, view.clock) : [];
-  return date ? accountsLike(view, date, records, view.clock) : [];
 }
 
 /** It gets an entry of its own. A note stays with the account that it was written for. */

@@ -108,9 +108,7 @@ class Month {
       this.blame({ copying: differences(...this.phone.logForTwo(amounts[0][0])) });
     const saves = amounts.flat().map((amount) => this.phone.log(amount));
     const asked = saves.flatMap((saved) => saved.asked);
-    const { today } = this.books;
-    if (saves.some(({ date, amount }) => date === today.date && amount.openPnl))
-      this.trader.stated = { ...today };
+    this.trader.noteAmounts(saves);
     if (amounts.flat().some(({ inMatch }) => inMatch !== 'no')) this.isWhole = false;
     if (!manner.isThorough && days.some(({ beganOpen }) => beganOpen)) this.isWhole = false;
     if (!twin) return;

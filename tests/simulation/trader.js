@@ -85,6 +85,12 @@ export class Trader {
     };
   }
 
+  /** A total states what is open too, even where a match holds a part of it. */
+  noteAmounts(saves) {
+    const { today } = this.books;
+    if (saves.some(({ date, amount }) => date === today.date && amount.openPnl)) this.stated = { ...today };
+  }
+
   noteMatch({ gaveResult }) {
     const { today } = this.books;
     const told = this.toldOf(today);

@@ -2,9 +2,10 @@
 import { clockAt } from '@/domain/clock';
 import { idleProposal } from '@/editing/idleDays';
 import { moneyIn } from '@/format/money';
+import { accountsOnOffer } from '@/policy/copies';
 import { matchBasisOf } from '@/policy/matchBasis';
 import { chosenDayOf, openDaySheet, reduceDaySheet } from '@/sheets/daySheet';
-import { accountsOnOffer, readDay } from '@/sheets/readDay';
+import { readDay } from '@/sheets/readDay';
 import { openMatchSheet, reduceMatchSheet } from '@/sheets/matchSheet';
 import { readMatch } from '@/sheets/readMatch';
 import { putLedgerItem } from '@/state/changes';

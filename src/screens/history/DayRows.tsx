@@ -7,6 +7,7 @@ import { Pill } from '@/components/Pill';
 import { SwipeRow } from '@/components/SwipeRow';
 import { Caption, Text } from '@/components/Text';
 import { nonZero } from '@/domain/money';
+import type { Amount } from '@/domain/records';
 import { amountDeletion, checkpointDeletion } from '@/editing/deletions';
 import { useAskAndSave } from '@/editing/useSave';
 import { type Day, type Doubt, isCheckpoint, type Line, linesOf, type Statement } from '@/engine';
@@ -31,7 +32,7 @@ const DOUBT_NAMES: Partial<Record<Doubt['reason'], string>> = {
 
 const OVERTAKEN = { match: 'Overtaken by a later match', total: 'Overtaken by a later total' };
 /** These were logged after the match that they are listed above. */
-const IN_MATCH: Partial<Record<string, string>> = {
+const IN_MATCH: Partial<Record<Amount['kind'], string>> = {
   inMatch: 'Already in the match',
   partlyInMatch: 'Partly in the match',
 };

@@ -4,9 +4,9 @@ import { CheckboxField } from '@/components/form/CheckboxField';
 import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { nameAmong } from '@/format/names';
+import { accountsOnOffer } from '@/policy/copies';
 import type { SheetContext } from '@/sheets/context';
 import type { DaySheet } from '@/sheets/daySheet';
-import { accountsOnOffer } from '@/sheets/readDay';
 
 interface CopiesCardProps extends Pick<DaySheet, 'corrected' | 'alsoIds'> {
   context: SheetContext;
@@ -16,7 +16,7 @@ interface CopiesCardProps extends Pick<DaySheet, 'corrected' | 'alsoIds'> {
   onToggle(id: string): void;
 }
 
-/** It takes nothing that is typed, so a keystroke does not draw it again. */
+/** It finds the accounts itself: a reading is new at each keystroke, and would draw every checkbox again. */
 export function CopiesCard({
   context,
   corrected,
