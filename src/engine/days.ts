@@ -21,7 +21,7 @@ export function hidesTrading(day: WalkedDay): boolean {
   );
 }
 
-export function rowsOf({ rules, days, hits }: Account, doubts: Doubt[]): Day[] {
+function rowsOf({ rules, days, hits }: Account, doubts: Doubt[]): Day[] {
   const firstHits = new Map(hits.map((hit) => [hit.loggedOn, hit] as const).reverse());
   const firstDoubts = new Map(doubts.map(({ date, reason }) => [date, reason] as const).reverse());
   return days.map((day) =>
@@ -35,6 +35,23 @@ export function rowsOf({ rules, days, hits }: Account, doubts: Doubt[]): Day[] {
       doubt: firstDoubts.get(day.date) ?? null,
     }),
   );
+}
+
+const ROWS = Symbol('rows');
+
+// One getter serves every standing. With one each, V8 keeps each walk alive until its next full collection.
+const DAYS = {
+  enumerable: true,
+  get(this: { [ROWS](): Day[] }): Day[] {
+    return this[ROWS]();
+  },
+};
+
+/** The list needs no rows, so they are built when `days` is first read. */
+export function withRows(figures: Omit<Standing, 'days'>, account: Account): Standing {
+  let rows: Day[] | undefined;
+  const value = (): Day[] => (rows ??= rowsOf(account, figures.doubts));
+  return Object.defineProperties(figures as Standing, { [ROWS]: { value }, days: DAYS });
 }
 
 /** The last walked date up to this one. */

@@ -7,7 +7,7 @@ import { type Account, unloggedSinceMatch } from './account';
 import { blockersOf } from './blockers';
 import { assessProfit } from './consistency';
 import { dailyLimitOf } from './dailyLimit';
-import { rowsOf } from './days';
+import { withRows } from './days';
 import { deadlinesOf, lastDayOf } from './deadlines';
 import { doubtsOf, liveDoubtsOf } from './doubt';
 import { floorUntilTonight, lastRaiseOf } from './floor';
@@ -17,7 +17,7 @@ import { equityOf, lessOpenLoss } from './openTrades';
 import { parsePlan } from './parsedPlan';
 import { leastBufferOf, roomWithin } from './room';
 import { stepSession } from './sessions';
-import type { Blocker, ChallengeFacts, Day, Limit, RiskState, Standing, WalkedDay } from './types';
+import type { Blocker, ChallengeFacts, Limit, RiskState, Standing, WalkedDay } from './types';
 import { beginDay, walk } from './walk';
 
 function stateOf(blockers: Blocker[], paused: boolean, warnedBy: Limit[]): RiskState {
@@ -131,10 +131,7 @@ export function evaluateChallenge(facts: ChallengeFacts): Standing {
     doubts,
     liveDoubts: liveDoubtsOf(account, doubts),
   };
-  // Not a getter in the literal above: Babel's spread would read it at once.
-  let rows: Day[] | undefined;
-  const get = (): Day[] => (rows ??= rowsOf(account, doubts));
-  return Object.defineProperty(figures as Standing, 'days', { get, enumerable: true });
+  return withRows(figures, account);
 }
 
 /** The unlogged sessions, in runs that hold no logged one. */
