@@ -37,10 +37,8 @@ function shareOf(base: Decimal, share: Decimal, target: Decimal, { profit, bestD
 /** Whatever a day makes above a share of the target does not count. */
 function cappedDays(share: Decimal, target: Decimal, { profit, bestDay, winningDays }: Results): Goal {
   const cap = share.times(target);
-  const countedProfit = winningDays.reduce(
-    (sum, day) => (day.gt(cap) ? sum.minus(day).plus(cap) : sum),
-    profit,
-  );
+  const bigDays = bestDay.gt(cap) ? winningDays.filter((day) => day.gt(cap)) : [];
+  const countedProfit = bigDays.reduce((sum, day) => sum.minus(day).plus(cap), profit);
   return {
     countedProfit,
     bestDayShare: shareIn(target, bestDay),
@@ -62,11 +60,9 @@ function exactGoal(rules: ParsedPlan, results: Results): Goal {
   switch (rules.consistencyBasis) {
     case 'netProfit':
       return shareOf(profit, share, target, results);
-    case 'winningDays': {
-      const wins = winningDays.reduce((sum, day) => sum.plus(day), ZERO);
+    case 'winningDays':
       // Days that were never logged must have won at least the profit.
-      return shareOf(Decimal.max(wins, profit), share, target, results);
-    }
+      return shareOf(Decimal.max(Decimal.sum(0, ...winningDays), profit), share, target, results);
     case 'targetCap':
       return cappedDays(share, target, results);
   }
@@ -82,18 +78,21 @@ function goalFor(rules: ParsedPlan, results: Results): Goal {
   };
 }
 
-/** The best day, and whether days that the log lacks may hide a better one. */
-function bestDayOf(rules: ParsedPlan, days: WalkedDay[]): [Decimal, boolean] {
+/** The days that won, the best day, and whether days that the log lacks may hide a better one. */
+function winsOf(
+  rules: ParsedPlan,
+  days: WalkedDay[],
+): Omit<Results, 'profit'> & { isBestDayUnknown: boolean } {
   const { consistency, consistencyBasis, profitTarget } = rules;
   const cap = consistency && consistencyBasis === 'targetCap' ? consistency.times(profitTarget) : Infinity;
-  const logged = days.reduce(
-    (best, { closedPnl }) => (closedPnl.isPositive() && closedPnl.gt(best) ? closedPnl : best),
-    ZERO,
-  );
-
-  let given = ZERO;
-  let hasUnseenDays = false;
+  const winningDays: Decimal[] = [];
+  let [logged, given, hasUnseenDays] = [ZERO, ZERO, false];
   for (const day of days) {
+    const { closedPnl } = day;
+    if (closedPnl.isPositive()) {
+      if (closedPnl.gt(logged)) logged = closedPnl;
+      if (day.isResultKnown || consistencyBasis === 'targetCap') winningDays.push(closedPnl);
+    }
     if (day.matches.length === 0) continue;
     hasUnseenDays ||= hidesTrading(day);
     const checkpoint = day.matches.findLast((match) => match.checkpoint.bestDay)?.checkpoint;
@@ -103,7 +102,11 @@ function bestDayOf(rules: ParsedPlan, days: WalkedDay[]): [Decimal, boolean] {
     if (given.lte(cap)) hasUnseenDays = !day.isResultKnown && day.balance.gt(checkpoint.balance);
   }
   const isUnknown = hasUnseenDays || (given.gt(cap) && given.gt(logged));
-  return [Decimal.max(logged, given), consistency !== null && isUnknown];
+  return {
+    winningDays,
+    bestDay: Decimal.max(logged, given),
+    isBestDayUnknown: consistency !== null && isUnknown,
+  };
 }
 
 /** Profit against the target and the consistency rule. */
@@ -113,13 +116,7 @@ export function assessProfit(
   days: WalkedDay[],
   todayPnl: Decimal | null,
 ): Goal & Pick<Standing, 'bestDay' | 'neededIfMadeToday'> & { isBestDayUnknown: boolean } {
-  const winningDays = (rules.consistencyBasis === 'netProfit' ? [] : days)
-    .filter(
-      ({ closedPnl, isResultKnown }) =>
-        (isResultKnown || rules.consistencyBasis === 'targetCap') && closedPnl.isPositive(),
-    )
-    .map(({ closedPnl }) => closedPnl);
-  const [bestDay, isBestDayUnknown] = bestDayOf(rules, days);
+  const { winningDays, bestDay, isBestDayUnknown } = winsOf(rules, days);
   const goal = goalFor(rules, { profit, bestDay, winningDays });
   const { profitNeeded, dayCap } = goal;
 

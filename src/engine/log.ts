@@ -31,7 +31,6 @@ function placeOf(statement: Statement): string {
 }
 
 function inTimeOrder<Said extends Statement>(statements: Said[]): Said[] {
-  if (statements.length === 1) return statements;
   return statements
     .map((statement) => ({ date: placeOf(statement), statement }))
     .sort(byDate)
@@ -69,6 +68,6 @@ export function timelineOf(records: (Checkpoint | DayEntry | ExplainedSession)[]
       Object.assign(last, { entry, statements: [...last.statements, ...statements] });
     else timeline.push((last = { date: record.date, entry, statements }));
   }
-  for (const day of timeline) day.statements = inTimeOrder(day.statements);
+  for (const day of timeline) if (day.statements.length > 1) day.statements = inTimeOrder(day.statements);
   return timeline;
 }

@@ -24,11 +24,11 @@ function followPeak(account: Account, day: WalkedDay, amount: WalkedAmount, low:
   }
   if (day.open && day.isOpenKnown) account.trail = trailAfter(rules, account.trail, equityOf(day));
 
-  const [match] = day.matches;
-  if (!amount.at && match?.checkpoint.floor && match.matched.closedPnl.eq(day.closedPnl)) return;
+  const match = amount.at ? undefined : day.matches[0];
+  if (match?.checkpoint.floor && match.matched.closedPnl.eq(day.closedPnl)) return;
 
   // It is the whole day's peak, so it answers for the earlier amounts too.
-  const last = doubts[doubts.length - 1];
+  const last = day.statements.length > 1 ? doubts.at(-1) : undefined;
   const wasMissing = last?.date === date && last.reason === 'noPeak';
   if (wasMissing) doubts.pop();
   if (!hasPeak && (wasMissing || (!before.locked && needsPeak(day, amount))))
