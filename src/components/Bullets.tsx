@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { fonts, tones } from '@/theme';
 
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { Label } from './Text';
 
 function Bullet({ line }: { line: string }): ReactNode {
   return (
     <Row style={styles.line}>
       <View style={styles.dot} />
-      <Text variant="label" style={styles.text}>
-        {line}
-      </Text>
+      <Label style={styles.text}>{line}</Label>
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import { space } from '@/theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Card } from './layout';
-import { Text } from './Text';
+import { Label, Text } from './Text';
 import { IconTile } from './Tile';
 
 interface EmptyStateProps {
@@ -24,9 +24,9 @@ export function EmptyState({ icon, title, hint, action, onPress }: EmptyStatePro
       <Text variant="section" role="heading" style={styles.centred}>
         {title}
       </Text>
-      <Text variant="label" tone="quiet" style={styles.centred}>
+      <Label tone="quiet" style={styles.centred}>
         {hint}
-      </Text>
+      </Label>
       <Button label={action} onPress={onPress} style={styles.button} />
     </Card>
   );

@@ -7,7 +7,7 @@ import { Touch } from './Button';
 import { Icon } from './Icon';
 import { Card, Column, Row } from './layout';
 import { Appear, useGlide } from './motion';
-import { Caption, Text } from './Text';
+import { Caption, Strong } from './Text';
 
 interface FoldHeaderProps {
   title: string;
@@ -25,7 +25,7 @@ export function FoldHeader({ title, detail, isOpen, onPress }: FoldHeaderProps):
     <Touch aria-label={title} accessibilityHint={detail} aria-expanded={isOpen} onPress={onPress}>
       <Row>
         <Column grow>
-          <Text variant="strong">{title}</Text>
+          <Strong>{title}</Strong>
           {detail ? <Caption>{detail}</Caption> : null}
         </Column>
         <Animated.View style={{ transform: [{ rotate }] }}>

@@ -7,7 +7,7 @@ import { useAnnouncement } from './announce';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
-import { Text } from './Text';
+import { Label } from './Text';
 
 interface NoticeProps {
   text: string;
@@ -30,9 +30,7 @@ export function Notice(props: NoticeProps): ReactNode {
     >
       <Row>
         <Icon name={icon} tone={tone} size={18} />
-        <Text variant="label" tone={tone}>
-          {text}
-        </Text>
+        <Label tone={tone}>{text}</Label>
       </Row>
       {children}
       {action && <Button small kind="white" {...action} />}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colours, type Tone, tones, typeScale, type TypeVariant } from '@/theme';
 
@@ -15,12 +15,24 @@ export function inkColour(tone: Ink | undefined): string {
   return tone === 'inverse' ? colours.white : tones[tone].text;
 }
 
-export function Text({ variant = 'body', tone, style, ...props }: TextProps): ReactNode {
-  return (
-    <NativeText {...props} style={[typeScale[variant], { color: inkColour(tone), flexShrink: 1 }, style]} />
-  );
+// Styles from a sheet are worked out once. A browser works inline ones out at every draw.
+const variants = StyleSheet.create(typeScale);
+const inks = StyleSheet.create(
+  Object.fromEntries(
+    ([undefined, 'inverse', ...Object.keys(tones)] as (Ink | undefined)[]).map((ink) => [
+      ink ?? 'usual',
+      { color: inkColour(ink), flexShrink: 1 },
+    ]),
+  ),
+);
+
+function textIn(usualVariant: TypeVariant, usualTone?: Ink): (props: TextProps) => ReactNode {
+  return function Text({ variant = usualVariant, tone = usualTone, style, ...props }) {
+    return <NativeText {...props} style={[variants[variant], inks[tone ?? 'usual'], style]} />;
+  };
 }
 
-export function Caption(props: TextProps): ReactNode {
-  return <Text variant="caption" tone="quiet" {...props} />;
-}
+export const Text = textIn('body');
+export const Strong = textIn('strong');
+export const Label = textIn('label');
+export const Caption = textIn('caption', 'quiet');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, type Tone, tones, TOUCH_TARGET } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Strong } from './Text';
 
 function Tile({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {
   return (
@@ -31,9 +31,9 @@ function initialsOf(name: string): string {
 export function FirmTile({ name }: { name: string }): ReactNode {
   return (
     <Tile tone="accent">
-      <Text variant="strong" tone="accent" allowFontScaling={false}>
+      <Strong tone="accent" allowFontScaling={false}>
         {initialsOf(name)}
-      </Text>
+      </Strong>
     </Tile>
   );
 }

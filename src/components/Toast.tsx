@@ -5,7 +5,7 @@ import { colours, radii, space } from '@/theme';
 
 import { Touch } from './Button';
 import { Row } from './layout';
-import { Text } from './Text';
+import { Label, Strong } from './Text';
 
 interface ToastOffer {
   text: string;
@@ -22,13 +22,13 @@ export function Toast({ isInForm, clearance }: { isInForm: boolean; clearance: n
   if (!offer || (isInForm && offer.predatesScreen)) return null;
   return (
     <Row spread testID="toast" style={[styles.toast, { marginBottom: clearance + space.sm }]}>
-      <Text role="alert" variant="label" tone="inverse" maxFontSizeMultiplier={1.3} style={styles.text}>
+      <Label role="alert" tone="inverse" maxFontSizeMultiplier={1.3} style={styles.text}>
         {offer.text}
-      </Text>
+      </Label>
       <Touch aria-label="Undo" onPress={offer.onUndo} style={styles.undo}>
-        <Text variant="strong" tone="inverse" maxFontSizeMultiplier={1.3}>
+        <Strong tone="inverse" maxFontSizeMultiplier={1.3}>
           Undo
-        </Text>
+        </Strong>
       </Touch>
     </Row>
   );

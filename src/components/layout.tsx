@@ -7,11 +7,10 @@ import { Text } from './Text';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
-  /** Takes the free width of its row. */
-  grow?: boolean;
 }
 
-export function Column({ gap, grow, style, ...props }: StackProps): ReactNode {
+/** With `grow` it takes the free width of its row. */
+export function Column({ gap, grow, style, ...props }: StackProps & { grow?: boolean }): ReactNode {
   return <View {...props} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
@@ -23,12 +22,12 @@ interface RowProps extends StackProps {
 
 export function Row({ gap = 'sm', wrap, spread, style, ...props }: RowProps): ReactNode {
   return (
-    <Column gap={gap} {...props} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />
+    <View {...props} style={[gaps[gap], styles.row, wrap && styles.wrap, spread && styles.spread, style]} />
   );
 }
 
 export function Card({ gap = 'md', style, ...props }: StackProps): ReactNode {
-  return <Column gap={gap} {...props} style={[styles.card, style]} />;
+  return <View {...props} style={[gaps[gap], styles.card, style]} />;
 }
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -6,7 +6,7 @@ import { radii, space, type Tone, tones } from '@/theme';
 
 import { Touch } from '../Button';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { Label } from '../Text';
 
 interface ChipProps {
   role: 'radio' | 'checkbox';
@@ -36,9 +36,7 @@ export function Chip({ role, label, isChosen, onPress, tone = 'accent', fills }:
     >
       {role === 'checkbox' && <Icon name={isChosen ? 'check-square' : 'square'} tone={ink} size={16} />}
       {isChosen && fills && <Icon name="check" tone={ink} size={16} />}
-      <Text variant="label" tone={ink}>
-        {label}
-      </Text>
+      <Label tone={ink}>{label}</Label>
     </Touch>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Caption, Text } from '../Text';
+import { Caption, Label } from '../Text';
 import { FormContext } from './FormScreen';
 
 export interface FieldProps {
@@ -36,12 +36,12 @@ export function Field({ label, hint, problem, caution, remedy, isSettled, childr
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      <Text variant="label">{label}</Text>
+      <Label>{label}</Label>
       {children(Boolean(message && problem))}
       {message ? (
-        <Text variant="label" tone={problem ? 'loss' : 'warning'} role="alert">
+        <Label tone={problem ? 'loss' : 'warning'} role="alert">
           {message}
-        </Text>
+        </Label>
       ) : null}
       {message ? remedy : null}
       {hint && !message ? <Caption>{hint}</Caption> : null}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../Button';
 import { Column, Row } from '../layout';
-import { Caption, Text } from '../Text';
+import { Caption, Strong } from '../Text';
 
 /** A finished step, folded to one row. */
 export function FoldedStep({
@@ -18,7 +18,7 @@ export function FoldedStep({
     <Row>
       <Column grow>
         <Caption>{name}</Caption>
-        <Text variant="strong">{choice}</Text>
+        <Strong>{choice}</Strong>
       </Column>
       <Button
         small

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colours, fonts, space, tones, typeScale } from '@/theme';
 
-import { Text } from '../Text';
+import { Strong } from '../Text';
 import { Field, type FieldProps } from './Field';
 import { FormContext } from './FormScreen';
 import { focusedBox, inputBox, invalidBox } from './inputBox';
@@ -59,9 +59,9 @@ export function TextField({
             style={[styles.input, isLarge && styles.large]}
           />
           {unit ? (
-            <Text variant="strong" tone="accent" style={styles.unit}>
+            <Strong tone="accent" style={styles.unit}>
               {unit}
-            </Text>
+            </Strong>
           ) : null}
         </View>
       )}

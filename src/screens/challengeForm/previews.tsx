@@ -4,7 +4,7 @@ import { Bullets } from '@/components/Bullets';
 import { Fact } from '@/components/Fact';
 import { Card, Column, Divider } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { Label, Strong } from '@/components/Text';
 import type { Plan } from '@/domain/plan';
 import { misfitsIn, type Standing } from '@/engine';
 import { dayName } from '@/format/dates';
@@ -27,9 +27,7 @@ interface PlanProps {
 export function KeyNumbers({ plan, money }: PlanProps): ReactNode {
   return (
     <Column gap="xs" testID="key-numbers">
-      <Text variant="label" tone="accent">
-        Compare with your dashboard
-      </Text>
+      <Label tone="accent">Compare with your dashboard</Label>
       {keyFigures(plan, money).map((figure) => (
         <Fact key={figure.label} {...figure} />
       ))}
@@ -58,9 +56,7 @@ export function TransferNotice({ applied, replaced }: EditTransfer): ReactNode {
 export function PlanInWords({ plan, money, fresh }: PlanProps & { fresh: Standing | null }): ReactNode {
   return (
     <Card gap="sm">
-      <Text variant="strong" role="heading">
-        With these rules
-      </Text>
+      <Strong role="heading">With these rules</Strong>
       {fresh && <Fact label="Room today" value={money.amount(fresh.room)} />}
       {fresh && <Fact label="Starting floor" value={money.level(fresh.floor)} />}
       <Divider />

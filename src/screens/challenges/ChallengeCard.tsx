@@ -6,7 +6,7 @@ import { Touch } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Card, Column, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
 import type { Clock } from '@/domain/clock';
 import type { Standing } from '@/engine';
@@ -91,9 +91,7 @@ export function ChallengeCard({ view, clock }: ChallengeCardProps): ReactNode {
         <Row wrap>
           <FirmTile name={challenge.firmName} />
           <Column style={[styles.names, { flexBasis: 136 * fontScale }]}>
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
+            <Strong numberOfLines={2}>{title}</Strong>
             {brief ? <Caption numberOfLines={2}>{brief}</Caption> : null}
           </Column>
           <Column style={[styles.figure, { flexBasis: 80 * fontScale }]}>
@@ -107,16 +105,16 @@ export function ChallengeCard({ view, clock }: ChallengeCardProps): ReactNode {
           <Meter isThin label="Room as a share of its limit" share={standing.roomShare} tone={amountTone} />
         )}
         <Row wrap spread>
-          <Text variant="label" tone={tone} style={styles.status}>
+          <Label tone={tone} style={styles.status}>
             {words}
             {freshness ? <Caption>{` · ${freshness}`}</Caption> : null}
-          </Text>
+          </Label>
           <Caption>{aside}</Caption>
         </Row>
         {concerns ? (
-          <Text variant="label" tone="warning" style={styles.concerns}>
+          <Label tone="warning" style={styles.concerns}>
             {concerns}
-          </Text>
+          </Label>
         ) : null}
       </Card>
     </Touch>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Label } from '@/components/Text';
 import type { Clock } from '@/domain/clock';
 import { idleProposal } from '@/editing/idleDays';
 import { useAskAndSave } from '@/editing/useSave';
@@ -15,9 +15,7 @@ export function IdleOffer({ views, clock }: { views: ChallengeView[]; clock: Clo
   const askAndSave = useAskAndSave();
   return (
     <Row spread style={styles.offer}>
-      <Text variant="label" tone="warning">
-        {views.length} accounts not logged
-      </Text>
+      <Label tone="warning">{views.length} accounts not logged</Label>
       <Button
         small
         kind="white"

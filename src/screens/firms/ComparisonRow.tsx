@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Touch } from '@/components/Button';
 import { Card, Column, Divider, Row, Section } from '@/components/layout';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong } from '@/components/Text';
 import { moneyIn } from '@/format/money';
 import { columnFigures, floorKindOf } from '@/format/planFigures';
 import { dotted } from '@/format/words';
@@ -37,13 +37,11 @@ export function ComparisonRow({ plan }: { plan: ComparedPlan }): ReactNode {
         <Row>
           <Column grow>
             <Caption>{firm.shortName ?? firm.name}</Caption>
-            <Text variant="strong">{programme}</Text>
+            <Strong>{programme}</Strong>
           </Column>
           <Column style={styles.room}>
             <Caption>Room on day 1</Caption>
-            <Text variant="strong" tone="accent">
-              {money.plain(plan.room)}
-            </Text>
+            <Strong tone="accent">{money.plain(plan.room)}</Strong>
           </Column>
         </Row>
         <Divider />
@@ -51,7 +49,7 @@ export function ComparisonRow({ plan }: { plan: ComparedPlan }): ReactNode {
           {columnFigures(rules, money).map(({ label, value }, index) => (
             <Column key={label} style={{ minWidth: COLUMN_WIDTHS[index] }}>
               <Caption>{label}</Caption>
-              <Text variant="label">{value}</Text>
+              <Label>{value}</Label>
             </Column>
           ))}
         </Row>

@@ -10,7 +10,7 @@ import { TextField } from '@/components/form/TextField';
 import { Card, Column, Row } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { Screen, useContentStyle } from '@/components/Screen';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Strong } from '@/components/Text';
 import { FirmTile } from '@/components/Tile';
 import { calendarDate } from '@/format/dates';
 import { moneyIn } from '@/format/money';
@@ -36,7 +36,7 @@ function FirmCard({ firm }: { firm: FirmPreset }): ReactNode {
         <Row gap="md">
           <FirmTile name={firm.name} />
           <Column grow>
-            <Text variant="strong">{firm.name}</Text>
+            <Strong>{firm.name}</Strong>
             <Caption>Verified on {calendarDate(firm.verifiedOn)}</Caption>
           </Column>
           <Pill label={MARKET_NAMES[firm.market]} tone="accent" />

@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/components/announce';
 import { Button, Touch } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Strong } from '@/components/Text';
 import { dayName } from '@/format/dates';
 import { hitSentence } from '@/format/statusWords';
 import { LIMIT_NAMES } from '@/format/words';
@@ -91,9 +91,7 @@ function Banner({ message, action }: { message: Message; action: Action | false 
     <Row gap="md">
       <Icon name={message.icon} tone={ink} size={22} />
       <Column grow>
-        <Text variant="strong" tone={ink}>
-          {message.title}
-        </Text>
+        <Strong tone={ink}>{message.title}</Strong>
         {message.detail ? <Caption tone={ink}>{message.detail}</Caption> : null}
       </Column>
       {message.trace && <Icon name="chevron-right" tone={ink} />}

@@ -5,7 +5,7 @@ import { Touch } from '@/components/Button';
 import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { Card, Column, Row } from '@/components/layout';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong } from '@/components/Text';
 import type { Day } from '@/engine';
 import { dayName } from '@/format/dates';
 import { counted } from '@/format/words';
@@ -66,14 +66,10 @@ export function EquityCurve({
   return (
     <Card gap="xs" style={styles.card}>
       <Row wrap spread>
-        <Text variant="strong" role="heading">
-          Equity curve
-        </Text>
+        <Strong role="heading">Equity curve</Strong>
         <Touch aria-label="Day history" onPress={() => openPage(challenge.id, 'history')}>
           <Row gap="xs">
-            <Text variant="label" tone="accent">
-              Day history
-            </Text>
+            <Label tone="accent">Day history</Label>
             <Icon name="chevron-right" tone="accent" size={16} />
           </Row>
         </Touch>
@@ -95,9 +91,9 @@ export function EquityCurve({
       </View>
       <Column accessible gap="xs" testID="curve-reading">
         <Row wrap style={styles.legend}>
-          <Text variant="label" style={styles.date}>
+          <Label style={styles.date}>
             {read ? dayName(read.date, clock) : `Start, ${dayName(start, clock)}`}
-          </Text>
+          </Label>
           {kinds.map((kind) => (
             <Key key={kind} symbol={kind} text={MARK_NAMES[kind]} />
           ))}

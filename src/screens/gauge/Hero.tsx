@@ -6,7 +6,7 @@ import { Figure } from '@/components/Figure';
 import { Column, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
 import { Pill } from '@/components/Pill';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong, Text } from '@/components/Text';
 import { dayName } from '@/format/dates';
 import { concernWords, freshnessWords, STATUS_WORDS } from '@/format/statusWords';
 import { statusName } from '@/format/words';
@@ -32,12 +32,12 @@ function Pair({
   testID?: string;
 }): ReactNode {
   return (
-    <Text variant="label" tone="quiet">
+    <Label tone="quiet">
       {label}{' '}
-      <Text variant="label" tone={tone} testID={testID} style={{ fontFamily: fonts.semibold }}>
+      <Label tone={tone} testID={testID} style={{ fontFamily: fonts.semibold }}>
         {value}
-      </Text>
-    </Text>
+      </Label>
+    </Label>
   );
 }
 
@@ -59,10 +59,7 @@ function StopLevel({ view }: { view: ChallengeProps }): ReactNode {
   return (
     <Touch {...useExplain(view, 'stopLevel')} style={styles.level}>
       <Text>
-        Keep equity above{' '}
-        <Text variant="strong" testID="stop-level">
-          {view.money.level(view.standing.stopLevel)}
-        </Text>
+        Keep equity above <Strong testID="stop-level">{view.money.level(view.standing.stopLevel)}</Strong>
       </Text>
     </Touch>
   );
@@ -77,9 +74,7 @@ export function LiveHero({ view }: { view: ChallengeProps }): ReactNode {
     <Column>
       <Touch {...useExplain(view, 'room')} style={styles.room}>
         <Row wrap spread>
-          <Text variant="label" tone="quiet">
-            {isEarned ? 'Time is up' : 'Room left today'}
-          </Text>
+          <Label tone="quiet">{isEarned ? 'Time is up' : 'Room left today'}</Label>
           <Caption testID="freshness" style={styles.freshness}>
             {freshnessWords(lastWordOf(facts), clock)}
           </Caption>
@@ -125,9 +120,7 @@ export function FinalHero({ view }: { view: ChallengeProps }): ReactNode {
   return (
     <Column gap="sm">
       <Column>
-        <Text variant="label" tone="quiet">
-          Outcome
-        </Text>
+        <Label tone="quiet">Outcome</Label>
         <Figure variant="hero" tone={outcomeTone(challenge)} testID="outcome">
           {statusName(challenge)}
         </Figure>

@@ -5,7 +5,7 @@ import { Fact } from '@/components/Fact';
 import { Icon } from '@/components/Icon';
 import { Card, Column, Divider, Row } from '@/components/layout';
 import { Meter } from '@/components/Meter';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong } from '@/components/Text';
 import { addDays } from '@/domain/dates';
 import { outcomeOf } from '@/domain/records';
 import { dayOn, isCheckpoint, uncountedDaysOf } from '@/engine';
@@ -48,9 +48,9 @@ function NextStep({ view: { challenge, standing, money } }: { view: ChallengePro
   const pace = dayCap?.lt(profitNeeded) ? `, at most ${money.plain(dayCap)} a day` : '';
   return (
     <Column testID="next-step">
-      <Text variant="label">
+      <Label>
         {money.amount(profitNeeded)} to go{neededIfMadeToday ? ', on another day' : pace}
-      </Text>
+      </Label>
       {raised ? <Caption>{raised}</Caption> : null}
       {neededIfMadeToday && (
         <Caption>
@@ -102,16 +102,10 @@ export function PassCard({ view }: { view: ChallengeProps }): ReactNode {
   return (
     <Card gap="sm">
       <Row spread>
-        <Text
-          variant="strong"
-          tone={isSafe ? 'gain' : hasEnded(standing) ? 'loss' : undefined}
-          testID="verdict"
-        >
+        <Strong tone={isSafe ? 'gain' : hasEnded(standing) ? 'loss' : undefined} testID="verdict">
           {isSettled ? statusName(challenge) : verdictOf(standing, rules)}
-        </Text>
-        <Text variant="strong" style={{ flexShrink: 0 }}>
-          {wholePercent(targetProgress)}
-        </Text>
+        </Strong>
+        <Strong style={{ flexShrink: 0 }}>{wholePercent(targetProgress)}</Strong>
       </Row>
       <Meter
         isThin

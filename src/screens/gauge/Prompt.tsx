@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Appear } from '@/components/motion';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong } from '@/components/Text';
 import { idleProposal } from '@/editing/idleDays';
 import { useAskAndSave } from '@/editing/useSave';
 import { dayOn } from '@/engine';
@@ -81,9 +81,7 @@ export function Reminder({ words, isQuiet }: { words: string; isQuiet?: boolean 
   return (
     <Row gap="xs" style={styles.line}>
       <Icon name="clock" tone={tone} size={15} />
-      <Text variant="label" tone={tone}>
-        {words}
-      </Text>
+      <Label tone={tone}>{words}</Label>
     </Row>
   );
 }
@@ -101,9 +99,7 @@ export function Prompt({ view, concern }: { view: ChallengeProps; concern: Conce
   return (
     <Appear testID="prompt" style={styles.prompt}>
       <Column>
-        <Text variant="strong" tone="warning">
-          {words}
-        </Text>
+        <Strong tone="warning">{words}</Strong>
         {detail ? <Caption tone="warning">{detail}</Caption> : null}
       </Column>
       <Row wrap>

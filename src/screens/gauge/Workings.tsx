@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Bullets } from '@/components/Bullets';
 import { Fold } from '@/components/Fold';
 import { Column } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Label } from '@/components/Text';
 import { type Explained, EXPLAINERS } from '@/format/explanations';
 import { describePlan } from '@/format/planSentences';
 
@@ -15,9 +15,7 @@ const TODAYS_SUMS: Explained[] = [...FINAL_SUMS, 'buffer', 'room'];
 function Part({ title, lines }: { title: string; lines: string[] }): ReactNode {
   return (
     <Column gap="sm">
-      <Text variant="label" tone="accent">
-        {title}
-      </Text>
+      <Label tone="accent">{title}</Label>
       <Bullets lines={lines} />
     </Column>
   );

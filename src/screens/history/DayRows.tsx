@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Divider, Row } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { SwipeRow } from '@/components/SwipeRow';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label, Strong } from '@/components/Text';
 import { nonZero } from '@/domain/money';
 import type { Amount } from '@/domain/records';
 import { amountDeletion, checkpointDeletion } from '@/editing/deletions';
@@ -60,11 +60,9 @@ function DayHeading({ view: { standing, money, clock }, day }: DayProps): ReactN
   return (
     <>
       <Row wrap spread>
-        <Text variant="strong">{dayName(date, clock)}</Text>
+        <Strong>{dayName(date, clock)}</Strong>
         {day.isLogged && day.isResultKnown && (
-          <Text variant="strong" tone={amountTone(closedPnl)}>
-            {money.signed(closedPnl)}
-          </Text>
+          <Strong tone={amountTone(closedPnl)}>{money.signed(closedPnl)}</Strong>
         )}
       </Row>
       <Row wrap spread>
@@ -145,10 +143,8 @@ export function DayRows({ view, day }: DayProps): ReactNode {
             <DayHeading view={view} day={day} />
           ) : (
             <Row wrap spread>
-              <Text variant="label">{name}</Text>
-              <Text variant="label" tone={tone}>
-                {figure}
-              </Text>
+              <Label>{name}</Label>
+              <Label tone={tone}>{figure}</Label>
             </Row>
           )}
           {caption ? <Caption>{caption}</Caption> : null}

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Screen, useContentStyle } from '@/components/Screen';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Strong } from '@/components/Text';
 import { byDate } from '@/domain/dates';
 import type { IdleSpan } from '@/domain/records';
 import { idleSpanDeletion } from '@/editing/deletions';
@@ -26,7 +26,7 @@ function IdleRow({ view, span }: { view: ChallengeProps; span: IdleSpan }): Reac
   return (
     <Row style={styles.idle}>
       <Column grow>
-        <Text variant="strong">{dates}</Text>
+        <Strong>{dates}</Strong>
         <Caption>{"I didn't trade"}</Caption>
       </Column>
       <IconButton kind="soft" icon="trash-2" label={`Delete “I didn't trade”, ${dates}`} onPress={remove} />

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/layout';
 import { Screen, useContentStyle } from '@/components/Screen';
 import { SwipeRow } from '@/components/SwipeRow';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Strong } from '@/components/Text';
 import { byDate } from '@/domain/dates';
 import { cashFlowOf } from '@/domain/ledger';
 import { matchAfter } from '@/domain/payouts';
@@ -52,10 +52,8 @@ export function LedgerScreen({ challenge, facts, money, clock, name }: Challenge
             }
           >
             <Row wrap spread>
-              <Text variant="strong">{LEDGER_NAMES[item.type]}</Text>
-              <Text variant="strong" tone={amountTone(cashFlowOf(item))}>
-                {money.signed(cashFlowOf(item))}
-              </Text>
+              <Strong>{LEDGER_NAMES[item.type]}</Strong>
+              <Strong tone={amountTone(cashFlowOf(item))}>{money.signed(cashFlowOf(item))}</Strong>
             </Row>
             <Caption>
               {dotted(

@@ -8,7 +8,7 @@ import { Figure } from '@/components/Figure';
 import { Card, Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { Label } from '@/components/Text';
 import { billing } from '@/services/billing';
 
 import { QUERY_WAIT, STORE_UNAVAILABLE, useUnlock } from './useUnlock';
@@ -49,9 +49,7 @@ export function Paywall({ onUnlocked }: { onUnlocked?(): void }): ReactNode {
         <Notice isNews tone="loss" icon="wifi-off" text={STORE_UNAVAILABLE} />
       ) : (
         <Column>
-          <Text variant="label" tone="quiet">
-            One payment, no subscription
-          </Text>
+          <Label tone="quiet">One payment, no subscription</Label>
           <Figure variant="hero">{price ?? '…'}</Figure>
         </Column>
       )}

@@ -5,7 +5,7 @@ import { Touch } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Card, Column, Divider, Row } from '@/components/layout';
 import { Appear } from '@/components/motion';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Strong } from '@/components/Text';
 import type { Money } from '@/format/money';
 import { programmeFigures } from '@/format/planFigures';
 import { type FirmPreset, type Programme, programmesOf } from '@/presets';
@@ -43,7 +43,7 @@ function ProgrammeRow({ programme, children, ...choice }: ChoiceProps & { progra
       >
         <Row gap="md">
           <Column grow>
-            <Text variant="strong">{name}</Text>
+            <Strong>{name}</Strong>
             <Row wrap style={styles.figures}>
               {figures.map((figure) => (
                 <Caption key={figure}>{figure}</Caption>
@@ -75,9 +75,9 @@ export function ProgrammeList({ firm, ...choice }: ChoiceProps & { firm: FirmPre
     <Column gap="sm" role="radiogroup" aria-label="Programme">
       {sold}
       {retired?.length ? (
-        <Text variant="strong" tone="quiet" style={styles.older}>
+        <Strong tone="quiet" style={styles.older}>
           Older plans
-        </Text>
+        </Strong>
       ) : null}
       {retired}
     </Column>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Label, Strong } from '@/components/Text';
 import { netsOf } from '@/domain/ledger';
 import type { Records } from '@/domain/records';
 import { moneyIn } from '@/format/money';
@@ -19,12 +19,12 @@ export function NetRow({ label, challenges, ledger, testID }: NetRowProps): Reac
   const nets = [...netsOf(challenges, ledger)];
   return (
     <Row wrap spread accessible accessibilityHint="Payouts minus costs" style={styles.row}>
-      <Text variant="label">{label}</Text>
+      <Label>{label}</Label>
       <Row wrap gap="md" testID={testID} style={styles.totals}>
         {nets.map(([currency, net]) => (
-          <Text key={currency} variant="strong" tone={amountTone(net)}>
+          <Strong key={currency} tone={amountTone(net)}>
             {moneyIn(currency).amount(net)}
-          </Text>
+          </Strong>
         ))}
       </Row>
     </Row>

@@ -5,7 +5,7 @@ import { Figure } from '@/components/Figure';
 import { Card, Column, Row } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
-import { Caption, Text } from '@/components/Text';
+import { Caption, Label } from '@/components/Text';
 import type { Standing } from '@/engine';
 import { dayName } from '@/format/dates';
 import { hitSentence, statusInWords } from '@/format/statusWords';
@@ -42,9 +42,7 @@ function Line({
 }): ReactNode {
   return (
     <Row accessible>
-      <Text variant="label" style={styles.label}>
-        {label}
-      </Text>
+      <Label style={styles.label}>{label}</Label>
       <Cell text={now} tone="quiet" />
       <Cell isAfter text={after ?? '…'} tone={after ? tone : 'quiet'} />
     </Row>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ChoiceField, YES_OR_NO } from '@/components/form/ChoiceField';
 import { Row } from '@/components/layout';
-import { Text } from '@/components/Text';
+import { Label } from '@/components/Text';
 import type { Standing } from '@/engine';
 import type { Money } from '@/format/money';
 import { STATUS_WORDS } from '@/format/statusWords';
@@ -59,8 +59,7 @@ export function RoomAfter({ after, lacks, alarm, money }: RoomAfterProps): React
   const status = after && statusOf(after).status;
   const room = status ? dotted(money.plain(after.room), status !== 'ok' && STATUS_WORDS[status]) : '…';
   return (
-    <Text
-      variant="label"
+    <Label
       tone={alarm && !lacks ? 'loss' : after && !lacks ? figureTone(after) : 'quiet'}
       testID="room-after"
       numberOfLines={1}
@@ -68,6 +67,6 @@ export function RoomAfter({ after, lacks, alarm, money }: RoomAfterProps): React
       style={{ textAlign: 'center' }}
     >
       {lacks || dotted(`Room after: ${room}`, alarm)}
-    </Text>
+    </Label>
   );
 }
