@@ -7,7 +7,7 @@ import type { DatePickerProps } from './pickerOptions';
 export function CalendarField({ hint, problem, ...picker }: FieldProps & DatePickerProps): ReactNode {
   return (
     <Field label={picker.label} hint={hint} problem={problem} isSettled>
-      {() => <DatePicker {...picker} />}
+      <DatePicker {...picker} />
     </Field>
   );
 }

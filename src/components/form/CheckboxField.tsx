@@ -15,19 +15,17 @@ export function CheckboxField<Value extends string>(props: CheckboxFieldProps<Va
   const { options, values, onToggle, ...field } = props;
   return (
     <Field {...field}>
-      {() => (
-        <Row wrap role="group" aria-label={field.label}>
-          {options.map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="checkbox"
-              label={label}
-              isChosen={values.includes(value)}
-              onPress={() => onToggle(value)}
-            />
-          ))}
-        </Row>
-      )}
+      <Row wrap role="group" aria-label={field.label}>
+        {options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="checkbox"
+            label={label}
+            isChosen={values.includes(value)}
+            onPress={() => onToggle(value)}
+          />
+        ))}
+      </Row>
     </Field>
   );
 }

@@ -39,21 +39,19 @@ export function ChoiceField<Value>({
 }: ChoiceFieldProps<Value>): ReactNode {
   return (
     <Field {...field}>
-      {() => (
-        <Row wrap role="radiogroup" aria-label={field.label}>
-          {options.map((option) => (
-            <Chip
-              key={option.label}
-              role="radio"
-              label={option.label}
-              tone={option.tone}
-              fills={fills}
-              isChosen={option.value === value}
-              onPress={() => onChoose(option.value)}
-            />
-          ))}
-        </Row>
-      )}
+      <Row wrap role="radiogroup" aria-label={field.label}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            tone={option.tone}
+            fills={fills}
+            isChosen={option.value === value}
+            onPress={() => onChoose(option.value)}
+          />
+        ))}
+      </Row>
     </Field>
   );
 }

@@ -18,7 +18,7 @@ export interface FieldProps {
 interface FrameProps extends FieldProps {
   /** Shows the problem or the caution without waiting for Save to be refused. */
   isSettled?: boolean;
-  children(isInvalid: boolean): ReactNode;
+  children: ReactNode;
 }
 
 /** A control with its label above, and its problem, caution or hint below. */
@@ -37,7 +37,7 @@ export function Field({ label, hint, problem, caution, remedy, isSettled, childr
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
       <Label>{label}</Label>
-      {children(Boolean(message && problem))}
+      {children}
       {message ? (
         <Label tone={problem ? 'loss' : 'warning'} role="alert">
           {message}

@@ -21,50 +21,34 @@ interface TextFieldProps
   isUrgent?: boolean;
 }
 
-export function TextField({
-  label,
-  hint,
-  problem,
-  caution,
-  remedy,
-  unit,
-  isLarge,
-  isUrgent,
-  ...input
-}: TextFieldProps): ReactNode {
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, hint, problem, caution, remedy, unit, isLarge, isUrgent, ...input } = props;
   const [isFocused, setFocused] = useState(false);
-  const { hasKeypadKeys } = use(FormContext);
+  const { refusals, hasKeypadKeys } = use(FormContext);
+  const isSettled = isUrgent || (!isFocused && input.value !== '');
+  const isInvalid = Boolean(problem) && (isSettled || refusals > 0);
   return (
-    <Field
-      label={label}
-      hint={hint}
-      problem={problem}
-      caution={caution}
-      remedy={remedy}
-      isSettled={isUrgent || (!isFocused && input.value !== '')}
-    >
-      {(isInvalid) => (
-        <View style={[inputBox, isFocused && focusedBox, isInvalid && invalidBox]}>
-          <TextInput
-            aria-label={label}
-            accessibilityHint={isInvalid ? problem : hint}
-            autoCorrect={input.multiline === true}
-            autoComplete="off"
-            // With a return key named, iOS puts it in a bar over a number pad.
-            returnKeyType={hasKeypadKeys ? undefined : 'done'}
-            placeholderTextColor={tones.quiet.text}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            {...input}
-            style={[styles.input, isLarge && styles.large]}
-          />
-          {unit ? (
-            <Strong tone="accent" style={styles.unit}>
-              {unit}
-            </Strong>
-          ) : null}
-        </View>
-      )}
+    <Field {...{ label, hint, problem, caution, remedy, isSettled }}>
+      <View style={[inputBox, isFocused && focusedBox, isInvalid && invalidBox]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={isInvalid ? problem : hint}
+          autoCorrect={input.multiline === true}
+          autoComplete="off"
+          // With a return key named, iOS puts it in a bar over a number pad.
+          returnKeyType={hasKeypadKeys ? undefined : 'done'}
+          placeholderTextColor={tones.quiet.text}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          {...input}
+          style={[styles.input, isLarge && styles.large]}
+        />
+        {unit ? (
+          <Strong tone="accent" style={styles.unit}>
+            {unit}
+          </Strong>
+        ) : null}
+      </View>
     </Field>
   );
 }
