@@ -72,18 +72,19 @@ function useBottomClearance(kind: Kind): number {
 export function ScreenFrame({ kind = 'page', children, ...header }: Omit<ScreenProps, 'footer'>): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <LinearGradient
-      colors={colours.backdrop}
-      locations={[0, 0.56, 1]}
-      start={{ x: 0.15, y: 0 }}
-      end={{ x: 0.85, y: 1 }}
-      style={styles.backdrop}
-    >
+    <>
+      <LinearGradient
+        colors={colours.backdrop}
+        locations={[0, 0.56, 1]}
+        start={{ x: 0.15, y: 0 }}
+        end={{ x: 0.85, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={[styles.column, { paddingTop: top }]}>
         <Header kind={kind} {...header} />
         {children}
       </View>
-    </LinearGradient>
+    </>
   );
 }
 
@@ -140,8 +141,7 @@ export function ScrollScreen({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: 560 },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 560 },
   header: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   roomyHeader: { paddingTop: space.lg },
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },

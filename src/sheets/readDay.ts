@@ -19,7 +19,7 @@ import { dotted } from '@/format/words';
 import { createFieldReader, type FieldReader, type Problems } from '@/input/fieldReader';
 import { readSigned } from '@/input/signed';
 import { type Dispute, noteHolding, previewOf } from '@/policy/asking';
-import { accountsOnOffer, levelsFor, rememberChoice } from '@/policy/copies';
+import { levelsFor, rememberChoice } from '@/policy/copies';
 import { changeSettings, inOrder } from '@/state/changes';
 import { type DayDetails, type DayKey, placeOn, putAmount, removeAmount } from '@/state/logChanges';
 import { type ChallengeView, standingAfter } from '@/state/selectors';
@@ -122,12 +122,17 @@ function alarmAbout(copies: ChallengeView[], change: Change, { view, records }: 
   return dotted(...alarms);
 }
 
-export function readDay(sheet: DaySheet, date: string | undefined, context: SheetContext): DayReading {
+/** `accounts` are the others that are on offer for that date. */
+export function readDay(
+  sheet: DaySheet,
+  date: string | undefined,
+  accounts: ChallengeView[],
+  context: SheetContext,
+): DayReading {
   const { view, records, decimalSign, newId } = context;
   const { challenge, money, clock } = view;
   const { corrected } = sheet;
   const isMove = corrected && corrected.entry.date !== date;
-  const accounts = accountsOnOffer(corrected, date, context);
   const copies = accounts.filter((other) => sheet.alsoIds.includes(other.challenge.id));
   const [draft, asks] = formOf(sheet, date, view, copies);
   const read = createFieldReader<keyof DayDraft>(decimalSign, challenge.currency);

@@ -68,7 +68,7 @@ export class Sheets {
     const sheet = {
       day: chosenDayOf(state, view, view.clock),
       get reading() {
-        return (reading ??= readDay(state, sheet.day.date, context));
+        return (reading ??= readDay(state, sheet.day.date, sheet.accounts, context));
       },
       get accounts() {
         return accountsOnOffer(state.corrected, sheet.day.date, context);

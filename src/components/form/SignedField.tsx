@@ -29,7 +29,8 @@ interface SignedFieldProps {
   amountLabel: string;
   text: string;
   problem: string | undefined;
-  onChange(sign: SignChoice | undefined, text: string): void;
+  /** With no text, that stays as it is. */
+  onChange(sign: SignChoice | undefined, text?: string): void;
   caution?: string;
   isLarge?: boolean;
 }
@@ -43,9 +44,12 @@ export function SignedField(props: SignedFieldProps): ReactNode {
     if (focusRequests > 0) input.current?.focus();
   }, [focusRequests]);
 
+  // Neither follows the digits, so typing them does not draw the switch again.
+  const unsigned = statedSign(text) ? withoutSign(text) : undefined;
+  const isBlank = text === '';
   function choose(chosen: SignChoice): void {
-    onChange(chosen, statedSign(text) ? withoutSign(text) : text);
-    if (text === '') setFocusRequests((count) => count + 1);
+    onChange(chosen, unsigned);
+    if (isBlank) setFocusRequests((count) => count + 1);
   }
 
   return (

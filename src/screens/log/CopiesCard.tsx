@@ -3,33 +3,23 @@ import type { ReactNode } from 'react';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { Card } from '@/components/layout';
 import { Notice } from '@/components/Notice';
+import type { Challenge } from '@/domain/records';
 import { nameAmong } from '@/format/names';
-import { accountsOnOffer } from '@/policy/copies';
-import type { SheetContext } from '@/sheets/context';
 import type { DaySheet } from '@/sheets/daySheet';
+import type { ChallengeView } from '@/state/selectors';
 
 interface CopiesCardProps extends Pick<DaySheet, 'corrected' | 'alsoIds'> {
-  context: SheetContext;
-  date: string | undefined;
+  challenge: Challenge;
+  accounts: ChallengeView[];
   /** The accounts that the amount would warn, pause or breach. */
   alarm: string | undefined;
   onToggle(id: string): void;
 }
 
-/** It finds the accounts itself: a reading is new at each keystroke, and would draw every checkbox again. */
-export function CopiesCard({
-  context,
-  corrected,
-  date,
-  alsoIds,
-  alarm,
-  onToggle,
-}: CopiesCardProps): ReactNode {
-  const challenges = accountsOnOffer(corrected, date, context).map(({ challenge }) => challenge);
-  const options = challenges.map((each) => ({
-    value: each.id,
-    label: nameAmong([context.view.challenge, ...challenges], each),
-  }));
+export function CopiesCard(props: CopiesCardProps): ReactNode {
+  const { challenge, accounts, corrected, alsoIds, alarm, onToggle } = props;
+  const others = accounts.map((view) => view.challenge);
+  const options = others.map((each) => ({ value: each.id, label: nameAmong([challenge, ...others], each) }));
   if (options.length === 0) return null;
   const label = corrected ? 'Also change it for' : 'Also log for';
   return (

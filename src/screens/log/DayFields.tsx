@@ -68,7 +68,7 @@ export function DayFields({
       amountLabel="Open P&L"
       text={draft.open}
       problem={problems.open}
-      onChange={(openSign, open) => type({ openSign, open })}
+      onChange={(openSign, open) => type(open === undefined ? { openSign } : { openSign, open })}
     />
   );
   const tradingDay =
@@ -116,7 +116,7 @@ export function DayFields({
           text={draft.amount}
           problem={problems.amount}
           caution={reading.caution}
-          onChange={(sign, amount) => type({ sign, amount })}
+          onChange={(sign, amount) => type(amount === undefined ? { sign } : { sign, amount })}
         />
         {total && total.isResultKnown && (
           <Fact label="The day's total becomes" value={money.signed(total.closedPnl)} />

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useReducer, useState } from 'react';
+import { type ReactNode, useMemo, useReducer, useState } from 'react';
 
 import { Button, IconButton } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -10,6 +10,7 @@ import { amountDeletion } from '@/editing/deletions';
 import { useForm } from '@/editing/useForm';
 import { amountsOf, dayOn } from '@/engine';
 import { dayName } from '@/format/dates';
+import { accountsOnOffer } from '@/policy/copies';
 import { nextFreeSession } from '@/policy/dayChoice';
 import { offerReview } from '@/policy/reviewPrompt';
 import { chosenDayOf, openDaySheet, reduceDaySheet } from '@/sheets/daySheet';
@@ -44,7 +45,9 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
   const { corrected, dateText, pickedOn, alsoIds } = sheet;
   const day = chosenDayOf({ corrected, dateText, pickedOn }, view, clock);
   const { date } = day;
-  const reading = readDay(sheet, date, context);
+  // The compiler takes `readDay` to change them, and would find them and draw their checkboxes at each keystroke.
+  const accounts = useMemo(() => accountsOnOffer(corrected, date, context), [corrected, date, context]);
+  const reading = readDay(sheet, date, accounts, context);
   const { draft, problems, copies, alarm, after, proposal } = reading;
   const { refusals, isSaving, submit } = useForm([dateText, sheet.draft]);
 
@@ -128,7 +131,7 @@ function DayForm({ view, opening, isCatchingUp, onReopen }: DayFormProps): React
         type={(changes) => dispatch({ type: 'typed', changes })}
       >
         <CopiesCard
-          {...{ context, corrected, date, alsoIds, alarm }}
+          {...{ challenge, accounts, corrected, alsoIds, alarm }}
           onToggle={(id) => dispatch({ type: 'accountToggled', id })}
         />
         <Outlook view={view} after={after ?? null}>

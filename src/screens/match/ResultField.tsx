@@ -50,7 +50,9 @@ export function ResultField({ form: { context, sheet, reading, dispatch } }: { f
           }
           text={result.text}
           problem={problems.result}
-          onChange={(sign, text) => dispatch({ type: 'typed', changes: { result: { sign, text } } })}
+          onChange={(sign, text = result.text) =>
+            dispatch({ type: 'typed', changes: { result: { sign, text } } })
+          }
         />
       )}
       {!result.sign && !isNewDay && likely.result && (
