@@ -1,21 +1,25 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { colours, radii, space, type Tone, tones } from '@/theme';
+import { colours, radii, space, tones } from '@/theme';
 
 import { Touch } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Caption } from './Text';
 
-function Underlay({ label, icon, tone }: { label: string; icon: IconName; tone: Tone }): ReactNode {
+const ACTIONS = { Edit: ['edit-2', 'accent'], Delete: ['trash-2', 'loss'] } as const;
+
+/** Most rows are never swiped, so until one is this only holds the width. */
+function Underlay({ label, isDrawn }: { label: keyof typeof ACTIONS; isDrawn: boolean }): ReactNode {
+  const [icon, tone] = ACTIONS[label];
   return (
-    <View aria-hidden style={[styles.underlay, { backgroundColor: tones[tone].wash }]}>
-      <Icon name={icon} tone={tone} />
-      <Caption tone={tone}>{label}</Caption>
+    <View aria-hidden style={[styles.underlay, isDrawn && { backgroundColor: tones[tone].wash }]}>
+      {isDrawn && <Icon name={icon} tone={tone} />}
+      {isDrawn && <Caption tone={tone}>{label}</Caption>}
     </View>
   );
 }
@@ -31,15 +35,19 @@ export function SwipeRow({ onEdit, onDelete, children }: SwipeRowProps): ReactNo
   const row = useRef<SwipeableMethods>(null);
   // A browser ends a drag with a click, which is no tap.
   const isDragged = useRef(false);
+  const [wasDragged, setWasDragged] = useState(false);
 
   return (
     <Swipeable
       ref={row}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={() => <Underlay label="Edit" icon="edit-2" tone="accent" />}
-      renderRightActions={() => <Underlay label="Delete" icon="trash-2" tone="loss" />}
-      onSwipeableOpenStartDrag={() => (isDragged.current = true)}
+      renderLeftActions={() => <Underlay label="Edit" isDrawn={wasDragged} />}
+      renderRightActions={() => <Underlay label="Delete" isDrawn={wasDragged} />}
+      onSwipeableOpenStartDrag={() => {
+        isDragged.current = true;
+        setWasDragged(true);
+      }}
       onSwipeableWillClose={() => setTimeout(() => (isDragged.current = false))}
       onSwipeableWillOpen={(direction) => {
         row.current?.close();
