@@ -20,6 +20,7 @@ const MARKS: Record<Currency, RegExp> = {
 };
 const DOLLARS: Currency[] = ['USD', 'CAD', 'AUD'];
 const ANY_MARK = [...Object.values(MARKS), /\$/].map(({ source }) => source).join('|');
+const EVERY_MARK = new RegExp(ANY_MARK, 'gi');
 const CURRENCY = new RegExp(`^(${ANY_MARK})|(${ANY_MARK})$`, 'i');
 /** Arabic-Indic and Persian digits, which normalisation leaves alone. Each run starts at a multiple of 16. */
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
@@ -47,9 +48,11 @@ const withoutCurrency = (text: string): string => text.replace(CURRENCY, '').tri
 
 /** The first mark in a text that is of another currency. */
 export function foreignMarkIn(text: string, currency: Currency): string | undefined {
-  const own = new RegExp(`^(${MARKS[currency].source})$`, 'i');
-  const marks = tidy(text).match(new RegExp(ANY_MARK, 'gi'));
-  return marks?.find((mark) => (mark === '$' ? !DOLLARS.includes(currency) : !own.test(mark)));
+  const isOwn = (mark: string): boolean =>
+    mark === '$' ? DOLLARS.includes(currency) : new RegExp(`^(${MARKS[currency].source})$`, 'i').test(mark);
+  return tidy(text)
+    .match(EVERY_MARK)
+    ?.find((mark) => !isOwn(mark));
 }
 
 /** The sign that leads an amount, or the minus that ends one. A plus at the end only begins a sum. */

@@ -1,5 +1,6 @@
 // Storing what the trader said and when. No change here touches a second record.
 import { nonZero } from '@/domain/money';
+import { ownedBy } from '@/domain/ownership';
 import type { Amount, Checkpoint, DayEntry, IdleSpan, Records } from '@/domain/records';
 import { amountsOf, instantAfter, isInMatch, summaryOf } from '@/engine';
 
@@ -25,8 +26,8 @@ export function placeOn(
   now: string,
   kind?: Amount['kind'],
 ): Pick<Amount, 'matchAt'> & { at: string } {
-  const matches = records.checkpoints.filter(isOn(day));
-  const entry = records.entries.findLast(isOn(day));
+  const matches = ownedBy(records.checkpoints, day.challengeId).filter(isOn(day));
+  const entry = ownedBy(records.entries, day.challengeId).findLast(isOn(day));
   const at = instantAfter([...matches, ...(entry ? amountsOf(entry) : [])], now);
   const instantsOf = (some: Checkpoint[]): string[] => some.flatMap((match) => match.at ?? []).sort();
   if (kind && isInMatch({ kind })) return { at, matchAt: instantsOf(matches).at(-1) };

@@ -75,8 +75,9 @@ export function viewOf(records: Records, challenge: Challenge, clock: Clock): Ch
 
 /** How a challenge would stand after a change. Forms pass the change that they save, so the two cannot differ. */
 export function standingAfter(change: Change, records: Records, id: string, clock: Clock): Standing | null {
-  // Other challenges' days cannot bear on it, and would be sifted again at each keystroke.
-  const changed = change({ ...records, entries: ownedBy(records.entries, id) });
+  // Other challenges cannot bear on it, and would be sifted again at each keystroke.
+  const challenges = records.challenges.filter((each) => each.id === id);
+  const changed = change({ ...records, challenges, entries: ownedBy(records.entries, id) });
   const challenge = changed.challenges.find((each) => each.id === id);
   return challenge ? derive(challenge, inputsOf(changed, challenge, clock)).standing : null;
 }
