@@ -1,7 +1,7 @@
 // A set of plans in a few figures, read from the same rules as their sentences.
 import { Decimal, decimalOrNull } from '@/domain/money';
 import type { DrawdownType, Plan } from '@/domain/plan';
-import { type FirmPreset, plansOf, type Programme } from '@/presets';
+import { type FirmPreset, listedPlansOf, plansOf, type Programme } from '@/presets';
 
 import { type Money, percent } from './money';
 import { DRAWDOWN_NAMES } from './words';
@@ -65,10 +65,12 @@ function stopAtAnySize(lockAboveSize: string, money: Money): string {
 }
 
 /** What tells a programme from its neighbours, in the percentages or the amounts that its firm quotes. */
-export function programmeFigures({ plans, scaledTo, terms }: Programme, money: Money): PlanFigure[] {
+export function programmeFigures(programme: Programme, money: Money): PlanFigure[] {
+  const { isScalable, terms } = programme;
+  const plans = listedPlansOf(programme);
   const phases = [...new Set(plans.map(({ phase }) => phase))];
   const across = (rule: AmountRule, some = plans): string =>
-    scaledTo || phases.length > 1
+    isScalable || phases.length > 1
       ? spanOf(some.map(({ rules }) => percentageOf(rules, rule)))
       : spanOf(
           some.map(({ rules }) => decimalOrNull(rules[rule])),

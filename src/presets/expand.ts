@@ -23,10 +23,10 @@ export interface Programme {
   sizes: string[];
   /** Those of its largest tier. Tiers differ only in their figures. */
   terms: Terms;
-  /** One for each size sold and each phase, worked out on first use. */
-  readonly plans: PresetPlan[];
-  /** Its phases at any size. Null unless all its terms are percentages. */
-  scaledTo: ((size: string) => PresetPlan[]) | null;
+  /** All its terms are percentages, so it has plans at any size. */
+  isScalable: boolean;
+  /** One for each phase, worked out on first use. None at a size that it cannot have. */
+  plansAt(size: string): PresetPlan[];
 }
 
 const USUAL_TERMS: Partial<Terms> = {
@@ -105,9 +105,10 @@ export function expandProgrammes(firm: FirmSource): Programme[] {
     const listed = firm.programmes.filter((each) => each.name === name);
     const tiers = listed.map(termsOf);
     const sizes = tiers.flatMap((tier) => tier.sizes.map(String));
-    let plans: PresetPlan[] | undefined;
+    const isScalable = tiers.every(isAllPercentages);
+    const bySize = new Map<string, PresetPlan[]>();
 
-    function plansAt(size: string): PresetPlan[] {
+    function expandAt(size: string): PresetPlan[] {
       const terms = tiers.find((tier) => Decimal.max(...tier.sizes).gte(size)) ?? termsOf(largest);
       return terms.targets.map((target, index) => ({
         id: `${id}-${size}-${index + 1}`,
@@ -125,10 +126,12 @@ export function expandProgrammes(firm: FirmSource): Programme[] {
       isRetired: listed.some(({ retired }) => retired),
       sizes,
       terms: termsOf(largest),
-      get plans() {
-        return (plans ??= sizes.flatMap(plansAt));
+      isScalable,
+      plansAt(size) {
+        const plans = bySize.get(size) ?? (isScalable || sizes.includes(size) ? expandAt(size) : []);
+        bySize.set(size, plans);
+        return plans;
       },
-      scaledTo: tiers.every(isAllPercentages) ? plansAt : null,
     };
   });
 }

@@ -15,8 +15,10 @@ export function programmesOf(firm: FirmPreset): Programme[] {
   return programmes;
 }
 
+export const listedPlansOf = ({ sizes, plansAt }: Programme): PresetPlan[] => sizes.flatMap(plansAt);
+
 export function plansOf(firm: FirmPreset): PresetPlan[] {
-  return programmesOf(firm).flatMap(({ plans }) => plans);
+  return programmesOf(firm).flatMap(listedPlansOf);
 }
 
 export function findFirm(id: string | null | undefined): FirmPreset | undefined {
@@ -28,9 +30,9 @@ export function findPlan(id: string | null | undefined): PresetPlan | undefined 
   const [, programmeId, firmId, size] = /^((\w+)-.+)-(\d{1,9}(?:\.\d\d?)?)-\d$/.exec(id ?? '') ?? [];
   const firm = findFirm(firmId);
   if (!firm || !size) return undefined;
-  const hasId = (plan: PresetPlan): boolean => plan.id === id;
-  const programmes = programmesOf(firm).filter((each) => each.id === programmeId);
-  return programmes.flatMap(({ plans }) => plans).find(hasId) ?? programmes[0]?.scaledTo?.(size).find(hasId);
+  return programmesOf(firm)
+    .flatMap((programme) => (programme.id === programmeId ? programme.plansAt(size) : []))
+    .find((plan) => plan.id === id);
 }
 
 export function hasPhases({ phase, nextPlanId }: PresetPlan): boolean {

@@ -23,7 +23,7 @@ const KINDEST_FIRST: DrawdownType[] = ['static', 'locking', 'eodTrailing', 'intr
 
 function comparedAt(size: string, firm: FirmPreset, programme: Programme): ComparedPlan | undefined {
   const isListedSize = programme.sizes.includes(size);
-  const plan = programme.scaledTo?.(size)[0] ?? programme.plans.find((each) => each.size === size);
+  const [plan] = programme.plansAt(size);
   const group = programme.isRetired ? OLDER : MARKET_NAMES[firm.market];
   const phaseCount = programme.terms.targets.length;
   return plan && { ...plan, firm, group, phaseCount, isListedSize, room: firstDayOf(plan.rules).room };

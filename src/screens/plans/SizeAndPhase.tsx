@@ -44,17 +44,10 @@ interface SizeAndPhaseProps {
 }
 
 /** A programme's sizes and then, where it has several, its phases. */
-export function SizeAndPhase({
-  programme: { plans, scaledTo },
-  money,
-  selection,
-  onChange,
-}: SizeAndPhaseProps): ReactNode {
+export function SizeAndPhase({ programme, money, selection, onChange }: SizeAndPhaseProps): ReactNode {
   const [isTyping, setTyping] = useState(false);
-  const sizes = [...new Set([...plans, selection].map(({ size }) => size))].filter(
-    (size) => size !== undefined,
-  );
-  const phases = [...new Set(plans.map(({ phase }) => String(phase)))];
+  const sizes = [...new Set(programme.sizes.concat(selection.size ?? []))];
+  const phases = programme.terms.targets.map((_, index) => String(index + 1));
 
   function chooseSize(size: string): void {
     setTyping(size === OTHER);
@@ -67,7 +60,7 @@ export function SizeAndPhase({
         label="Account size"
         options={[
           ...sizes.map((size) => ({ value: size, label: money.size(size) })),
-          ...(scaledTo ? [{ value: OTHER, label: 'Other size' }] : []),
+          ...(programme.isScalable ? [{ value: OTHER, label: 'Other size' }] : []),
         ]}
         value={isTyping ? OTHER : selection.size}
         onChoose={chooseSize}
