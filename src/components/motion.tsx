@@ -4,7 +4,7 @@ import { AccessibilityInfo, Animated, Easing, type ViewProps } from 'react-nativ
 const DURATION_MS = 200;
 
 /** Eases a value to its target, or puts it there at once under Reduce Motion. */
-export async function glide(value: Animated.Value, toValue: number): Promise<void> {
+async function glide(value: Animated.Value, toValue: number): Promise<void> {
   if (await AccessibilityInfo.isReduceMotionEnabled()) return value.setValue(toValue);
   const easing = Easing.out(Easing.cubic);
   Animated.timing(value, { toValue, duration: DURATION_MS, easing, useNativeDriver: false }).start();

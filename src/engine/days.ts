@@ -7,7 +7,7 @@ import { isCheckpoint, isWholeDay, resultAfter } from './log';
 import { equityOf } from './openTrades';
 import type { Day, Doubt, Standing, Statement, WalkedDay } from './types';
 
-export function movedByOf({ matches: [first], opening }: WalkedDay): Decimal | null {
+function movedByOf({ matches: [first], opening }: WalkedDay): Decimal | null {
   return first ? nonZero(opening.minus(first.logged.opening)) : null;
 }
 
