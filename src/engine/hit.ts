@@ -70,6 +70,18 @@ export function hitsAt(account: Account, day: WalkedDay, statement: Statement, l
   );
 }
 
+/** A peak that is given after its session is the whole day's, so it may have come after any trade but the last. */
+export function mayPrecedePeak(
+  { rules, days }: Account,
+  { rule, level, loggedOn: date, statement }: Hit,
+): boolean {
+  if (rules.drawdownType !== 'intradayTrailing' || rule !== 'drawdown') return false;
+  if (isCheckpoint(statement) || !statement.peak || !statement.at) return false;
+  const day = days.findLast((each) => each.date === date);
+  const isRaisedMidway = day && level.gt(day.openingFloor) && statement !== day.statements.at(-1);
+  return isRaisedMidway === true && isAsAtReset(rules, { date, statement });
+}
+
 /** Holds trades that a day leaves open against the next day's limits. */
 export function passReset(account: Account, day: WalkedDay, open: OpenTrades): void {
   const { rules, trail, facts } = account;

@@ -27,10 +27,10 @@ export function stateOpenTrades(
   day.open = pnl && { pnl, date: day.date, statement };
 }
 
-/** Whether it is their P&L at the reset that ended its date, and not at some time before. */
+/** Whether a statement's figures are those at the reset that ended its date, and not at some time before. */
 export function isAsAtReset(
   { rollover }: Pick<Plan, 'rollover'>,
-  { date, statement: { at } }: OpenTrades,
+  { date, statement: { at } }: Omit<OpenTrades, 'pnl'>,
 ): boolean {
   return !at || tradingDate(new Date(at), rollover) > date;
 }

@@ -4,11 +4,11 @@ import type { Checkpoint } from '@/domain/records';
 import { type Account, unloggedSinceMatch } from './account';
 import { isAboutFloor } from './doubt';
 import { startingTrail, type Trail, trailAfter } from './floor';
-import { hitOf, hits, hitsAt } from './hit';
+import { hitOf, hits, hitsAt, mayPrecedePeak } from './hit';
 import { isCheckpoint } from './log';
 import { equityOf, stateOpenTrades } from './openTrades';
 import { sharesDailyLimit } from './sessions';
-import type { Match, Position, WalkedDay } from './types';
+import type { Hit, Match, Position, WalkedDay } from './types';
 
 function positionOf({ opening, closedPnl, balance, isResultKnown, open }: WalkedDay): Position {
   return { opening, closedPnl, balance, isResultKnown, open };
@@ -89,10 +89,11 @@ function withdrawHits(
     checkpoint.payoutIds ?? (matches.length === 0 && (facts.isJoinedMidway || start < facts.startDate));
   const partlyMatched = before.doubts.flatMap(({ date, reason }) => (reason === 'partlyMatched' ? date : []));
   const [unknownAfter] = isAdrift ? [''] : [...unlogged, ...partlyMatched].sort();
-  account.hits = account.hits.filter(
-    ({ rule, restsOnOpening, loggedOn }) =>
-      !(rule === 'drawdown' && hasMoreHeadroom) && !(restsOnOpening && loggedOn > (unknownAfter ?? loggedOn)),
-  );
+  const isWithdrawn = (hit: Hit): boolean =>
+    (hit.rule === 'drawdown' && hasMoreHeadroom) ||
+    (hit.restsOnOpening && hit.loggedOn > (unknownAfter ?? hit.loggedOn)) ||
+    mayPrecedePeak(account, hit);
+  account.hits = account.hits.filter((hit) => !isWithdrawn(hit));
 }
 
 /** Puts the dashboard's figures in place of the log's. */

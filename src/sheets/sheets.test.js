@@ -208,6 +208,36 @@ describe('a match', () => {
     app.shows({ status: 'ok', room: '3000' });
   });
 
+  describe("and a day's peak that was given with its first trade", () => {
+    const PEAK = { peak: '52700' };
+    const matched = (app) => app.on(6).match('52600', { floor: '50700', ...result(0) });
+
+    test.each([
+      [4, 5],
+      [5, 4],
+    ])('makes no breach when the days are filled in later, %s before %s', (...days) => {
+      const app = new App(INTRADAY);
+      matched(app);
+      for (const day of days) {
+        if (day === 4) app.log(100, { day, peak: '50100' });
+        else [{}, TRADE].forEach((kind, turn) => app.log([300, 2200][turn], { day, ...PEAK, ...kind }));
+      }
+      app.shows({ status: 'ok', room: '1900' });
+    });
+
+    test.each([
+      ['during its session', 5, 300],
+      ['for a trade that hit the floor the day began with', 6, -2000],
+    ])('leaves a breach that was given %s', (_, saidOn, first) => {
+      const app = new App(INTRADAY);
+      app.log(100, { peak: '50100' });
+      app.on(saidOn).log(first, { day: 5, ...PEAK });
+      app.log(2500 - first, { day: 5, ...PEAK, ...TRADE, wasReal: true });
+      matched(app);
+      app.shows({ status: 'breached' });
+    });
+  });
+
   test.each([undefined, -200])("gives the dashboard's room, with a result of %s", (said) => {
     const app = new App(TOPSTEP);
     [400, 300, 250, 350, -200].forEach((amount, day) => app.on(4 + day).log(amount));
