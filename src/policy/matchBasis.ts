@@ -66,7 +66,8 @@ export function matchBasisOf(
     asksResult: hasResult && (rules.dailyLoss ? 'required' : 'optional'),
     // One from before version 3 has no instant for an equity to belong to.
     asksEquity:
-      Boolean(probe.at) && (mustStateOpenTrades(holdsOvernight, match.logged) ? 'required' : 'optional'),
+      Boolean(probe.at) &&
+      (corrected?.equity || mustStateOpenTrades(holdsOvernight, match.logged) ? 'required' : 'optional'),
     asksDailyFloor:
       rules.dailyLoss && sharesDailyLimit(rules, date)
         ? 'sharedLoss'

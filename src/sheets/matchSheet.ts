@@ -71,6 +71,8 @@ export function reduceMatchSheet(sheet: MatchSheet, action: MatchAction): MatchS
       return {
         ...sheet,
         balance: action.balance,
+        // The slip may have been to type the equity as the balance, and it must not follow the correction unseen.
+        equity: sheet.equity ?? (sheet.corrected ? '' : null),
         result: sheet.result?.fitsBalance ? undefined : sheet.result,
       };
     case 'resultTaken':

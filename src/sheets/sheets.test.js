@@ -208,6 +208,18 @@ describe('a match', () => {
     app.shows({ status: 'ok', room: '3000' });
   });
 
+  test.each([true, false])(
+    'asks again for an equity that was typed as the balance too, holding: %s',
+    (holdsOvernight) => {
+      const app = new App(FTMO, { holdsOvernight });
+      const slipped = app.match('99000', { equity: '99000', ...result(-200) });
+      const sheet = app.matchDashboard(slipped.checkpoint).type({ balance: '99800' }).type(result(-200));
+      expect(sheet.reading.problems).toEqual({ equity: 'Enter the equity, or tap Same as balance' });
+      sheet.type({ equity: '99000' }).save();
+      app.shows({ room: '4000' });
+    },
+  );
+
   describe("and a day's peak that was given with its first trade", () => {
     const PEAK = { peak: '52700' };
     const matched = (app) => app.on(6).match('52600', { floor: '50700', ...result(0) });
