@@ -3,32 +3,29 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 
 import { colours, type Tone, tones, typeScale, type TypeVariant } from '@/theme';
 
-export type Ink = Tone | 'inverse';
+export type Ink = Tone | 'dark' | 'inverse';
 
 export interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
   tone?: Ink;
 }
 
-export function inkColour(tone: Ink | undefined): string {
-  if (!tone) return colours.ink;
-  return tone === 'inverse' ? colours.white : tones[tone].text;
+export function inkColour(ink: Ink = 'dark'): string {
+  if (ink === 'dark') return colours.ink;
+  return ink === 'inverse' ? colours.white : tones[ink].text;
 }
+
+const INKS = ['dark', 'inverse', ...Object.keys(tones)] as Ink[];
 
 // Styles from a sheet are worked out once. A browser works inline ones out at every draw.
 const variants = StyleSheet.create(typeScale);
 const inks = StyleSheet.create(
-  Object.fromEntries(
-    ([undefined, 'inverse', ...Object.keys(tones)] as (Ink | undefined)[]).map((ink) => [
-      ink ?? 'usual',
-      { color: inkColour(ink), flexShrink: 1 },
-    ]),
-  ),
+  Object.fromEntries(INKS.map((ink) => [ink, { color: inkColour(ink), flexShrink: 1 }])),
 );
 
-function textIn(usualVariant: TypeVariant, usualTone?: Ink): (props: TextProps) => ReactNode {
+function textIn(usualVariant: TypeVariant, usualTone: Ink = 'dark'): (props: TextProps) => ReactNode {
   return function Text({ variant = usualVariant, tone = usualTone, style, ...props }) {
-    return <NativeText {...props} style={[variants[variant], inks[tone ?? 'usual'], style]} />;
+    return <NativeText {...props} style={[variants[variant], inks[tone], style]} />;
   };
 }
 

@@ -86,7 +86,7 @@ const PASS: Message = {
 
 function Banner({ message, action }: { message: Message; action: Action | false }): ReactNode {
   useAnnouncement([message.title, message.detail].join('. '));
-  const ink = message.isLight ? undefined : 'inverse';
+  const ink = message.isLight ? 'dark' : 'inverse';
   const words = (
     <Row gap="md">
       <Icon name={message.icon} tone={ink} size={22} />
