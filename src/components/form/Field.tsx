@@ -21,11 +21,15 @@ interface FrameProps extends FieldProps {
   children: ReactNode;
 }
 
+export function useShowsMessage(isSettled: boolean | undefined): boolean {
+  return use(FormContext).refusals > 0 || isSettled === true;
+}
+
 /** A control with its label above, and its problem, caution or hint below. */
 export function Field({ label, hint, problem, caution, remedy, isSettled, children }: FrameProps): ReactNode {
   const { refusals, reveal } = use(FormContext);
   const frame = useRef<View>(null);
-  const message = isSettled || refusals > 0 ? (problem ?? caution) : undefined;
+  const message = useShowsMessage(isSettled) ? (problem ?? caution) : undefined;
 
   const revealIfInvalid = useEffectEvent(() => {
     if (problem) reveal(frame.current, `${label}: ${problem}`);

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colours, fonts, space, tones, typeScale } from '@/theme';
 
 import { Strong } from '../Text';
-import { Field, type FieldProps } from './Field';
+import { Field, type FieldProps, useShowsMessage } from './Field';
 import { FormContext } from './FormScreen';
 import { focusedBox, inputBox, invalidBox } from './inputBox';
 
@@ -24,9 +24,9 @@ interface TextFieldProps
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, hint, problem, caution, remedy, unit, isLarge, isUrgent, ...input } = props;
   const [isFocused, setFocused] = useState(false);
-  const { refusals, hasKeypadKeys } = use(FormContext);
+  const { hasKeypadKeys } = use(FormContext);
   const isSettled = isUrgent || (!isFocused && input.value !== '');
-  const isInvalid = Boolean(problem) && (isSettled || refusals > 0);
+  const isInvalid = useShowsMessage(isSettled) && Boolean(problem);
   return (
     <Field {...{ label, hint, problem, caution, remedy, isSettled }}>
       <View style={[inputBox, isFocused && focusedBox, isInvalid && invalidBox]}>

@@ -14,7 +14,7 @@ import { dayName } from '@/format/dates';
 import { type Money, moneyIn } from '@/format/money';
 import { nameOf } from '@/format/names';
 import { concernWords, freshnessWords, STATUS_WORDS } from '@/format/statusWords';
-import { statusName } from '@/format/words';
+import { dotted, statusName } from '@/format/words';
 import { lastWordOf } from '@/policy/freshness';
 import { hasEnded, statusOf } from '@/policy/status';
 import type { ChallengeView } from '@/state/selectors';
@@ -68,7 +68,7 @@ function summaryOf({ challenge, facts, standing }: ChallengeView, clock: Clock):
     tone: isSafe ? 'gain' : STATUS_TONES[status],
     freshness: hasEnded(standing) ? undefined : freshnessWords(lastWordOf(facts), clock),
     aside: bufferWords(standing, money),
-    concerns: [concern, deadline].flatMap((each) => (each ? concernWords(each, clock) : [])).join(' · '),
+    concerns: dotted(concern && concernWords(concern, clock), deadline && concernWords(deadline, clock)),
   };
 }
 
